@@ -1,0 +1,62 @@
+/** An error's HTTP status and its English text. The app shows its own translation of the code. */
+export type ErrorEntry = readonly [status: number, message: string];
+
+export const ERRORS = {
+  invalid_request: [400, 'The request is not valid.'],
+  unauthorized: [401, 'Sign in to continue.'],
+  forbidden: [403, 'You are not allowed to do this.'],
+  not_found: [404, 'Not found.'],
+  request_too_large: [413, 'The request is larger than {{limit}} MB.'],
+  too_many_attempts: [429, 'Too many attempts. Try again in {{minutes}} minutes.'],
+  server_error: [500, 'Something went wrong on the server.'],
+  server_busy: [503, 'The server is busy. Try again in a moment.'],
+  unreachable: [503, 'The server cannot be reached.'],
+  device_full: [507, 'The device is out of storage.'],
+
+  wrong_credentials: [401, 'The e-mail address or password is wrong.'],
+  wrong_password: [403, 'The password is wrong.'],
+  wrong_code: [400, 'The code is wrong or has expired.'],
+  sign_in_expired: [400, 'This sign-in took too long. Start again.'],
+  email_taken: [409, 'An account with this e-mail address already exists.'],
+  two_factor_already_on: [409, 'Two-factor sign-in is already on.'],
+  other_account: [409, 'This device holds the data of another account.'],
+  mail_failed: [502, 'The e-mail could not be sent.'],
+
+  too_many_changes: [413, 'A push takes at most {{limit}} changes.'],
+  invalid_row: [400, 'The entry is not valid.'],
+  no_access: [403, 'You are not a member of this group or household.'],
+  scope_deleted: [409, 'The group or household has been deleted.'],
+  row_deleted: [409, 'The entry has been deleted.'],
+  overruled: [409, 'A later change replaced this one.'],
+  missing_reference: [409, 'The entry refers to something that does not exist.'],
+  author_only: [403, 'Only its author can change this.'],
+  owner_only: [403, 'Only the person in charge of the group or household can do this.'],
+  too_many_scopes: [409, 'A person can be in at most {{limit}} groups and households.'],
+  too_many_members: [409, 'A group has at most {{limit}} members.'],
+
+  amount_too_large: [400, 'An amount is at most 1,000,000,000,000 minor units.'],
+  total_too_large: [409, 'The total would be too large to keep exact.'],
+  currency_fixed: [409, 'The currency cannot change once a group has an expense or payment.'],
+  currency_changed: [409, 'The currency of the group changed after this was entered.'],
+  group_not_settled: [409, 'Settle the group before deleting it.'],
+  member_in_use: [409, 'A member with an account or a history cannot be deleted.'],
+  invite_invalid: [404, 'The invite has expired or was withdrawn.'],
+  place_taken: [409, 'Someone has already taken this place.'],
+  last_member: [409, 'The last person cannot leave. Delete it instead.'],
+
+  too_many_receipts: [409, 'An expense has at most {{limit}} receipts.'],
+  receipt_too_large: [413, 'A receipt is at most {{limit}} MB.'],
+  receipt_unreadable: [415, 'The file is not a readable photo or PDF.'],
+  storage_full: [413, 'Your {{limit}} MB of receipt storage are used up.'],
+
+  rate_needed: [409, 'An exchange rate from {{from}} to {{to}} is needed.'],
+
+  unsupported_statement: [422, 'Unsupported statement'],
+  statement_too_large: [413, 'A statement is at most {{limit}} MB.'],
+  statement_too_long: [413, 'A statement has at most {{limit}} pages.'],
+  bank_not_offered: [403, 'Bank linking is offered in the EU only.'],
+  bank_failed: [502, 'The bank did not answer as expected. Try again.'],
+  bank_consent_pending: [409, 'Access has not been approved at the bank yet.'],
+  bank_consent_ended: [409, 'The access to this bank has ended. Link it again.'],
+  bank_limit_reached: [429, 'The bank allows no more requests today.'],
+} as const satisfies Record<string, ErrorEntry>;

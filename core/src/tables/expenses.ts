@@ -1,0 +1,90 @@
+import { z } from 'zod';
+import { AppError } from '../errors';
+import { LIMITS } from '../limits';
+import { addsUp, SPLIT_MODES, SPLIT_VALUE_PLACES } from '../splitting';
+import { defineTable, type WriteCheck } from './define';
+import * as field from './fields';
+
+export const GROUP_CATEGORIES = [
+  'general',
+  'groceries',
+  'dining',
+  'transport',
+  'lodging',
+  'rent',
+  'utilities',
+  'household',
+  'entertainment',
+  'shopping',
+  'health',
+  'gifts',
+] as const;
+export type GroupCategory = (typeof GROUP_CATEGORIES)[number];
+
+/**
+ * Where an expense's rate came from. Only `estimated` is ever replaced: by `published` once the day's rate is
+ * final, or by `pinned` once a repayment has been made on it.
+ */
+const RATE_KINDS = ['same', 'published', 'estimated', 'pinned', 'typed', 'charged'] as const;
+export type RateKind = (typeof RATE_KINDS)[number];
+
+const people = <Part extends z.ZodType>(part: Part): z.ZodArray<Part> =>
+  z.array(part).min(1, { abort: true }).max(LIMITS.membersPerGroup, { abort: true });
+
+const splitPart = z.object({
+  memberId: field.id,
+  value: z.string().regex(new RegExp(`^\\d{1,13}(\\.\\d{1,${SPLIT_VALUE_PLACES}})?$`), { abort: true }),
+});
+
+export const splitParts = people(splitPart);
+
+/** An expense travels whole, so that two offline edits can never merge into shares that do not add up. */
+export const expenseFields = z.object({
+  description: field.description.min(1, 'required'),
+  note: field.note,
+  date: field.day,
+  categoryId: z.enum(GROUP_CATEGORIES),
+  /** Negative for a refund. */
+  amountMinor: field.nonZeroMinor,
+  currency: field.currency,
+  groupCurrency: field.currency,
+  groupAmountMinor: field.amountMinor,
+  rate: field.rate,
+  rateKind: z.enum(RATE_KINDS),
+  /** The day on which a looked-up rate was published. */
+  rateDate: field.day.nullable(),
+  splitMode: z.enum(SPLIT_MODES),
+  payers: people(
+    z.object({ memberId: field.id, amountMinor: field.nonZeroMinor, groupAmountMinor: field.amountMinor }),
+  ),
+  /** `amountMinor` is in the group's currency. */
+  shares: people(splitPart.extend({ amountMinor: field.amountMinor })),
+  /** The repeating expense that this is an occurrence of. */
+  seriesId: field.id.nullable(),
+  imported: z.boolean(),
+});
+
+/** Refuses money that was entered while the group had another currency. */
+export function checkGroupCurrency({ row, root }: WriteCheck<{ groupCurrency: string }>): void {
+  if (!row.deleted && row.groupCurrency !== root?.currency) throw new AppError('currency_changed');
+}
+
+export const expenseTables = {
+  expenses: defineTable({
+    scopes: ['group'],
+    schema: expenseFields
+      .refine(
+        ({ currency, groupCurrency, rate, rateKind }) =>
+          currency === groupCurrency ? rateKind === 'same' && rate === '1' : rateKind !== 'same',
+        { path: ['rate'], error: 'rate' },
+      )
+      .refine(addsUp, { path: ['shares'], error: 'invalid' }),
+    writer: 'member',
+    references: ({ payers, shares }) => ({ members: [...payers, ...shares].map((part) => part.memberId) }),
+    check: checkGroupCurrency,
+    history: {
+      headline: ['description', 'amountMinor', 'currency'],
+      arrivesQuietly: (expense) => expense.imported,
+    },
+  }),
+};

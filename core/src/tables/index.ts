@@ -1,0 +1,11 @@
+export * from './activities';
+export * from './comments';
+export * from './define';
+export * from './expenses';
+export * as field from './fields';
+export * from './groups';
+export * from './households';
+export * from './payments';
+export * from './photos';
+export * from './profiles';
+export * from './registry';

@@ -1,0 +1,7 @@
+export * from './directDebts';
+export * from './duplicates';
+export * from './openExpenses';
+export * from './plan';
+export * from './steadyPlan';
+export * from './totals';
+export type { Balance, SharedCost, Transfer } from './types';

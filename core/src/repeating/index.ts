@@ -1,0 +1,3 @@
+export * from './occurrences';
+export type { Schedule } from './schedule';
+export * from './split';

@@ -1,1 +1,3 @@
+export * from './epc';
+export * from './euCountries';
 export * from './iban';

@@ -1,4 +1,4 @@
-import { balancesOf, totalsOf } from './totals';
+import { negate } from '../money';
 import type { Balance, SharedCost } from './types';
 
 /** Who is owed and who owes, both as positive amounts. The entries are copies, free to be counted down. */
@@ -17,4 +17,12 @@ export function sidesOf(balances: readonly Balance[]): Sides {
 }
 
 /** In a refund the sides swap: whoever got the money back owes the others their parts. */
-export const sidesOfExpense = (expense: SharedCost): Sides => sidesOf(balancesOf(totalsOf([expense], [])));
+export function sidesOfExpense({ payers, shares }: SharedCost): Sides {
+  const nets = shares.map(({ memberId, amountMinor }) => ({ memberId, amountMinor: negate(amountMinor) }));
+  for (const { memberId, groupAmountMinor } of payers) {
+    const own = nets.find((net) => net.memberId === memberId);
+    if (own) own.amountMinor += groupAmountMinor;
+    else nets.push({ memberId, amountMinor: groupAmountMinor });
+  }
+  return sidesOf(nets);
+}

@@ -1,0 +1,3 @@
+export * from './questions';
+export { readRatesFile, type FileRate } from './rates/readRatesFile';
+export type { SkippedLine } from './sheet/lines';

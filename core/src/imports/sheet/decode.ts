@@ -1,0 +1,16 @@
+import { detect } from 'chardet';
+import iconv from 'iconv-lite/web';
+import { AppError } from '../../errors';
+
+// chardet takes seconds over a large file, so it gets a sample. Plain ASCII would tell it nothing.
+const SAMPLE_BYTES = 16 * 1024;
+
+export function decode(bytes: Uint8Array): string {
+  const offset = Math.max(
+    0,
+    bytes.findIndex((byte) => byte > 0x7f),
+  );
+  const encoding = detect(bytes.subarray(0, offset + SAMPLE_BYTES).subarray(-2 * SAMPLE_BYTES));
+  if (!encoding || !iconv.encodingExists(encoding)) throw new AppError('import_not_csv');
+  return iconv.decode(bytes, encoding);
+}

@@ -1,0 +1,109 @@
+import { isWithinLimit, negate } from '../../money';
+import type { DecimalMark } from '../questions';
+import { cellAt, cellError, type Line } from '../sheet/lines';
+import { readCurrency } from '../values/currencies';
+import { NumberColumns } from '../values/numbers';
+import { remembering } from '../values/text';
+import { directionOf } from './directions';
+import { columnsFor } from './labels';
+import { moneyColumns, type Layout } from './layout';
+import type { Table } from './table';
+
+export interface RowMoney {
+  /** Negative for money out. */
+  amountMinor: number;
+  currency: string;
+  /** What the bank charged on top of the amount, as Revolut does. It is not part of `amountMinor`. */
+  feeMinor: number;
+}
+
+type AmountReader = (line: Line, currency: string) => number;
+
+const SAMPLE_ROWS = 200;
+
+const isBlank = (line: Line, column: number | undefined): boolean => /^[-–—]?$/.test(cellAt(line, column));
+
+/** Reads a column each for money out and money in. Some banks print money out with a minus, some without. */
+function twoColumnReader({ moneyOut, moneyIn }: Layout, numbers: NumberColumns): AmountReader {
+  const spending = numbers.figures(moneyOut).filter((figure) => /[1-9]/.test(figure.digits));
+  const printsMinus = 2 * spending.filter((figure) => figure.negative).length > spending.length;
+
+  return (line, currency) => {
+    if (isBlank(line, moneyOut) && isBlank(line, moneyIn))
+      throw cellError('import_no_amount', line, moneyOut);
+    const read = (column?: number): number =>
+      isBlank(line, column) ? 0 : numbers.minor(line, column, currency);
+    const amountMinor = read(moneyIn) + (printsMinus ? read(moneyOut) : negate(read(moneyOut)));
+    if (!isWithinLimit(amountMinor)) throw cellError('import_amount_too_large', line, moneyOut);
+    return amountMinor;
+  };
+}
+
+/** The column of words such as "debit", unless the amounts have signs of their own that say the same. */
+function findSignColumn(
+  { lines, labels, width }: Table,
+  layout: Layout,
+  numbers: NumberColumns,
+): number | undefined {
+  const isNegative = (line: Line): boolean => numbers.figure(line, layout.amount)?.negative ?? false;
+  const direction = remembering(directionOf);
+  const outRows = (column: number): Line[] =>
+    lines.filter((line) => direction(cellAt(line, column)) === 'out');
+  const sample = lines.slice(0, SAMPLE_ROWS);
+  const holdsDirections = (column: number): boolean =>
+    column !== layout.category &&
+    column !== layout.descriptions[0] &&
+    // A dash under some other label only means that the cell is empty.
+    2 * sample.filter((line) => !isBlank(line, column) && direction(cellAt(line, column))).length >=
+      sample.length;
+
+  const labelled = layout.sign ?? columnsFor('sign', labels)[0];
+  if (labelled !== undefined && !lines.some(isNegative)) return labelled;
+  const candidates = labelled === undefined ? [...Array(width).keys()].filter(holdsDirections) : [labelled];
+  return candidates.find((column) => 2 * outRows(column).filter(isNegative).length < outRows(column).length);
+}
+
+function oneColumnReader(table: Table, layout: Layout, numbers: NumberColumns): AmountReader {
+  const sign = findSignColumn(table, layout, numbers);
+  const direction = remembering(directionOf);
+  const figures = numbers.figures(layout.amount);
+  const marksOnlyCredits =
+    figures.some((figure) => figure.credit) && !figures.some((figure) => figure.negative);
+
+  function isUnsignedSpending(line: Line): boolean {
+    if (sign === undefined) return marksOnlyCredits && !numbers.figure(line, layout.amount)?.credit;
+    if (!direction(cellAt(line, sign))) throw cellError('import_bad_sign', line, sign);
+    return direction(cellAt(line, sign)) === 'out';
+  }
+
+  return (line, currency) => {
+    const amountMinor = numbers.minor(line, layout.amount, currency);
+    return isUnsignedSpending(line) ? negate(amountMinor) : amountMinor;
+  };
+}
+
+/** `table` holds only rows that are transactions. */
+export function moneyReader(
+  table: Table,
+  layout: Layout,
+  options: { currency: string; decimalMark?: DecimalMark },
+): (line: Line) => RowMoney {
+  const columns = moneyColumns(layout);
+  const numbers = new NumberColumns(table.lines, columns, options.decimalMark);
+  const readAmount =
+    layout.amount === undefined ? twoColumnReader(layout, numbers) : oneColumnReader(table, layout, numbers);
+
+  function currencyOf(line: Line): string {
+    if (cellAt(line, layout.currency)) return readCurrency(line, layout.currency);
+    const named = columns.map(
+      (column) => numbers.figure(line, column)?.currency ?? table.labels[column]?.currency,
+    );
+    return named.find(Boolean) ?? options.currency;
+  }
+
+  return (line) => {
+    const currency = currencyOf(line);
+    const feeMinor = isBlank(line, layout.fee) ? 0 : numbers.minor(line, layout.fee, currency);
+    return { amountMinor: readAmount(line, currency), currency, feeMinor };
+  };
+}

@@ -1,0 +1,82 @@
+import { LIMITS } from '../../limits';
+import { cellAt, type Line, type SkippedLine } from '../sheet/lines';
+import { isDate } from '../values/dateText';
+import { keyOf, keysOf, remembering, tidyText } from '../values/text';
+import { columnsFor } from './labels';
+import { moneyColumns, type Layout } from './layout';
+import type { Table } from './table';
+
+const TOTAL =
+  /^(((sub|grand|opening|closing|starting|ending|beginning|account)?(totals?|balance)|sum|totale|totaal|razem)$|summe|gesamt|(anfangs|end|schluss)?saldo|(nouveau|ancien)?solde|(alter|neuer)?kontostand)/;
+const CANCELLED = keysOf(
+  'reverted, declined, failed, cancelled, canceled, rejected, storniert, abgelehnt, annulé, refusé, rechazado, annullato',
+);
+const TRANSFER_CATEGORIES = keysOf(
+  `transfer, transfers, internal transfer, account transfer, credit card payment, balance adjustments,
+  transfer for cash spending, Umbuchung, virement interne, traspaso, giroconto`,
+);
+const NO_CATEGORY = keysOf(
+  'uncategorized, uncategorised, ready to assign, inflow: ready to assign, to be budgeted, inflow: to be budgeted',
+);
+const BOOKKEEPING =
+  /^(transfer ?: |(starting|opening) balance$|(reconciliation|manual) balance adjustment$)/i;
+
+const columnCalled = ({ labels }: Table, key: string): number =>
+  labels.findIndex((label) => label.key === key);
+
+/** Says why a line below the header is not a transaction. One that merely cannot be read is not passed over. */
+export function skipReader(table: Table, layout: Layout): (line: Line) => SkippedLine['reason'] | null {
+  const [state] = columnsFor('state', table.labels);
+  const splitAmount = columnCalled(table, 'splitamount');
+  const amounts = moneyColumns(layout);
+  const isCancelled = remembering((word) => CANCELLED.includes(keyOf(word)));
+  const isDated = remembering((text) => /^\d/.test(text) || isDate(text));
+  const amountMatches = (line: Line, pattern: RegExp): boolean =>
+    amounts.some((column) => pattern.test(cellAt(line, column)));
+
+  return (line) => {
+    if (isCancelled(cellAt(line, state))) return 'cancelled';
+    // Actual lists a split as a whole, with no amount, and then its parts.
+    if (/[1-9]/.test(cellAt(line, splitAmount)) && amountMatches(line, /^0([.,]0+)?$/)) return 'splitParent';
+
+    const [dated, hasAmount] = [isDated(cellAt(line, layout.date)), amountMatches(line, /\d/)];
+    if (dated && hasAmount) return null;
+    if (line.cells.some((cell) => TOTAL.test(keyOf(cell)))) return 'total';
+    return hasAmount || line.cells.some(isDated) ? null : 'note';
+  };
+}
+
+/** Says whether a row only moves or corrects the user's own money, and so is neither spending nor income. */
+export function transferReader(table: Table, layout: Layout): (line: Line, description: string) => boolean {
+  const [type] = columnsFor('type', table.labels);
+  const [account] = columnsFor('account', table.labels);
+  // Only in Firefly III does the type "Transfer" stay among one's own accounts. At a bank it pays anyone.
+  const isFirefly = columnCalled(table, 'journalid') >= 0;
+  const ownTypes = keysOf(isFirefly ? 'transfer, opening balance, reconciliation' : 'exchange');
+  // Actual writes a transfer with the other account as its payee, and no category.
+  const accounts = new Set(table.lines.map((line) => cellAt(line, account)).filter(Boolean));
+  const key = remembering(keyOf);
+
+  return (line, description) => {
+    const category = key(cellAt(line, layout.category));
+    return (
+      BOOKKEEPING.test(description) ||
+      ownTypes.includes(key(cellAt(line, type))) ||
+      (category ? !isFirefly && TRANSFER_CATEGORIES.includes(category) : accounts.has(description))
+    );
+  };
+}
+
+/** Undoes the apostrophes that keep a text from being run as a formula, or that a bank wraps it in. */
+const unguarded = (text: string): string => text.replace(/^'(?:([=+\-@].*)|(.*)')$/, '$1$2');
+
+export function descriptionOf(line: Line, layout: Layout, amountMinor: number): string {
+  const payer = amountMinor > 0 ? cellAt(line, layout.payer) : '';
+  const column = layout.descriptions.find((candidate) => cellAt(line, candidate));
+  return tidyText(unguarded(payer || cellAt(line, column)), LIMITS.descriptionLength);
+}
+
+export function categoryOf(cell: string): string | null {
+  const name = tidyText(unguarded(cell), LIMITS.nameLength);
+  return keyOf(name) && !NO_CATEGORY.includes(keyOf(name)) ? name : null;
+}

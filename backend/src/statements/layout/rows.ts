@@ -1,0 +1,151 @@
+import { count, most, neighbours } from '../tally';
+import type { Amount } from '../text/amounts';
+import { drop, overlap } from '../text/lines';
+import type { DateToken } from '../text/tokens';
+import type { Section } from '../vocabulary/directions';
+import { balanceKindOf, hintsAtSummary, isSummary } from '../vocabulary/summaries';
+import { balancesOn, labelOf, type StatedBalance } from './balances';
+import { describe, type Extent } from './descriptions';
+import type { Fields, Movement } from './fields';
+import type { Table } from './tables';
+import { isAligned } from './unlabelled';
+
+/** Why something that looks like a row may not be one. The balances have the last word. */
+export type Doubt = 'undated' | 'summary' | 'afterEnd' | 'stray' | 'repeated';
+
+export interface PrintedRow {
+  date: DateToken;
+  description: string;
+  movement: Movement;
+  balance?: Amount;
+  section?: Section;
+  doubt?: Doubt;
+  included: boolean;
+}
+
+export type Entry = PrintedRow | StatedBalance;
+type Draft = Omit<PrintedRow, 'description'> & Extent;
+
+export const isRow = (entry: Entry): entry is PrintedRow => 'movement' in entry;
+
+/** How many lines a date may stand above its amount. */
+const DATE_REACH = 8;
+
+/** Some statements print the date under the description. Moves each up to its amount's line. */
+function liftDates(lines: readonly Fields[]): readonly Fields[] {
+  const moved = lines.flatMap((fields, index) => (fields.movement ? [index] : []));
+  const dateBelow = (index: number): DateToken | undefined => {
+    const next = lines.slice(index + 1, index + 4).find((fields) => fields.date ?? fields.movement);
+    return next?.movement || lines[index]?.date ? undefined : next?.date;
+  };
+  const first = lines.find((fields) => fields.date ?? (fields.movement && !isSummary(labelOf(fields.text))));
+  if (first?.date || !most(moved, dateBelow)) return lines;
+  return lines.map((fields, index) => ({
+    ...fields,
+    date: fields.movement && (fields.date ?? dateBelow(index)),
+  }));
+}
+
+function judge(row: Draft, fields: Fields, model: Draft | undefined, hasEnded: boolean): Partial<Draft> {
+  const { size } = fields.line;
+  const label = labelOf(fields.text);
+  const isDated = row.first < row.last || fields.date !== undefined;
+  if (isSummary(label)) return { doubt: 'summary', included: isDated && row.balance !== undefined };
+  if (!isDated && hintsAtSummary(label)) return { doubt: 'summary', included: row.balance !== undefined };
+  if (!model || (isDated && !hasEnded)) return {};
+
+  const isInColumn =
+    row.movement.side !== model.movement.side || isAligned(row.movement, model.movement, 1.5 * size);
+  if (isDated) {
+    const fits = isInColumn && overlap(row.date, model.date) > 0;
+    return { doubt: fits ? 'afterEnd' : 'stray', included: fits };
+  }
+  const fits = isInColumn && !hasEnded && (fields.text.length > 0 || row.balance !== undefined);
+  return { doubt: fits ? 'undated' : 'stray', included: fits };
+}
+
+/** Where rows of one day each repeat the date, an amount without one is a detail of the row above. */
+function dropDetails(rows: Draft[]): void {
+  const repeats = count(
+    neighbours(rows.filter((row) => !row.doubt)),
+    ([a, b]) => a.date.text === b.date.text,
+  );
+  const undated = rows.filter((row) => row.doubt === 'undated');
+  if (repeats === 0 || repeats * 4 < undated.length || undated.some((row) => row.balance)) return;
+  for (const row of undated) row.included = false;
+}
+
+function entriesOf(table: Table): Entry[] {
+  const lines = liftDates(table.lines);
+  const found: (Draft | StatedBalance)[] = [];
+  const rows: Draft[] = [];
+  let day: { date: DateToken; index: number; isTaken: boolean } | undefined;
+  let model: Draft | undefined;
+  let hasEnded = false;
+
+  lines.forEach((fields, index) => {
+    const { date, movement, balance } = fields;
+    const label = labelOf(fields.text);
+    const summarises = isSummary(label);
+    const kind = balanceKindOf(label);
+    // Words for a carry-over also mean a transfer or a fare.
+    const isCarriedRow = kind === 'carried' && date && movement;
+    const statesBalance = kind && !isCarriedRow && (summarises || !(date ?? balance));
+    if (date) day = { date, index, isTaken: summarises && !movement };
+
+    if (movement && day && !statesBalance && table.section !== 'ignored') {
+      const first = day.isTaken || index - day.index > DATE_REACH ? index : day.index;
+      const row: Draft = {
+        date: day.date,
+        movement,
+        balance: balance?.amount,
+        included: true,
+        first,
+        last: index,
+      };
+      Object.assign(row, judge(row, fields, model, hasEnded));
+      day.isTaken = true;
+      if (row.included) [model, hasEnded] = [row, false];
+      else hasEnded ||= summarises && !kind;
+      rows.push(row);
+      found.push(row);
+      if (!isCarriedRow || row.included) return;
+    }
+
+    const balances = balancesOn(fields, lines.slice(index + 1, index + 4));
+    found.push(...balances);
+    const last = rows.at(-1);
+    if (balances.length > 0) {
+      hasEnded = balances.at(-1)?.kind === 'closing';
+      if (day) day.isTaken = true;
+    } else if (balance && last && !hintsAtSummary(label) && drop(lines[last.last]?.line, fields.line) < 3) {
+      last.balance ??= balance.amount;
+    }
+  });
+
+  dropDetails(rows);
+  const descriptions = describe(lines, rows).values();
+  return found.map((entry) =>
+    'kind' in entry
+      ? entry
+      : { ...entry, section: table.section, description: descriptions.next().value ?? '' },
+  );
+}
+
+/** Some banks list cheques only in a table of their own, and others list them there a second time. */
+function dropRepeatedCheques(rows: readonly PrintedRow[]): void {
+  const keyOf = (row: PrintedRow): string =>
+    `${JSON.stringify(row.date.date)} ${row.movement.amount.magnitude}`;
+  const listed = new Set(rows.filter((row) => (row.section ?? 'mixed') === 'mixed').map(keyOf));
+  for (const row of rows.filter(({ section, included }) => section === 'cheques' && included)) {
+    row.doubt = 'repeated';
+    row.included = !listed.has(keyOf(row));
+  }
+}
+
+/** The rows and the stated balances of a statement, in printed order. */
+export function findEntries(tables: readonly Table[]): Entry[] {
+  const entries = tables.flatMap(entriesOf);
+  dropRepeatedCheques(entries.filter(isRow));
+  return entries;
+}

@@ -1,0 +1,103 @@
+import { maxBy, most, neighbours } from '../tally';
+import { overlap, startsCell, textOf, type Span } from '../text/lines';
+import {
+  isDate,
+  isMoney,
+  type AmountToken,
+  type DateToken,
+  type Token,
+  type TokenLine,
+} from '../text/tokens';
+import { fold } from '../vocabulary/phrases';
+import { isSummary } from '../vocabulary/summaries';
+import { detachedMark, withoutFiller, type Fields, type Movement } from './fields';
+
+/** Whether two figures share a column, flush right or flush left. */
+export const isAligned = (a: Span, b: Span, tolerance: number): boolean =>
+  Math.abs(a.right - b.right) <= tolerance || Math.abs(a.left - b.left) <= tolerance;
+
+const datesOn = ({ words }: TokenLine): DateToken[] =>
+  words.filter(
+    (token, index): token is DateToken =>
+      isDate(token) && (startsCell(token) || (index === 1 && !!words[0]?.date)),
+  );
+
+/** Amounts in cells of their own, or else those that end the line. */
+function figuresOn({ words }: TokenLine): AmountToken[] {
+  const tail = words.findLastIndex((token) => !isMoney(token)) + 1;
+  const apart = words.findIndex(
+    (token, index) => isMoney(token) && startsCell(token) && (index >= tail || startsCell(words[index + 1])),
+  );
+  const from = apart < 0 ? tail : apart;
+  return words.filter(
+    (token, index): token is AmountToken =>
+      index >= from && isMoney(token) && (startsCell(token) || index >= tail),
+  );
+}
+
+/** A balance never stands alone on a row, whereas a billed amount after a foreign one usually does. */
+function findBalanceColumn(rows: AmountToken[][]): Span | undefined {
+  const pairs = rows.filter((figures) => figures.length > 1);
+  const column = pairs[pairs.length >> 1]?.at(-1);
+  if (!column || pairs.length >= rows.length * 0.8) return column;
+  const singles = rows.filter((figures) => figures.length === 1).flat();
+  return startsCell(column) && !most(singles, (single) => overlap(single, column) > 0) ? column : undefined;
+}
+
+/** Where amounts fall into two columns, the fuller one is taken for money out until a balance says otherwise. */
+function findSides(amounts: AmountToken[]): (amount: Span) => Movement['side'] {
+  const sorted = amounts.toSorted((a, b) => a.right - b.right);
+  const [before, after] = maxBy(neighbours(sorted), ([a, b]) => -overlap(a, b)) ?? [];
+  if (!before || !after || overlap(before, after) > 0 || !most(amounts, startsCell)) return () => undefined;
+  const isRight = (amount: Span): boolean => amount.right > after.left;
+  const isOutRight = most(amounts, isRight);
+  return (amount) => (isRight(amount) === isOutRight ? 'out' : 'in');
+}
+
+/** Learns the columns from the rows themselves, for statements whose labels are missing or unknown. */
+export function unlabelledReader(lines: readonly TokenLine[]): (line: TokenLine) => Fields {
+  const rows = lines
+    .filter(
+      (line) => datesOn(line).length > 0 && !isSummary(fold(textOf(line.words.filter((word) => !word.date)))),
+    )
+    .map(figuresOn)
+    .filter((figures) => figures.length > 0);
+  const balanceColumn = findBalanceColumn(rows);
+
+  function split(figures: AmountToken[]): { moved?: AmountToken; balance?: AmountToken } {
+    const last = figures.at(-1);
+    const isBalance = last && balanceColumn && (figures.length > 1 || overlap(last, balanceColumn) > 0);
+    const balance = isBalance ? last : undefined;
+    return {
+      balance,
+      moved: figures.findLast((figure) => figure !== balance && figure.amount.magnitude > 0n),
+    };
+  }
+  const sideOf = findSides(rows.flatMap((figures) => split(figures).moved ?? []));
+
+  return (line) => {
+    const [dates, figures] = [datesOn(line), figuresOn(line)];
+    const { moved, balance } = split(figures);
+    const sign = moved && detachedMark(line, moved, []);
+    const used = new Set<Token | undefined>([...dates, ...figures, sign?.token]);
+    const text = withoutFiller(line.words.filter((token) => !used.has(token)));
+    // With no label to vouch for them, figures without words are a summary.
+    if (!moved || text.length === 0) return { line, date: dates[0], balance, text };
+    const amount = { ...moved.amount, mark: moved.amount.mark ?? sign?.mark };
+    const movement = { ...moved, amount, side: amount.mark ? undefined : sideOf(moved), underLabel: false };
+    return { line, date: dates[0], movement, balance, text };
+  };
+}
+
+/** Splits a line that holds several rows side by side, each a date, a description and an amount. */
+export function splitUnlabelled(line: TokenLine): TokenLine[] {
+  const parts: Token[][] = [];
+  line.words.forEach((token, index) => {
+    const previous = line.words[index - 1];
+    if (!previous || (isDate(token) && isMoney(previous))) parts.push([]);
+    parts.at(-1)?.push(token);
+  });
+  const isRow = (part: Token[]): boolean =>
+    !!part[0]?.date && part.some(isMoney) && part.some((token) => !token.date && !isMoney(token));
+  return parts.every(isRow) ? parts.map((words) => ({ ...line, words })) : [line];
+}

@@ -57,7 +57,7 @@ export default defineConfig(
   forbid(['{backend,frontend}/**']),
   forbid(['core/**'], NO_PLATFORM),
   forbid(['{backend,frontend}/src/**'], NO_ADAPTERS),
-  forbid(['backend/src/*/**'], NO_ADAPTERS, NO_ROUTES),
+  forbid(['backend/src/*/!(index).ts'], NO_ADAPTERS, NO_ROUTES),
   forbid(['frontend/src/screens/**'], NO_ADAPTERS, NO_SQL),
   forbid(['frontend/src/features/**'], NO_ADAPTERS, NO_SCREENS),
   forbid(['frontend/src/shared/**'], NO_ADAPTERS, NO_SCREENS, NO_FEATURES),

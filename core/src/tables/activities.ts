@@ -2,8 +2,11 @@ import { z } from 'zod';
 import { defineTable } from './define';
 import * as field from './fields';
 
-/** `overruled` keeps a change that lost to another: `after` is what its author wrote, `before` what won. */
-const ACTIVITY_KINDS = ['created', 'edited', 'deleted', 'restored', 'overruled'] as const;
+/**
+ * `overruled` keeps a change that lost to another: `after` is what its author wrote, `before` what won.
+ * `recovered` is a row that a device brought back after the server was restored from a backup.
+ */
+const ACTIVITY_KINDS = ['created', 'edited', 'deleted', 'restored', 'overruled', 'recovered'] as const;
 export type ActivityKind = (typeof ACTIVITY_KINDS)[number];
 
 const snapshot = z.record(z.string(), z.unknown());

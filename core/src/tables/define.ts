@@ -39,10 +39,14 @@ export interface TableDefinition<Content> {
   schema: z.ZodType<Content>;
   /** Who may change a row: anyone in its scope, only the user who made it, or only the server. */
   writer: 'member' | 'author' | 'server';
+  /** Set where rules, and not only people, make rows. */
+  generated?: true;
   /** Fields that the server never takes from a device, with their values in a new row. */
   serverFields?: Partial<NoInfer<Content>>;
   /** Fields that no change from a device alters once the row exists. */
   fixedFields?: readonly (keyof NoInfer<Content>)[];
+  /** Carries into an incoming edit what the server has settled since the device last saw the row. */
+  rebase?(edit: NoInfer<Content>, current: NoInfer<Content>): NoInfer<Content>;
   /** What deleting a row overwrites, for content that must not outlive it. */
   erasedOnDelete?: Partial<NoInfer<Content>>;
   /** Ids of rows in the same scope that must exist, deleted or not, by table. */

@@ -80,6 +80,7 @@ export const expenseTables = {
       )
       .refine(addsUp, { path: ['shares'], error: 'invalid' }),
     writer: 'member',
+    generated: true,
     references: ({ payers, shares }) => ({ members: [...payers, ...shares].map((part) => part.memberId) }),
     check: checkGroupCurrency,
     history: {

@@ -53,4 +53,6 @@ export const schedule = {
   frequency: z.enum(FREQUENCIES),
   startDate: day,
   endDate: day.nullable(),
+  /** The intended day, where the start date's month is too short to have it. */
+  dayOfMonth: z.int().min(1).max(31).nullable(),
 };

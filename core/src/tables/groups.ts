@@ -44,14 +44,17 @@ export const groupTables = {
       /** When the user took the place. The earliest is in charge of the group. */
       joinedAt: field.moment.nullable(),
       iban: z.string().nullable(),
+      /** Set when the user deleted their account. The neutral name then stays. */
+      erased: z.boolean(),
       /** False once they have moved out. */
       active: z.boolean(),
       /** The order in which members were added. */
       position: z.int().min(0),
     }),
     writer: 'member',
-    serverFields: { iban: null, formerUserId: null, joinedAt: null },
+    serverFields: { iban: null, formerUserId: null, joinedAt: null, erased: false },
     fixedFields: ['userId', 'position'],
+    rebase: (edit, current) => (current.erased ? { ...edit, name: current.name } : edit),
     check({ row }) {
       if (row.deleted && row.userId) throw new AppError('member_in_use');
     },

@@ -1,0 +1,68 @@
+import type { SessionResponse } from '@fairpenny/core/api/auth';
+import { AppError } from '@fairpenny/core/errors';
+import type { Database } from '../database/tables';
+import { hashToken, newToken } from './tokens';
+
+const ACCESS_SECONDS = 15 * 60;
+export const SESSION_SECONDS = 365 * 24 * 60 * 60;
+
+export type Session = Required<SessionResponse>;
+
+const inSeconds = (seconds: number): Date => new Date(Date.now() + seconds * 1000);
+
+function issueTokens() {
+  const tokens = { accessToken: newToken(), refreshToken: newToken() };
+  const columns = {
+    accessHash: hashToken(tokens.accessToken),
+    accessExpiresAt: inSeconds(ACCESS_SECONDS),
+    refreshHash: hashToken(tokens.refreshToken),
+    expiresAt: inSeconds(SESSION_SECONDS),
+  };
+  return { tokens, columns };
+}
+
+export async function openSession(db: Database, userId: string): Promise<Session> {
+  const { tokens, columns } = issueTokens();
+  await db
+    .insertInto('sessions')
+    .values({ userId, ...columns })
+    .execute();
+  return { userId, ...tokens };
+}
+
+/** The token that was presented keeps working until its successor is used, in case the reply is lost. */
+export async function refreshSession(db: Database, refreshToken: string): Promise<Session> {
+  const presented = hashToken(refreshToken);
+  const { tokens, columns } = issueTokens();
+  const session = await db
+    .updateTable('sessions')
+    .set({ ...columns, previousRefreshHash: presented })
+    .where((where) => where.or({ refreshHash: presented, previousRefreshHash: presented }))
+    .where('expiresAt', '>', new Date())
+    .returning('userId')
+    .executeTakeFirst();
+  if (!session) throw new AppError('unauthorized');
+  return { userId: session.userId, ...tokens };
+}
+
+export async function closeSession(db: Database, refreshToken: string): Promise<void> {
+  const presented = hashToken(refreshToken);
+  await db
+    .deleteFrom('sessions')
+    .where((where) => where.or({ refreshHash: presented, previousRefreshHash: presented }))
+    .execute();
+}
+
+export async function userOfAccessToken(db: Database, accessToken: string): Promise<string | undefined> {
+  const session = await db
+    .selectFrom('sessions')
+    .select('userId')
+    .where('accessHash', '=', hashToken(accessToken))
+    .where('accessExpiresAt', '>', new Date())
+    .executeTakeFirst();
+  return session?.userId;
+}
+
+export async function forgetExpiredSessions(db: Database): Promise<void> {
+  await db.deleteFrom('sessions').where('expiresAt', '<', new Date()).execute();
+}

@@ -1,0 +1,6 @@
+import { hash, randomBytes } from 'node:crypto';
+
+export const newToken = (): string => randomBytes(24).toString('base64url');
+
+/** Tokens are stored only as hashes, so that a copy of the database opens nothing. */
+export const hashToken = (token: string): string => hash('sha256', token, 'base64url');

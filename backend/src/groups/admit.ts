@@ -1,0 +1,31 @@
+import { AppError } from '@fairpenny/core/errors';
+import { LIMITS } from '@fairpenny/core/limits';
+import type { Member } from '@fairpenny/core/members';
+import { changesTo } from '@fairpenny/core/sync';
+import { scopesOf } from '../sync/queries';
+import type { Work } from '../sync/work';
+
+export async function assertRoomForMember(work: Work, scopeId: string): Promise<void> {
+  const members = await work.list('members', scopeId, { deleted: false });
+  if (members.length >= LIMITS.membersPerGroup)
+    throw new AppError('too_many_members', { limit: LIMITS.membersPerGroup });
+}
+
+export async function hasRoomForScope(work: Work, userId: string): Promise<boolean> {
+  const stored = (await scopesOf(work.db, userId)).filter((scope) => scope.kind !== 'user');
+  const joining = changesTo('members', work.changes).filter(({ after }) => after?.userId === userId);
+  return (
+    new Set([...stored.map(({ id }) => id), ...joining.map(({ scopeId }) => scopeId)]).size <
+    LIMITS.scopesPerUser
+  );
+}
+
+/** The place as it is once the user holds it. */
+export async function admit(work: Work, place: Member, userId: string): Promise<Member> {
+  const profile = await work.get('profiles', userId, userId);
+  if (!profile) throw new AppError('not_found');
+  if (!(await hasRoomForScope(work, userId)))
+    throw new AppError('too_many_scopes', { limit: LIMITS.scopesPerUser });
+  const inGroup = (await work.scope(place.scopeId))?.kind === 'group';
+  return { ...place, userId, formerUserId: null, joinedAt: work.now, iban: inGroup ? profile.iban : null };
+}

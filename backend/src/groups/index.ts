@@ -1,0 +1,4 @@
+import type { Domain } from '../services';
+import { groupRules } from './syncRules';
+
+export const groups: Domain = { syncRules: groupRules };

@@ -1,0 +1,68 @@
+import { AppError } from '@fairpenny/core/errors';
+import { balanceOf, totalsOf } from '@fairpenny/core/settling';
+import { changesTo, live } from '@fairpenny/core/sync';
+import type { Row } from '@fairpenny/core/tables';
+import { scopesOf } from '../sync/queries';
+import type { Effect, Guard, SyncRules } from '../sync/rules';
+import type { Work } from '../sync/work';
+import { admit, assertRoomForMember, hasRoomForScope } from './admit';
+import { assertOwner } from './owner';
+
+async function ledgerOf(work: Work, groupId: string): Promise<[Row<'expenses'>[], Row<'payments'>[]]> {
+  return [
+    await work.list('expenses', groupId, { deleted: false }),
+    await work.list('payments', groupId, { deleted: false }),
+  ];
+}
+
+const groups: Guard<'groups'> = async ({ work, row, previous, actorId }) => {
+  if (!previous) return row;
+  if (row.currency !== previous.currency && (await ledgerOf(work, row.id)).flat().length > 0)
+    throw new AppError('currency_fixed');
+  if (row.deleted === previous.deleted) return row;
+
+  await assertOwner(work, row.id, actorId);
+  if (row.deleted && totalsOf(...(await ledgerOf(work, row.id))).some((totals) => balanceOf(totals) !== 0)) {
+    throw new AppError('group_not_settled');
+  }
+  return row;
+};
+
+const households: Guard<'households'> = async ({ work, row, previous, actorId }) => {
+  if (previous && row.deleted !== previous.deleted) await assertOwner(work, row.id, actorId);
+  return row;
+};
+
+/** A user can be added by themselves, or by someone they already share a group or household with. */
+async function mayAdd(work: Work, scopeId: string, userId: string, actorId: string): Promise<boolean> {
+  if ((await work.list('members', scopeId, { userId })).length > 0) return false;
+  if (userId === actorId) return true;
+  const acquainted = (await scopesOf(work.db, actorId)).some((scope) => scope.userIds.includes(userId));
+  return acquainted && hasRoomForScope(work, userId);
+}
+
+/** A person who cannot be added becomes a placeholder, so that the expenses entered for them still count. */
+const members: Guard<'members'> = async ({ work, row, previous, actorId }) => {
+  if (live(row) && !live(previous)) await assertRoomForMember(work, row.scopeId);
+  if (previous || !row.userId) return row;
+  return (await mayAdd(work, row.scopeId, row.userId, actorId))
+    ? admit(work, row, row.userId)
+    : { ...row, userId: null };
+};
+
+/** Members carry their user's IBAN, so that the transfer QR works offline. */
+const copyIbans: Effect = async (work, changes) => {
+  for (const { before, after } of changesTo('profiles', changes)) {
+    if (!before || !after || before.iban === after.iban) continue;
+    const groupIds = (await scopesOf(work.db, after.id))
+      .filter(({ kind }) => kind === 'group')
+      .map(({ id }) => id);
+    await work.lock(groupIds);
+    for (const groupId of groupIds) {
+      const [place] = await work.list('members', groupId, { userId: after.id });
+      if (place) await work.put('members', { ...place, iban: after.iban });
+    }
+  }
+};
+
+export const groupRules: SyncRules = { guards: { groups, households, members }, effects: [copyIbans] };

@@ -1,0 +1,4 @@
+import type { Domain } from '../services';
+import { syncRoutes } from './routes';
+
+export const sync: Domain = { routes: syncRoutes };

@@ -1,0 +1,36 @@
+import { definitionOf, type ActivityKind, type Row, type TableName } from '../tables';
+
+export interface Happening {
+  id: string;
+  kind: ActivityKind;
+  table: TableName;
+  before?: Row;
+  after: Row;
+  /** Null when a rule or the server acted. */
+  actorId: string | null;
+  at: number;
+}
+
+function headlineOf(table: TableName, row: Row): Record<string, unknown> {
+  const fields = definitionOf(table).history?.headline ?? [];
+  return Object.fromEntries(fields.map((name) => [name, row[name]]));
+}
+
+/** The feed entry for something that happened to a row. With a `before`, it keeps both states whole. */
+export function activityFor({ id, kind, table, before, after, actorId, at }: Happening): Row<'activities'> {
+  return {
+    id,
+    scopeId: after.scopeId,
+    version: id,
+    deleted: false,
+    createdAt: at,
+    createdBy: actorId,
+    updatedAt: at,
+    updatedBy: null,
+    kind,
+    refTable: table,
+    refId: after.id,
+    before: before ? { ...before } : null,
+    after: before ? { ...after } : headlineOf(table, after),
+  };
+}

@@ -1,0 +1,5 @@
+export * from './applyChange';
+export * from './batches';
+export * from './content';
+export * from './history';
+export * from './rowChange';

@@ -5,12 +5,12 @@ import { findEntries, isRow, type Entry } from './layout/rows';
 import { labelledTables, unlabelledTables, type Table } from './layout/tables';
 import { buildLedger, type Ledger } from './ledger/ledger';
 import { valueOf } from './ledger/postings';
-import type { ReadOptions, Statement } from './statement';
-import { maxBy } from './tally';
+import type { BalanceCheck, ReadOptions, Statement, StatementRow } from './statement';
+import { maxBy, sumBy } from './tally';
 import { SCALE } from './text/amounts';
 import { findCurrency } from './text/currency';
 import { linesOf, type TextRun } from './text/lines';
-import { tokenize } from './text/tokens';
+import { tokenize, type TokenLine } from './text/tokens';
 import { joinWrappedDates } from './text/wrappedDates';
 import { currenciesOf } from './vocabulary/currencies';
 
@@ -24,37 +24,74 @@ function commonUnit(entries: readonly Entry[]): string | undefined {
   return maxBy(units, ([, group]) => group.length)?.[0];
 }
 
-/** A statement has one currency. A row printed in another would be imported as the wrong sum. */
-function isForeign(entry: Entry, currency: string | undefined): boolean {
-  const unit = isRow(entry) ? entry.movement.amount.unit : entry.amount.unit;
-  return unit !== undefined && currency !== undefined && !currenciesOf(unit).includes(currency);
+/** The currency of an entry that is printed in another than the statement's. */
+function foreignCurrency(entry: Entry, main: string | undefined): string | undefined {
+  const { unit } = isRow(entry) ? entry.movement.amount : entry.amount;
+  const candidates = currenciesOf(unit ?? '');
+  return main && !candidates.includes(main) ? candidates[0] : undefined;
 }
 
-function toStatement({ postings, bounds }: Ledger, likelyCurrency: string | undefined): Statement {
-  // Rather than round cents away, admit that this cannot be the currency.
-  const step = 10n ** BigInt(Math.max(0, SCALE - minorDigits(likelyCurrency ?? HUNDREDTHS)));
-  const currency = postings.every(({ magnitude }) => magnitude % step === 0n)
-    ? (likelyCurrency ?? null)
-    : null;
-  const minor = (value: bigint): number => toMinor(`${value}e-${SCALE}`, currency ?? HUNDREDTHS);
-  const rows = postings
+const inMinor = (value: bigint, currency: string | undefined): number =>
+  toMinor(`${value}e-${SCALE}`, currency ?? HUNDREDTHS);
+
+/** Whether the currency has enough decimals for every amount. */
+function fits({ postings }: Ledger, currency: string | undefined): boolean {
+  const step = 10n ** BigInt(Math.max(0, SCALE - minorDigits(currency ?? HUNDREDTHS)));
+  return postings.every(({ magnitude }) => magnitude % step === 0n);
+}
+
+const rowsOf = ({ postings }: Ledger, currency: string | undefined): StatementRow[] =>
+  postings
     .map((posting) => ({
       date: posting.date,
       description: posting.description,
-      amountMinor: minor(valueOf(posting)),
+      amountMinor: inMinor(valueOf(posting), currency),
     }))
     .filter((row) => row.amountMinor !== 0 && isWithinLimit(row.amountMinor));
-  if (!bounds) return { rows, currency, balanceCheck: null };
 
-  const [openingMinor, closingMinor] = [minor(bounds.opening), minor(bounds.closing)];
+function checkBalances(
+  { bounds }: Ledger,
+  rows: readonly StatementRow[],
+  currency: string | undefined,
+): BalanceCheck | null {
+  if (!bounds || rows.length === 0) return null;
+  const [openingMinor, closingMinor] = [inMinor(bounds.opening, currency), inMinor(bounds.closing, currency)];
+  if (!Number.isSafeInteger(openingMinor) || !Number.isSafeInteger(closingMinor)) return null;
   const reached = rows.reduce((sum, row) => sum + BigInt(row.amountMinor), BigInt(openingMinor));
-  const isExact = Number.isSafeInteger(openingMinor) && Number.isSafeInteger(closingMinor);
-  const addsUp = reached === BigInt(closingMinor);
-  return { rows, currency, balanceCheck: isExact ? { openingMinor, closingMinor, addsUp } : null };
+  return { openingMinor, closingMinor, addsUp: reached === BigInt(closingMinor) };
 }
 
-const addsUp = ({ rows, balanceCheck }: Statement): boolean =>
-  rows.length > 0 && balanceCheck?.addsUp === true;
+interface Reading extends Statement {
+  confirmed: number;
+}
+
+function read(entries: readonly Entry[], lines: readonly TokenLine[], main: string | undefined): Reading {
+  const byCurrency = groupBy(entries, (entry) => foreignCurrency(entry, main));
+  const ledger = buildLedger(byCurrency.get(undefined) ?? [], lines, main);
+  // Rather than round cents away, admit that this cannot be the currency.
+  const currency = fits(ledger, main) ? main : undefined;
+  const rows = rowsOf(ledger, currency);
+  const foreign = [...byCurrency].flatMap(([code, own]) =>
+    code ? { code, ...buildLedger(own, lines, main) } : [],
+  );
+  const foreignRows = foreign.flatMap((other) =>
+    rowsOf(other, other.code).map((row) => ({ ...row, currency: other.code })),
+  );
+  return {
+    rows: [...rows, ...foreignRows],
+    currency: currency ?? null,
+    balanceCheck: foreignRows.length > 0 ? null : checkBalances(ledger, rows, currency),
+    confirmed: sumBy([ledger, ...foreign], ({ confirmed }) => confirmed),
+  };
+}
+
+/** Labels are the better guide, unless those found do not match the rows or belong to some small table. */
+function beatsLabelled(unlabelled: Reading, labelled: Reading): boolean {
+  if (unlabelled.balanceCheck?.addsUp) return true;
+  if (unlabelled.confirmed > 2 * labelled.confirmed) return true;
+  // One date beside one figure is found in any letter.
+  return unlabelled.rows.length > Math.max(1, 3 * labelled.rows.length);
+}
 
 /** Reads a statement from each page's positioned text, by layout rules that hold across banks. */
 export function parseStatement(
@@ -62,23 +99,21 @@ export function parseStatement(
   { currency: assumed }: ReadOptions = {},
 ): Statement {
   const words = joinWrappedDates(pages.flatMap(linesOf));
-  const named = findCurrency(words, assumed);
-  const lines = tokenize(words, minorDigits(named ?? assumed ?? HUNDREDTHS));
+  const likely = findCurrency(words, assumed) ?? assumed;
+  const lines = tokenize(words, minorDigits(likely ?? HUNDREDTHS));
 
-  function read(tables: Table[]): Statement {
+  function readTables(tables: Table[]): Reading {
     const entries = findEntries(tables);
     const unit = commonUnit(entries);
-    const currency = unit ? findCurrency(words, assumed, unit) : named;
-    const domestic = entries.filter((entry) => !isForeign(entry, currency));
-    return toStatement(buildLedger(domestic, lines, currency ?? assumed), currency ?? assumed);
+    return read(entries, lines, unit ? findCurrency(words, assumed, unit) : likely);
   }
 
-  const labelled = read(labelledTables(lines, named));
-  if (addsUp(labelled)) return labelled;
-  // Labels are the better guide, unless those found belong to some small table beside the real one.
-  const unlabelled = read(unlabelledTables(lines));
-  const best =
-    addsUp(unlabelled) || unlabelled.rows.length > 3 * labelled.rows.length ? unlabelled : labelled;
-  if (best.rows.length === 0) throw new AppError('unsupported_statement');
-  return best;
+  let best = readTables(labelledTables(lines, likely));
+  if (!best.balanceCheck?.addsUp) {
+    const unlabelled = readTables(unlabelledTables(lines));
+    if (beatsLabelled(unlabelled, best)) best = unlabelled;
+  }
+  const { rows, currency, balanceCheck } = best;
+  if (rows.length === 0) throw new AppError('unsupported_statement');
+  return { rows, currency, balanceCheck };
 }

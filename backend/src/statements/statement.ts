@@ -4,6 +4,8 @@ export interface StatementRow {
   description: string;
   /** Money out is negative. */
   amountMinor: number;
+  /** Set only where it is not the statement's own, in a file with accounts in several currencies. */
+  currency?: string;
 }
 
 /** The printed balances, summed over the file's accounts. A debt is negative. */
@@ -17,6 +19,7 @@ export interface Statement {
   rows: StatementRow[];
   /** The currency whose minor units the amounts are in. When it is unknown, they are hundredths. */
   currency: string | null;
+  /** Null when the balances are not printed, or are in several currencies. */
   balanceCheck: BalanceCheck | null;
 }
 

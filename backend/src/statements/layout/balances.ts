@@ -69,7 +69,12 @@ export function balancesOn(fields: Fields, following: readonly Fields[]): Stated
   });
 
   const rest = labelOf(label);
-  const kind = ZERO.foundIn(rest) && balanceKindOf(rest);
-  if (kind) return [...balances, { kind, amount: { magnitude: 0n, bare: false } }];
+  const kind = balanceKindOf(rest);
+  if (kind && ZERO.foundIn(rest)) return [...balances, { kind, amount: { magnitude: 0n, bare: false } }];
+  // Where descriptions follow the amounts, so do these labels.
+  const figure = fields.balance ?? fields.movement;
+  if (kind && figure && isSummary(rest) && rest === labelOf(words)) {
+    return [{ kind, amount: signedBy(label, figure, fields) }];
+  }
   return [...balances, ...balancesBelow(label, fields, following)];
 }

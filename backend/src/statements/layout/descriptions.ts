@@ -14,6 +14,8 @@ export interface Extent {
 /** Later lines hold mandate and card numbers rather than who was paid. */
 const MAX_LINES = 3;
 const MAX_LINE_STEP = 2.1;
+/** A separate line this close to a row was printed over it. */
+const OVERPRINTED = 0.25;
 /** How much wider than the line spacing a gap must be to separate two rows. */
 const CLEAR_GAP = 1.15;
 
@@ -48,7 +50,11 @@ export function describe(lines: readonly Fields[], rows: readonly Extent[]): str
     const limit = starts[index + 1] ?? lines.length;
     let end = row.last + 1;
     while (end < limit && isLoose(lines[end]) && stepTo(lines, end) <= MAX_LINE_STEP) end++;
-    const texts = lines.slice(starts[index], end).map((fields) => textOf(fields.text));
+    const own = lines[row.last]?.line;
+    const texts = lines
+      .slice(starts[index], end)
+      .filter(({ line }) => line === own || Math.abs(drop(own, line)) > OVERPRINTED)
+      .map((fields) => textOf(fields.text));
     return texts.filter(Boolean).slice(0, MAX_LINES).join(' ').slice(0, LIMITS.descriptionLength).trim();
   });
 }

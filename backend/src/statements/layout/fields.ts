@@ -18,6 +18,8 @@ export interface Movement extends AmountToken {
   side?: 'in' | 'out';
   /** Whether it stands squarely under that column's label. */
   underLabel: boolean;
+  /** Whether the line also has an amount in the opposite direction, as a line of totals does. */
+  hasOpposite?: boolean;
 }
 
 /** What one line contributes to a row. */
@@ -50,6 +52,10 @@ function columnOf(line: TokenLine, token: AmountToken, columns: readonly Column[
     return before;
   return after && opens && !token.amount.bare && isWithin(after, REACH_LEFT) ? after : undefined;
 }
+
+/** A $ under a label that says CAD is Canadian. */
+const unitUnder = (printed: string | undefined, labelled: string | undefined): string | undefined =>
+  !printed || (labelled && currenciesOf(printed).includes(labelled)) ? labelled : printed;
 
 /** Rereads whatever stands in a date column as a date. */
 function withColumnDates(tokens: readonly Token[], columns: readonly Column[]): Token[] {
@@ -118,7 +124,7 @@ export function fieldsUnder(printed: TokenLine, columns: readonly Column[], curr
   const line = { ...printed, words: withColumnDates(printed.words, columns) };
   const figures = line.words.filter(isNumber).flatMap((token) => {
     const column = columnOf(line, token, columns);
-    const unit = token.amount.unit ?? column?.unit;
+    const unit = unitUnder(token.amount.unit, column?.unit);
     return column && (holdsMoney(column) || column.role === 'aside') ? [{ token, column, unit }] : [];
   });
   // Of a foreign amount and a billed one, the billed one is in the statement's currency, or comes last.
@@ -139,6 +145,7 @@ export function fieldsUnder(printed: TokenLine, columns: readonly Column[], curr
       amount: { ...billed.token.amount, unit: billed.unit, mark: billed.token.amount.mark ?? sign?.mark },
       side: billed.column.role === 'in' || billed.column.role === 'out' ? billed.column.role : undefined,
       underLabel: overlap(billed.column, billed.token) > 0,
+      hasOpposite: moved.some(({ column }) => column.role !== billed.column.role),
     },
     balance: figures.find(({ column }) => column.role === 'balance')?.token,
     text: withoutFiller(line.words.filter((token) => !used.has(token) && token.right < edge)),

@@ -36,6 +36,10 @@ function columnOf(cell: readonly Word[]): Column {
 
 /** Labels set so tightly that they read as one cell, such as "Debit Credit Balance". */
 function splitTight(cell: Word[]): Word[][] {
+  const afterUnit = cell.findIndex((word) => unitsIn([word]).length > 0) + 1;
+  const halves = [cell.slice(0, afterUnit), cell.slice(afterUnit)];
+  if (afterUnit > 1 && halves.map(columnOf).every(isKnown)) return halves;
+
   const roles = cell.map((word) => roleOf(fold(word.text)));
   const isList = !roles.includes('unknown') && new Set(roles).size === roles.length;
   const hasPair = /out,in|in,out|(in|out|amount),balance|^date,text/.test(roles.join());
@@ -43,9 +47,13 @@ function splitTight(cell: Word[]): Word[][] {
 }
 
 function labelsOn(line: TokenLine | undefined): Column[] {
-  if (!line || line.words.some((token) => isDate(token) || isMoney(token))) return [];
-  const cells = cellsOf(line.words);
-  return cells.some((cell) => cell.length > MAX_LABEL_WORDS) ? [] : cells.flatMap(splitTight).map(columnOf);
+  const all = cellsOf(line?.words ?? []);
+  // A box beside the table can put a caption and its figure on the same line.
+  const figureAt = all.findIndex((cell) => cell.some((token) => isDate(token) || isMoney(token)));
+  const cells = figureAt < 0 ? all : all.slice(0, Math.max(0, figureAt - 1));
+  if (cells.some((cell) => cell.length > MAX_LABEL_WORDS)) return [];
+  const labels = cells.flatMap(splitTight).map(columnOf);
+  return figureAt < 0 || labels[0]?.role === 'date' ? labels : [];
 }
 
 /** Adds a line above or below to the labels, unless it is a heading or the start of a description. */

@@ -1,6 +1,6 @@
 import { count, most, neighbours } from '../tally';
 import type { Amount } from '../text/amounts';
-import { drop, overlap } from '../text/lines';
+import { drop, overlap, startsCell } from '../text/lines';
 import type { DateToken } from '../text/tokens';
 import type { Section } from '../vocabulary/directions';
 import { balanceKindOf, hintsAtSummary, isSummary } from '../vocabulary/summaries';
@@ -50,12 +50,22 @@ function judge(row: Draft, fields: Fields, model: Draft | undefined, hasEnded: b
   const { size } = fields.line;
   const label = labelOf(fields.text);
   const isDated = row.first < row.last || fields.date !== undefined;
-  if (isSummary(label)) return { doubt: 'summary', included: isDated && row.balance !== undefined };
+  if (isSummary(label)) {
+    // With a date, a single word such as "Total" or "Transport" is more likely the name of a payment.
+    return {
+      doubt: 'summary',
+      included: !!fields.date && (row.balance !== undefined || !label.includes(' ')),
+    };
+  }
+  if (!isDated && row.movement.hasOpposite) return { doubt: 'summary', included: false };
   if (!isDated && hintsAtSummary(label)) return { doubt: 'summary', included: row.balance !== undefined };
-  if (!model || (isDated && !hasEnded)) return {};
+  if (!model) return {};
 
   const isInColumn =
     row.movement.side !== model.movement.side || isAligned(row.movement, model.movement, 1.5 * size);
+  const isInText = !startsCell(row.movement) && startsCell(model.movement) && !isInColumn;
+  if (isInText) return { doubt: 'stray', included: false };
+  if (isDated && !hasEnded) return {};
   if (isDated) {
     const fits = isInColumn && overlap(row.date, model.date) > 0;
     return { doubt: fits ? 'afterEnd' : 'stray', included: fits };

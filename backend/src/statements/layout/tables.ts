@@ -1,7 +1,10 @@
 import { chunk, groupBy } from '@fairpenny/core/collections';
+import { isCurrency } from '@fairpenny/core/money';
+import { unitsIn } from '../text/currency';
 import { cellsOf, drop, textOf } from '../text/lines';
 import { isMoney, type TokenLine } from '../text/tokens';
 import { CHEQUES } from '../vocabulary/columns';
+import { ACCOUNT_TITLE } from '../vocabulary/currencies';
 import { sectionOf, type Section } from '../vocabulary/directions';
 import { fold } from '../vocabulary/phrases';
 import { fieldsUnder, type Fields } from './fields';
@@ -22,6 +25,7 @@ interface Block {
 
 /** How many lines of notes may stand between a heading and its column labels. */
 const HEADING_REACH = 4;
+const TITLE_REACH = 2;
 
 const rolesOf = (columns: readonly Column[]): string => columns.map(({ role }) => role).join();
 const hasRow = ({ words }: TokenLine): boolean => words.some(isMoney) && words.some((token) => token.date);
@@ -33,6 +37,14 @@ function headingOn(line: TokenLine, above: TokenLine | undefined, margin: number
   const step = drop(above, line);
   const standsOut = (cell[0]?.left ?? 0) < margin + line.size || (step > 2.2 && step < Infinity);
   return standsOut ? sectionOf(fold(textOf(cell).replace(/\(.*/, ''))) : null;
+}
+
+/** The currency in a title such as "USD savings account". */
+function accountCurrency(above: readonly TokenLine[]): string | undefined {
+  const titles = above.filter(
+    ({ words }) => words.length <= 8 && !words.some(isMoney) && ACCOUNT_TITLE.foundIn(fold(textOf(words))),
+  );
+  return titles.flatMap(({ words }) => unitsIn(words)).findLast(isCurrency);
 }
 
 function blocksOf(lines: readonly TokenLine[], useLabels: boolean): Block[] {
@@ -51,6 +63,10 @@ function blocksOf(lines: readonly TokenLine[], useLabels: boolean): Block[] {
     if (header) {
       const isUnderHeading = block.lines.length <= HEADING_REACH && !block.lines.some(hasRow);
       const continues = rolesOf(header.columns) === rolesOf(block.columns) && lastRow?.page !== line.page;
+      const unit = accountCurrency(block.lines.slice(-TITLE_REACH));
+      for (const [at, column] of header.columns.entries()) {
+        if (holdsMoney(column)) column.unit ??= unit ?? (continues ? block.columns[at]?.unit : undefined);
+      }
       open(isUnderHeading || continues ? block.section : undefined, header.columns);
       index = header.end - 1;
       continue;

@@ -24,7 +24,10 @@ const datesOn = ({ words }: TokenLine): DateToken[] =>
 
 /** Amounts in cells of their own, or else those that end the line. */
 function figuresOn({ words }: TokenLine): AmountToken[] {
-  const tail = words.findLastIndex((token) => !isMoney(token)) + 1;
+  const last = words.findLastIndex(isMoney);
+  const first = words.findLastIndex((token, index) => index < last && !isMoney(token)) + 1;
+  // A branch code or a value date may follow them.
+  const tail = words.slice(last + 1).every((token) => token.amount ?? token.date) ? first : words.length;
   const apart = words.findIndex(
     (token, index) => isMoney(token) && startsCell(token) && (index >= tail || startsCell(words[index + 1])),
   );
@@ -56,9 +59,13 @@ function findSides(amounts: AmountToken[]): (amount: Span) => Movement['side'] {
 
 /** Learns the columns from the rows themselves, for statements whose labels are missing or unknown. */
 export function unlabelledReader(lines: readonly TokenLine[]): (line: TokenLine) => Fields {
-  const rows = lines
+  const dated = lines.filter((line) => datesOn(line).length > 0 && line.words.some(isMoney));
+  const datesLead = most(dated, ({ words }) => words[0]?.date);
+  const rowDates = (line: TokenLine): DateToken[] => (datesLead && !line.words[0]?.date ? [] : datesOn(line));
+  const rows = dated
     .filter(
-      (line) => datesOn(line).length > 0 && !isSummary(fold(textOf(line.words.filter((word) => !word.date)))),
+      (line) =>
+        rowDates(line).length > 0 && !isSummary(fold(textOf(line.words.filter((word) => !word.date)))),
     )
     .map(figuresOn)
     .filter((figures) => figures.length > 0);
@@ -76,9 +83,11 @@ export function unlabelledReader(lines: readonly TokenLine[]): (line: TokenLine)
   const sideOf = findSides(rows.flatMap((figures) => split(figures).moved ?? []));
 
   return (line) => {
-    const [dates, figures] = [datesOn(line), figuresOn(line)];
+    const [dates, figures] = [rowDates(line), figuresOn(line)];
     const { moved, balance } = split(figures);
-    const sign = moved && detachedMark(line, moved, []);
+    const detached = moved && detachedMark(line, moved, []);
+    // A lone dash may only fill an empty column, and a balance tells the direction more surely.
+    const sign = balance && detached?.mark === 'minus' ? undefined : detached;
     const used = new Set<Token | undefined>([...dates, ...figures, sign?.token]);
     const text = withoutFiller(line.words.filter((token) => !used.has(token)));
     // With no label to vouch for them, figures without words are a summary.

@@ -45,7 +45,9 @@ function possibleBounds(account: Run, announced: readonly bigint[], isLast: bool
     ...balancesOf(own, 'opening'),
     ...balancesOf(before, 'carried', 'plain'),
   ];
-  const running = postings.findLast((posting) => posting.included)?.balance;
+  // A lone "balance" above the rows is as often today's as the opening one, so it proves nothing.
+  const isOpeningNamed = openings.length > balancesOf(before, 'plain').length;
+  const running = isOpeningNamed ? postings.findLast((posting) => posting.included)?.balance : undefined;
   const stated = [...balancesOf(own, 'closing'), ...announced, ...balancesOf(own, 'plain')];
   // At the end, a carry-over or a running balance must not stand in for a closing balance that disagrees.
   const interim = [...balancesOf(own, 'carried'), ...(running === undefined ? [] : [running])];

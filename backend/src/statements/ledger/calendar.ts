@@ -1,6 +1,7 @@
 import { unique } from '@fairpenny/core/collections';
 import { count, maxBy, most, neighbours, sumBy } from '../tally';
 import type { DateParts, PrintedDate } from '../text/dates';
+import { cellsOf } from '../text/lines';
 import { isDate, type TokenLine } from '../text/tokens';
 import { monthNamed } from '../vocabulary/months';
 
@@ -11,6 +12,8 @@ type Period = readonly [number, number];
 const DAY_MS = 86_400_000;
 /** A purchase may be dated some days before the statement that bills it. */
 const PERIOD_SLACK = 20;
+/** A statement is issued within about this many days of its last row. */
+const ISSUE_DELAY = 45;
 
 const dayNumber = ({ day, month }: DateParts, year: number): number =>
   Date.UTC(year, month - 1, day) / DAY_MS;
@@ -73,7 +76,9 @@ function printedPeriods(lines: readonly TokenLine[], order: Order): Period[] {
   );
 }
 
-/** The days that the statement names with a year; failing those, the end of each year that it names. */
+const isProse = ({ words }: TokenLine): boolean => cellsOf(words).some((cell) => cell.length > 14);
+
+/** The days that the lines name with a year, and the years that they name alone. */
 function anchorsOf(lines: readonly TokenLine[], order: Order): { days: number[]; years: number[] } {
   const days: number[] = [];
   const years: number[] = [];
@@ -106,9 +111,13 @@ function inferYears(
     return { year, day: previous };
   });
   const [from, to] = periodOf(unrolled.map(({ day }) => day));
-  const { days, years } = anchorsOf(lines, order);
-  const support = (period: Period): number =>
-    sumBy(days, (day) => 1 / (1 + (distance(day, period) / 30) ** 2));
+  const outsideProse = anchorsOf(
+    lines.filter((line) => !isProse(line)),
+    order,
+  );
+  const { days, years } = outsideProse.days.length > 0 ? outsideProse : anchorsOf(lines, order);
+  const support = ([first, last]: Period): number =>
+    sumBy(days, (day) => 1 / (1 + (distance(day, [first, last + ISSUE_DELAY]) / 30) ** 2));
 
   const periods = printedPeriods(lines, order)
     .slice(0, 50)
@@ -116,13 +125,14 @@ function inferYears(
       rows.every((row) => distance(dayNumber(row, nearestYear(row, period)), period) <= PERIOD_SLACK),
     );
   const period = maxBy(periods, support);
-  if (period) return rows.map((row) => nearestYear(row, period));
 
   const shifts = unique(days.flatMap((day) => [0, -1, 1].map((step) => yearOf(day) + step - yearOf(to))));
   const named = maxBy(unique(years), (year) => count(years, (other) => other === year));
+  const supportAt = (shift: number): number => support([from + shift * 365.25, to + shift * 365.25]);
   const shift =
-    maxBy(shifts, (by) => support([from + by * 365.25, to + by * 365.25])) ??
-    (named ? named - yearOf(to) : Math.floor((now / DAY_MS + 2 - to) / 365.25));
+    maxBy(shifts, supportAt) ?? (named ? named - yearOf(to) : Math.floor((now / DAY_MS + 2 - to) / 365.25));
+  // A period in the small print may fit the rows and yet belong to another year.
+  if (period && support(period) >= 0.8 * supportAt(shift)) return rows.map((row) => nearestYear(row, period));
   return unrolled.map(({ year }) => year + shift);
 }
 

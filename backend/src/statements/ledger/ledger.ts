@@ -10,6 +10,8 @@ export interface Ledger {
   /** In printed order. */
   postings: Posting[];
   bounds: Bounds | null;
+  /** How many of the rows the running balances bear out. */
+  confirmed: number;
 }
 
 /** Dates and signs the printed rows, then lets the balances correct whatever was uncertain. */
@@ -40,7 +42,7 @@ export function buildLedger(
   if (runsBackwards(oldestFirst.filter(isPosting))) {
     for (const item of items) if (item.balance) item.balance = -item.balance;
   }
-  settleRunningBalances(oldestFirst);
+  const confirmed = settleRunningBalances(oldestFirst);
   const bounds = settleAccounts(oldestFirst);
-  return { postings: postings.filter((posting) => posting.included), bounds };
+  return { postings: postings.filter((posting) => posting.included), bounds, confirmed };
 }

@@ -27,8 +27,9 @@ export function runsBackwards(oldestFirst: readonly Posting[]): boolean {
   );
 }
 
-/** Settles the rows between each running balance and the next. Rows that add up are no longer in doubt. */
-export function settleRunningBalances(oldestFirst: readonly LedgerItem[]): void {
+/** Settles the rows between each running balance and the next, and counts the rows that this confirms. */
+export function settleRunningBalances(oldestFirst: readonly LedgerItem[]): number {
+  let confirmed = 0;
   let starts: bigint[] = [];
   let span: Posting[] = [];
   for (const item of oldestFirst) {
@@ -43,7 +44,9 @@ export function settleRunningBalances(oldestFirst: readonly LedgerItem[]): void 
     if (balance === undefined) continue;
     if (starts.some((start) => settle(span, balance - start))) {
       for (const posting of span) Object.assign(posting, { basis: 'printed', doubt: undefined });
+      confirmed += count(span, (posting) => posting.included);
     }
     [starts, span] = [[balance], []];
   }
+  return confirmed;
 }

@@ -48,7 +48,11 @@ export function directionReader(
   rows: readonly PrintedRow[],
   asDebt: boolean,
 ): (row: PrintedRow) => Direction {
-  const meansOut = (mark: Mark): boolean => mark === 'debit' || mark === (asDebt ? 'plus' : 'minus');
+  // Where a card's spending is left plain, a plus marks a repayment.
+  const plusIsOut =
+    asDebt && count(rows, (row) => markOf(row) === 'plus') > count(rows, (row) => !markOf(row));
+  const meansOut = (mark: Mark): boolean =>
+    ({ debit: true, credit: false, minus: !asDebt, plus: plusIsOut })[mark];
   const marksIn = (group: readonly PrintedRow[]): Mark[] =>
     group.flatMap((row) => (row.movement.side ? [] : (markOf(row) ?? [])));
   const marks = marksIn(rows);

@@ -36,6 +36,8 @@ export const markOf = (text: string): Mark | undefined =>
 
 const WHOLE = /^(?:0|[1-9]\d{0,12}|[1-9]\d{0,2}(?:[.,'’ ]\d{3}){1,4}|[1-9]\d?(?:,\d\d){1,4},\d{3})$/;
 const AROUND_DIGITS = /^(\D{0,6}?)((?:\d[\d.,'’ ]*|(?<!\p{L})[.,]\d)?\d)(\D{0,8})$/u;
+/** Fonts older than a currency's sign, such as the rupee's, draw it in the place of one of these. */
+const STRAY_SYMBOL = /^[C`](?=$|[\d,]+\.\d\d$)/;
 /** How far a sign may stand from its number, in font sizes. */
 const MARK_REACH = 2;
 
@@ -53,7 +55,7 @@ function parseNumber(text: string, style: NumberStyle): Amount | null {
 function parseAffix(text: string): Pick<Amount, 'mark' | 'unit'> | null {
   const mark = markOf(text);
   if (mark) return { mark };
-  const unit = text.replace(/[-+()*=⧫]/g, '');
+  const unit = text.replace(/[-+()*=⧫¤]/g, '');
   if (unit && unit !== 'R' && currenciesOf(unit).length === 0) return null;
   return { mark: markOf(/[-+()]/.exec(text)?.[0] ?? ''), unit: unit === 'R' ? 'ZAR' : unit || undefined };
 }
@@ -77,6 +79,8 @@ const isPrefix = (text: string): boolean =>
 /** Whether a word belongs to the number before it rather than to what follows. */
 function trails(word: Word, next: Word | undefined): boolean {
   if (word.gap > MARK_REACH) return false;
+  // A dash midway between two figures fills an empty column.
+  if (word.text === '-' && next && startsCell(word) && next.gap < 2 * word.gap) return false;
   if (!next || startsCell(next)) return true;
   return !startsCell(word) && (!markOf(word.text) || /\d/.test(next.text) || isPrefix(next.text));
 }
@@ -87,7 +91,7 @@ export function amountAt(
   start: number,
   style: NumberStyle,
 ): { amount: Amount; end: number } | null {
-  const textAt = (index: number): string => words[index]?.text ?? '';
+  const textAt = (index: number): string => (words[index]?.text ?? '').replace(STRAY_SYMBOL, '¤');
   let end = start;
   while (end < start + 2 && isPrefix(textAt(end)) && !startsCell(words[end + 1])) end++;
   const prefixes = words.slice(start, end).map((word) => word.text);
@@ -101,6 +105,10 @@ export function amountAt(
   ) {
     text += ` ${textAt(end++)}`;
   }
+
+  // Loose kerning can open a blank before the decimal mark.
+  if (!startsCell(words[end]) && /\d$/.test(text) && /^[.,]\d\d(?!\d)/.test(textAt(end)))
+    text += textAt(end++);
 
   const parts = text.length <= 40 ? AROUND_DIGITS.exec(text.replace(/(?<=\d)([.,])-{1,2}$/, '$100')) : null;
   const [, before = '', digits = '', after = ''] = parts ?? [];

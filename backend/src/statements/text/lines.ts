@@ -75,14 +75,25 @@ const isLevel = (a: Stroke, b: Stroke | TextRun): boolean =>
 const widthOf = (text: string): number =>
   sumBy([...text], (letter) => (/[\s.,:'/ijlI]/.test(letter) ? 0.5 : 1));
 
+/** Blanks, dot leaders, ruled lines, and the end of a date that runs into the next column. */
+const WORD_BREAK = /(\s+|[._]{3,}|\||(?<=\d\d[./]\d\d[./]20\d\d)(?=\p{L}{2}|\d\d[./]))/u;
+const LETTER_SPACED = /^\S( \S){3,}$/;
+
+function plainText(printed: string): string {
+  const text = printed
+    .normalize('NFKC')
+    .replace(/[\p{Cc}\p{Co}]/gu, ' ')
+    .replace(/[‐-―−\u00ad]/g, '-');
+  return LETTER_SPACED.test(text) ? text.replaceAll(' ', '') : text;
+}
+
 function wordsOf({ runs, size }: Stroke): Word[] {
   const words: Word[] = [];
   for (const run of runs) {
-    const text = run.text.normalize('NFKC').replace(/[‐-―−\u00ad]/g, '-');
+    const text = plainText(run.text);
     const scale = (run.right - run.left) / widthOf(text);
     let right = run.left;
-    // Dot leaders are blanks too.
-    text.split(/(\s+|[._]{3,})/).forEach((piece, index) => {
+    text.split(WORD_BREAK).forEach((piece, index) => {
       const left = right;
       right += widthOf(piece) * scale;
       if (index % 2 === 1 || !piece) return;

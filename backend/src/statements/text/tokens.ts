@@ -1,6 +1,7 @@
-import { amountAt, type Amount, type NumberStyle } from './amounts';
+import { neighbours } from '../tally';
+import { amountAt, markOf, type Amount, type NumberStyle } from './amounts';
 import { dateAt, type PrintedDate } from './dates';
-import { cellsOf, joinWords, textOf, type Line, type Word } from './lines';
+import { cellsOf, drop, joinWords, overlap, textOf, type Line, type Word } from './lines';
 
 /** A word, or several that make one date or one amount. */
 export interface Token extends Word {
@@ -49,8 +50,22 @@ function tokensOf(words: readonly Word[], style: NumberStyle): Token[] {
   return tokens;
 }
 
+/** A narrow column pushes the CR or DR on to the next line. */
+function liftMarks(upper: TokenLine, lower: TokenLine): void {
+  if (drop(upper, lower) > 1.7) return;
+  for (const [word, ...rest] of cellsOf(lower.words)) {
+    if (!word || rest.length > 0 || !/^(cr|dr)$/i.test(word.text)) continue;
+    const figure = upper.words.filter(isMoney).find((token) => overlap(token, word) > 0);
+    if (!figure) continue;
+    figure.amount.mark = markOf(word.text);
+    lower.words = lower.words.filter((other) => other !== word);
+  }
+}
+
 /** Finds the dates and amounts on every line, in the number style of the statement as a whole. */
 export function tokenize(lines: readonly Line[], currencyDigits: number): TokenLine[] {
   const style = numberStyleOf(lines, currencyDigits);
-  return lines.map((line) => ({ ...line, words: tokensOf(line.words, style) }));
+  const tokenLines = lines.map((line) => ({ ...line, words: tokensOf(line.words, style) }));
+  for (const [upper, lower] of neighbours(tokenLines)) liftMarks(upper, lower);
+  return tokenLines;
 }

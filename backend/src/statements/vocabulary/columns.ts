@@ -18,7 +18,7 @@ const TEXT =
   descriere, detalii, megnevezés, описание, περιγραφή, 摘要, 内容, 적요, 내용`);
 
 const ASIDE =
-  phrases(`foreign, original*, orig, rate, fee, fees, limit, due, minimum, points, reward*, cashback,
+  phrases(`foreign, original*, orig, rate, fee, fees, limit*, due, minimum, points, reward*, cashback,
   daily cash, vat, tax, quantity, fremdwährung*, kurs, gebühr*, origine, cours, cambio, comisión, koers,
   vreemde, utl*`);
 
@@ -51,7 +51,7 @@ const VALUE = phrases('value, valor, valeur, valuta, wert, buchung, total');
 
 const MINOR_TEXT = phrases(`transaction*, activity, type, category, ref, reference, number, no, check, cheque,
   chq, name, item, opération*, operación, operazion*, movim*, lançamento*, transaktion*, transactie*, art,
-  referen*, naam`);
+  referen*, naam, estabelecimento, currency, ccy, währung, devise, moneda, divisa, account, status, time`);
 
 const BY_PRECEDENCE: [Role, Phrases][] = [
   ['date', DATE],

@@ -64,12 +64,18 @@ export const HOMELANDS: [string, Phrases][] = Object.entries({
   SEK: 'sverige, kontoutdrag, belopp',
   ISK: 'kennitala',
   JPY: '残高',
-  CNY: '人民币, 余额',
+  CNY: '人民币',
+  MYR: 'malaysia, pidm',
+  ZAR: 'south africa',
 }).map(([code, list]) => [code, phrases(list)]);
 
 export const CURRENCY_LABEL =
   phrases(`currency, währung, kontowährung, devise, monnaie, moneda, divisa, moeda,
   valuta, waluta, měna`);
+
+export const ACCOUNT_TITLE = phrases(
+  'account, statement, savings, konto, compte, cuenta, conto, conta, rekening',
+);
 
 export const EXCHANGE =
   phrases(`foreign, original*, exchange, rate, conversion, non sterling, fremdwährung*, kurs,

@@ -10,6 +10,7 @@ const OPENING = `opening balance, beginning balance, starting balance, start bal
   počáteční zůstatek, nyitó egyenleg, sold inițial, saldo awal, 前月残高, 期初余额, 上期結餘`;
 
 const CLOSING = `closing balance, ending balance, end balance, new balance, final balance, statement balance,
+  outstanding balance, total amount due, total desta fatura, total a pagar, importe a pagar, rechnungsbetrag,
   neuer kontostand, neuer saldo, endsaldo, schlusssaldo, endbestand, nouveau solde, solde final,
   solde de clôture, solde de fermeture, saldo final, saldo actual, nuevo saldo, saldo atual, saldo finale,
   nuovo saldo, eindsaldo, nieuw saldo, utgående saldo, ny saldo, nytt saldo, slutsaldo, ultimosaldo, loppusaldo,

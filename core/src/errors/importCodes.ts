@@ -31,6 +31,7 @@ export const IMPORT_ERRORS = {
     'Line {{line}} has more cells than the table has columns. Put quotation marks around any value that holds the separator.',
   ],
   import_bad_date: [422, 'Line {{line}}: "{{value}}" cannot be read as a date. Write it like 2026-01-31.'],
+  import_no_date: [422, 'Line {{line}} has no date.'],
   import_bad_amount: [422, 'Line {{line}}: "{{value}}" cannot be read as an amount.'],
   import_no_amount: [422, 'Line {{line}} has no amount.'],
   import_too_precise: [422, 'Line {{line}}: "{{value}}" has more decimals than its currency.'],

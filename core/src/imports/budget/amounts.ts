@@ -58,7 +58,13 @@ function findSignColumn(
       sample.length;
 
   const labelled = layout.sign ?? columnsFor('sign', labels)[0];
-  if (labelled !== undefined && !lines.some(isNegative)) return labelled;
+  // Beside unsigned amounts, a type column that ever says debit or credit has to give every row's direction.
+  const binding =
+    labelled ??
+    columnsFor('type', labels).find((column) =>
+      sample.some((line) => /^(debit|credit)$/i.test(cellAt(line, column))),
+    );
+  if (binding !== undefined && !lines.some(isNegative)) return binding;
   const candidates = labelled === undefined ? [...Array(width).keys()].filter(holdsDirections) : [labelled];
   return candidates.find((column) => 2 * outRows(column).filter(isNegative).length < outRows(column).length);
 }
@@ -93,17 +99,18 @@ export function moneyReader(
   const readAmount =
     layout.amount === undefined ? twoColumnReader(layout, numbers) : oneColumnReader(table, layout, numbers);
 
+  // Beside "Amount (EUR)", a currency column is about the original, foreign amount.
   function currencyOf(line: Line): string {
-    if (cellAt(line, layout.currency)) return readCurrency(line, layout.currency);
-    const named = columns.map(
-      (column) => numbers.figure(line, column)?.currency ?? table.labels[column]?.currency,
-    );
-    return named.find(Boolean) ?? options.currency;
+    for (const column of columns) {
+      const named = numbers.figure(line, column)?.currency ?? table.labels[column]?.currency;
+      if (named) return named;
+    }
+    return cellAt(line, layout.currency) ? readCurrency(line, layout.currency) : options.currency;
   }
 
   return (line) => {
     const currency = currencyOf(line);
-    const feeMinor = isBlank(line, layout.fee) ? 0 : numbers.minor(line, layout.fee, currency);
+    const feeMinor = isBlank(line, layout.fee) ? 0 : Math.abs(numbers.minor(line, layout.fee, currency));
     return { amountMinor: readAmount(line, currency), currency, feeMinor };
   };
 }

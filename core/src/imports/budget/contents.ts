@@ -43,13 +43,13 @@ export class Contents {
   }
 
   currencies(): number[] {
-    return this.where((cells) => cells.every(isCurrency));
+    return this.columns.flatMap((cells, column) => (mostly(cells, isCurrency) ? [column] : []));
   }
 
   /** Columns of short codes, such as transaction types, count only where there is no other text. */
   texts(): number[] {
     const texts = this.where((cells) => mostly(cells, (cell) => isText(cell) && !directionOf(cell)));
-    const codes = this.where((cells) => cells.every((cell) => /^[A-Z]{1,4}$/.test(cell)));
+    const codes = this.where((cells) => mostly(cells, (cell) => /^[A-Z]{1,3}$/.test(cell)));
     const prose = texts.filter((column) => !codes.includes(column));
     return prose.length > 0 ? prose : texts.filter((column) => !this.currencies().includes(column));
   }

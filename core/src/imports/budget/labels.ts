@@ -42,7 +42,7 @@ const LABELS = {
   category: `category, category name, Kategorie, catégorie, categoría, kategoria, kategori, luokka, κατηγορία,
     категория`,
   state: 'state, status, statut, état, estado, stato',
-  type: 'type',
+  type: 'type, transaction type',
   account: 'account',
 };
 

@@ -43,17 +43,16 @@ export function findLayout(table: Table, currency: string, answer?: BudgetColumn
   // "Valuta" is the currency in some languages, and the value date in others.
   const namedCurrencies = inUse('currency').filter((column) => !contents.hasDigits(column));
 
-  function withExtras(columns: Omit<BudgetColumns, 'description'>, descriptions: number[]): Layout {
-    const [money = 0] = moneyColumns(columns);
-    const beside = contents.currencies().find((column) => Math.abs(column - money) === 1);
+  function withExtras(columns: Omit<Layout, 'descriptions'>, descriptions: number[]): Layout {
+    const isBesideMoney = (column: number): boolean =>
+      !descriptions.includes(column) && moneyColumns(columns).some((money) => Math.abs(column - money) === 1);
+    // Where the amount's label is known, so is its currency's. Any other is that of a foreign amount.
+    const unlabelled = named('amount').length > 0 ? undefined : contents.currencies().find(isBesideMoney);
     return {
       ...columns,
       descriptions,
       category: columns.category ?? named('category')[0],
-      currency:
-        columns.currency ?? namedCurrencies[0] ?? (descriptions.includes(beside ?? -1) ? undefined : beside),
-      payer: answer ? undefined : named('payer')[0],
-      fee: named('fee').find((column) => column !== money),
+      currency: columns.currency ?? namedCurrencies[0] ?? unlabelled,
     };
   }
 
@@ -84,5 +83,5 @@ export function findLayout(table: Table, currency: string, answer?: BudgetColumn
     const likelyMoney = oneSided ? { moneyOut, moneyIn } : money;
     throw askForColumns(table, { date, description: descriptions[0], ...likelyMoney });
   }
-  return withExtras({ date, ...money }, descriptions);
+  return withExtras({ date, ...money, payer: named('payer')[0], fee: named('fee')[0] }, descriptions);
 }

@@ -4,10 +4,16 @@ import { isDate } from '../values/dateText';
 import { keyOf, keysOf, remembering, tidyText } from '../values/text';
 import { columnsFor } from './labels';
 import { moneyColumns, type Layout } from './layout';
-import type { Table } from './table';
+import { isKnownHeader, type Table } from './table';
 
-const TOTAL =
-  /^(((sub|grand|opening|closing|starting|ending|beginning|account)?(totals?|balance)|sum|totale|totaal|razem)$|summe|gesamt|(anfangs|end|schluss)?saldo|(nouveau|ancien)?solde|(alter|neuer)?kontostand)/;
+const TOTALS = keysOf(
+  `total, totals, subtotal, grand total, sum, balance, opening balance, closing balance, beginning balance,
+  ending balance, Summe, Gesamt, Gesamtsumme, Saldo, Anfangssaldo, Endsaldo, Kontostand, alter Kontostand,
+  neuer Kontostand, solde, ancien solde, nouveau solde, saldo inicial, saldo final, saldo iniziale, saldo finale,
+  totale, totaal, razem, summa`,
+);
+// As in "Balance as of 31/01/2026".
+const AS_OF = /( (as of|on|at|am|vom|per|au|al))? \d[^]*/i;
 const CANCELLED = keysOf(
   'reverted, declined, failed, cancelled, canceled, rejected, storniert, abgelehnt, annulé, refusé, rechazado, annullato',
 );
@@ -39,10 +45,11 @@ export function skipReader(table: Table, layout: Layout): (line: Line) => Skippe
     // Actual lists a split as a whole, with no amount, and then its parts.
     if (/[1-9]/.test(cellAt(line, splitAmount)) && amountMatches(line, /^0([.,]0+)?$/)) return 'splitParent';
 
-    const [dated, hasAmount] = [isDated(cellAt(line, layout.date)), amountMatches(line, /\d/)];
-    if (dated && hasAmount) return null;
-    if (line.cells.some((cell) => TOTAL.test(keyOf(cell)))) return 'total';
-    return hasAmount || line.cells.some(isDated) ? null : 'note';
+    if (isDated(cellAt(line, layout.date)) && amountMatches(line, /./)) return null;
+    // The same header again is harmless. Under another one, the columns would mean something else.
+    if (isKnownHeader(line.cells)) return line.cells.join() === table.header?.cells.join() ? 'note' : null;
+    if (line.cells.some((cell) => TOTALS.includes(keyOf(cell.replace(AS_OF, ''))))) return 'total';
+    return amountMatches(line, /\d/) || line.cells.some(isDated) ? null : 'note';
   };
 }
 

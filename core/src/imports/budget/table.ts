@@ -22,6 +22,17 @@ const isValue = (cell: string): boolean => isDate(cell) || isFigure(cell);
 const isWide = (line: Line): boolean => filledCells(line).length > 2;
 const isRow = ({ cells }: Line): boolean => cells.some(isDate) && cells.filter(isValue).length > 1;
 
+// A first row with a damaged date or amount must not pass for a title.
+const mayBeRow = (line: Line): boolean => isRow(line) || (isWide(line) && line.cells.some(isValue));
+
+/** Words above a row, with no row of the same kind further up. */
+function isUnknownHeader(top: Line[], index: number): boolean {
+  const [line, next] = top.slice(index);
+  if (!line || !next || !isWide(line) || line.cells.some(isValue) || !mayBeRow(next)) return false;
+  const width = Math.min(filledCells(line).length, filledCells(next).length);
+  return !top.slice(0, index).some((above) => isRow(above) && filledCells(above).length >= width);
+}
+
 function tableOf(header: Line | undefined, lines: Line[]): Table {
   return {
     header: header ?? null,
@@ -38,8 +49,7 @@ export function findTable(lines: Line[]): Table {
   if (known >= 0) return tableOf(top[known], lines.slice(known + 1));
 
   if (!top.some(isRow)) throw new AppError('import_not_csv');
-  // A first row with a damaged date or amount is still a row, and must not pass for a title or the header.
-  const start = top.findIndex((line) => isRow(line) || (isWide(line) && line.cells.some(isValue)));
-  const above = top[start - 1];
-  return tableOf(above && isWide(above) ? above : undefined, lines.slice(start));
+  const header = top.findIndex((_, index) => isUnknownHeader(top, index));
+  if (header >= 0) return tableOf(top[header], lines.slice(header + 1));
+  return tableOf(undefined, lines.slice(top.findIndex(mayBeRow)));
 }

@@ -7,6 +7,7 @@ import { readLines } from '../sheet/readLines';
 import { currencyNamed, readCurrency } from '../values/currencies';
 import { readDateColumn } from '../values/dates';
 import { isDate } from '../values/dateText';
+import { isFigure } from '../values/figures';
 import { NumberColumns } from '../values/numbers';
 import { keyOf } from '../values/text';
 
@@ -83,7 +84,7 @@ export async function readRatesFile(bytes: Uint8Array): Promise<FileRate[]> {
   const header = top.find((line) => isHeader(line.cells));
   const start = header
     ? top.indexOf(header) + 1
-    : top.findIndex((line) => isDate(cellAt(line, 0)) || currencyNamed(cellAt(line, 2)));
+    : top.findIndex((line) => isDate(cellAt(line, 0)) || isFigure(cellAt(line, 3)));
   if (start < 0) throw new AppError('import_not_rates');
 
   const names = header?.cells.map(keyOf) ?? PLAIN_COLUMNS;

@@ -3,7 +3,7 @@ import iconv from 'iconv-lite/web';
 import { AppError } from '../../errors';
 
 // chardet takes seconds over a large file, so it gets a sample. Plain ASCII would tell it nothing.
-const SAMPLE_BYTES = 16 * 1024;
+const SAMPLE_BYTES = 4096;
 
 export function decode(bytes: Uint8Array): string {
   const offset = Math.max(

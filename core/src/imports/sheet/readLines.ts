@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 import { AppError } from '../../errors';
 import { LIMITS } from '../../limits';
+import { isDate } from '../values/dateText';
 import { decode } from './decode';
 import { PREAMBLE_LINES, tooManyRows, type Line } from './lines';
 import { unpack } from './unpack';
@@ -11,6 +12,7 @@ type Recogniser = (cells: string[]) => boolean;
 // The comma comes last, since texts and amounts hold commas whatever the separator is.
 const SEPARATORS = ['\t', ';', '|', ','];
 const LONGEST_LINE = 100_000;
+const MOST_COLUMNS = 300;
 // Blank lines and line breaks inside cells are not rows, but there is an end to those too.
 const LINES_PER_ROW = 5;
 
@@ -29,9 +31,15 @@ function chooseSeparator(text: string, recognises: Recogniser): string {
   const start = text.slice(0, LONGEST_LINE);
   const trials = SEPARATORS.map((delimiter) => {
     const { data } = Papa.parse<string[]>(start, { delimiter, newline: '\n', preview: 2 * PREAMBLE_LINES });
-    const rows = data.filter((cells) => cells.length > 1).map((cells) => cells.map((cell) => cell.trim()));
-    const score = rows.length + rows.filter((cells) => cells.length > 2).length;
-    return { delimiter, score: rows.some(recognises) ? Infinity : score };
+    const rows = data
+      .filter((cells) => cells.length > 1)
+      .map((cells) => cells.slice(0, MOST_COLUMNS).map((cell) => cell.trim()));
+    if (rows.some(recognises)) return { delimiter, score: Infinity };
+    // Only the right separator leaves a date alone in its cell.
+    return {
+      delimiter,
+      score: rows.length + PREAMBLE_LINES * rows.filter((cells) => cells.some(isDate)).length,
+    };
   });
   return trials.reduce((best, trial) => (trial.score > best.score ? trial : best)).delimiter;
 }
@@ -49,6 +57,7 @@ function splitLines(text: string, separator: string, maxRows: number): Line[] {
     delimiter: separator,
     newline: '\n',
     step({ data, errors }) {
+      if (data.length > MOST_COLUMNS) throw new AppError('import_not_csv');
       const breaks = data.reduce((sum, cell) => sum + breaksIn(cell), 0);
       // A stray quote is harmless within a line, but across lines it swallows rows.
       if (errors.some((error) => breaks > 0 || error.code === 'MissingQuotes')) {
@@ -69,7 +78,10 @@ export async function readLines(
   recognises: Recogniser,
   maxRows: number = LIMITS.importRows,
 ): Promise<Line[]> {
-  const text = decode(await unpack(bytes)).replace(/\r\n?/g, '\n');
+  // Fixed-width exports pad their values with NULs.
+  const text = decode(await unpack(bytes))
+    .replaceAll('\0', '')
+    .replace(/\r\n?/g, '\n');
   checkShape(text, maxRows);
   const lines = splitLines(text, chooseSeparator(text, recognises), maxRows);
   if (lines.length === 0) throw new AppError('import_empty');

@@ -19,8 +19,13 @@ export interface SplitwisePerson {
 const REMOVED =
   /\((removed|entfernt|eliminad[oa]|supprimée?|rimoss[oa]|removid[oa]|verwijderd|borttagen)\)$/i;
 
-export const isEntry = (cells: string[]): boolean =>
-  cells.length > COLUMN.firstPerson && currencyNamed(cells[COLUMN.currency] ?? '') !== undefined;
+export function isEntry(cells: string[]): boolean {
+  const [cost = '', currency = '', net] = cells.slice(COLUMN.cost);
+  if (net === undefined) return false;
+  return (
+    currencyNamed(currency) !== undefined || (/^[A-Z]{3}$/.test(currency) && isFigure(cost) && isFigure(net))
+  );
+}
 
 /** Whether the line holds neither a date nor money. A damaged entry still holds one of them. */
 export const isWords = (line: Line): boolean =>
@@ -39,9 +44,16 @@ export function findHeader(lines: readonly Line[]): Line {
   return header;
 }
 
-export function peopleIn(header: Line): SplitwisePerson[] {
-  const labels = header.cells.slice(COLUMN.firstPerson).map((cell) => tidyText(cell, LIMITS.nameLength));
-  while (labels[labels.length - 1] === '') labels.pop();
+/** Leaves out a column of remarks that someone added. If it hid money, its rows would not sum to zero. */
+export function personColumns(header: Line, rows: readonly Line[]): number[] {
+  return [...header.cells.keys()].slice(COLUMN.firstPerson).filter((column) => {
+    if (rows.some((line) => isFigure(cellAt(line, column)))) return true;
+    return cellAt(header, column) !== '' && !rows.some((line) => cellAt(line, column));
+  });
+}
+
+export function peopleIn(header: Line, columns: readonly number[]): SplitwisePerson[] {
+  const labels = columns.map((column) => tidyText(cellAt(header, column), LIMITS.nameLength));
   if (labels.length === 0 || labels.includes('')) throw new AppError('import_not_splitwise');
   if (labels.length > LIMITS.membersPerGroup) {
     throw new AppError('too_many_members', { limit: LIMITS.membersPerGroup });

@@ -7,7 +7,15 @@ import { readCurrency } from '../values/currencies';
 import { readDateColumn } from '../values/dates';
 import { NumberColumns } from '../values/numbers';
 import { entriesOf, type SplitwiseEntry } from './entries';
-import { COLUMN, findHeader, isEntry, isWords, peopleIn, type SplitwisePerson } from './layout';
+import {
+  COLUMN,
+  findHeader,
+  isEntry,
+  isWords,
+  peopleIn,
+  personColumns,
+  type SplitwisePerson,
+} from './layout';
 import { Ledger } from './ledger';
 import { creditOf } from './splits';
 
@@ -49,8 +57,6 @@ function checkNets(line: Line, nets: number[], ledger: Ledger): void {
 export async function readSplitwise(bytes: Uint8Array, spelling: Spelling = {}): Promise<SplitwiseFile> {
   const lines = await readLines(bytes, isEntry);
   const header = findHeader(lines);
-  const people = peopleIn(header);
-  const names = people.map((person) => person.name);
   const body = lines.slice(lines.indexOf(header) + 1);
   const skipped = body.filter(isWords).map((line) => skippedLine(line, 'note'));
   const table = body.filter((line) => !isWords(line));
@@ -58,7 +64,9 @@ export async function readSplitwise(bytes: Uint8Array, spelling: Spelling = {}):
   checkRowCount(rows.length);
   checkWidths(table, header.cells.length);
 
-  const netColumns = names.map((_, index) => COLUMN.firstPerson + index);
+  const netColumns = personColumns(header, rows);
+  const people = peopleIn(header, netColumns);
+  const names = people.map((person) => person.name);
   const numbers = new NumberColumns(table, [COLUMN.cost, ...netColumns], spelling.decimalMark);
   const dates = readDateColumn(rows, COLUMN.date, spelling);
   const ledgers = new Map<string, Ledger>();

@@ -59,7 +59,7 @@ export function readDateColumn(lines: readonly Line[], column: number, spelling:
     orders = orders.filter(
       (order) => date.readings[order] && (spelling.dateOrder || isCustomary(order, date, localOrder)),
     );
-    if (orders.length === 0) throw cellError('import_bad_date', line, column);
+    if (orders.length === 0) throw cellError(text ? 'import_bad_date' : 'import_no_date', line, column);
   }
 
   const dates = [...byText.values()];

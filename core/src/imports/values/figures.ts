@@ -37,6 +37,7 @@ export function decimalOf({ digits, negative }: Figure, mark: DecimalMark): stri
 }
 
 function parseDecorated(text: string): Figure | null {
+  if (!text || text.length > LONGEST_FIGURE) return null;
   const plain = text
     .normalize('NFKC')
     .replace(/[\u200e\u200f\u202a-\u202e]/g, '')
@@ -59,12 +60,14 @@ function parseDecorated(text: string): Figure | null {
   return negative && credit ? null : { digits, negative, credit, currency };
 }
 
-/** Takes 1'234.50, (12.00), 12,00- €, -$3 and 9.99 DR. Anything else around the digits makes it no number. */
-export function parseFigure(text: string): Figure | null {
-  if (!text || text.length > LONGEST_FIGURE) return null;
-  if (!BARE.test(text)) return parseDecorated(text);
+/** The quick way, for the great majority of cells: digits with at most a minus and one mark. */
+export function parseBareFigure(text: string): Figure | null {
+  if (text.length > LONGEST_FIGURE || !BARE.test(text)) return null;
   const negative = text.startsWith('-');
   return { digits: negative ? text.slice(1) : text, negative };
 }
+
+/** Takes 1'234.50, (12.00), 12,00- €, -$3 and 9.99 DR. Anything else around the digits makes it no number. */
+export const parseFigure = (text: string): Figure | null => parseBareFigure(text) ?? parseDecorated(text);
 
 export const isFigure = (text: string): boolean => parseFigure(text) !== null;

@@ -2,11 +2,28 @@ import { unique } from '../../collections';
 import { Decimal, isWithinLimit, minorDigits } from '../../money';
 import { AmbiguousFileError, type DecimalMark } from '../questions';
 import { cellAt, cellError, type Line } from '../sheet/lines';
-import { DECIMAL_MARKS, decimalOf, isAmbiguous, markOf, parseFigure, type Figure } from './figures';
+import {
+  DECIMAL_MARKS,
+  decimalOf,
+  isAmbiguous,
+  markOf,
+  parseBareFigure,
+  parseFigure,
+  type Figure,
+} from './figures';
 import { remembering } from './text';
 
 // A spreadsheet can save 0.30 as 0.30000000000000004. Digits this far below a minor unit are not money.
 const NOISE_PLACES = 5;
+
+function movePoint(decimal: string, places: number): string {
+  // Nearly every amount has exactly that many decimals, and needs no arithmetic.
+  if (decimal[decimal.length - places - 1] === '.' && !/e/i.test(decimal)) return decimal.replace('.', '');
+  return Decimal(decimal)
+    .times(10 ** places)
+    .round(NOISE_PLACES)
+    .toFixed();
+}
 
 /** Reads the numbers in some columns of a table. Together they decide what a value such as 1.234 means. */
 export class NumberColumns {
@@ -20,7 +37,8 @@ export class NumberColumns {
   ) {}
 
   figure(line: Line, column: number | undefined): Figure | null {
-    return this.parse(cellAt(line, column));
+    const text = cellAt(line, column);
+    return parseBareFigure(text) ?? this.parse(text);
   }
 
   /** The readable figures of one column. */
@@ -48,10 +66,7 @@ export class NumberColumns {
 
   /** The cell as a whole number of its last decimal place. Refuses to round. */
   scaled(line: Line, column: number | undefined, places: number): number {
-    const exact = Decimal(this.decimal(line, column, places === 0))
-      .times(10 ** places)
-      .round(NOISE_PLACES)
-      .toFixed();
+    const exact = movePoint(this.decimal(line, column, places === 0), places);
     if (exact.includes('.')) throw cellError('import_too_precise', line, column);
     const units = Number(exact) + 0;
     if (!isWithinLimit(units)) throw cellError('import_amount_too_large', line, column);

@@ -89,6 +89,14 @@ describe('currencies', () => {
     expect(statement).toMatchObject({ currency, rows: [{ amountMinor }] });
   });
 
+  test('a currency column close beside the amounts', () => {
+    expect(
+      parseText(`
+      Date         Description    Amount  Currency
+      2025-03-13   Bakery             -4  CHF`),
+    ).toMatchObject({ currency: 'CHF', rows: [{ description: 'Bakery', amountMinor: -400 }] });
+  });
+
   test('rows of an account in another currency say so', () => {
     const { rows, currency } = parseText(
       [

@@ -1,6 +1,7 @@
 import type { Amount } from '../text/amounts';
 import { cellsOf, drop, joinWords, overlap, startsCell, textOf } from '../text/lines';
 import { isMoney, isNumber, type AmountToken, type Token } from '../text/tokens';
+import { currenciesOf } from '../vocabulary/currencies';
 import { fold, phrases } from '../vocabulary/phrases';
 import { balanceKindOf, isSummary, ZERO, type BalanceKind } from '../vocabulary/summaries';
 import type { Fields } from './fields';
@@ -14,7 +15,9 @@ export interface StatedBalance {
 const OVERDRAWN = phrases('overdrawn, débiteur, deudor, devedor, a debito, soll');
 
 export const labelOf = (tokens: readonly Token[]): string =>
-  fold(textOf(tokens.filter((token) => !token.date && !token.amount)));
+  fold(
+    textOf(tokens.filter((token) => !token.date && !token.amount && currenciesOf(token.text).length === 0)),
+  );
 
 /** Other text may share the line, so the cells nearest the figure are tried first. */
 function kindBefore(tokens: readonly Token[]): BalanceKind | null {

@@ -110,11 +110,11 @@ export function detachedMark(
   return figure.amount.mark ? undefined : maxBy(marks, ({ token }) => overlap(token, figure));
 }
 
-/** Drops what only fills a cell: a dash, a lone currency, a Dr or Cr. */
+/** Drops what only fills a cell: a dash, a time of day, a lone currency, a Dr or Cr. */
 export const withoutFiller = (tokens: readonly Token[]): Token[] =>
   cellsOf(tokens)
     .filter((cell) => {
-      const text = textOf(cell);
+      const text = textOf(cell).replace(/^\d\d?(:\d\d){1,2}$/, '');
       return /[\p{L}\d]/u.test(text) && currenciesOf(text).length === 0 && !(text.length < 4 && markOf(text));
     })
     .flat();

@@ -1,7 +1,7 @@
 import { count, most } from '../tally';
 import { unitsIn } from '../text/currency';
 import { cellsOf, drop, joinWords, overlap, textOf, type Span, type Word } from '../text/lines';
-import { isDate, isMoney, type TokenLine } from '../text/tokens';
+import { isDate, isMoney, type Token, type TokenLine } from '../text/tokens';
 import { PAYMENTS, roleOf, type Role } from '../vocabulary/columns';
 import { fold } from '../vocabulary/phrases';
 
@@ -26,6 +26,8 @@ export const isMovement = ({ role }: Column): boolean => role === 'in' || role =
 export const holdsMoney = (column: Column): boolean => isMovement(column) || column.role === 'balance';
 const isKnown = ({ role }: Column): boolean => role !== 'unknown';
 
+const isFigure = (token: Token): boolean => isDate(token) || isMoney(token);
+
 function columnOf(cell: readonly Word[]): Column {
   const { left, right, text } = joinWords(cell);
   const [unit] = unitsIn(cell);
@@ -49,7 +51,7 @@ function splitTight(cell: Word[]): Word[][] {
 function labelsOn(line: TokenLine | undefined): Column[] {
   const all = cellsOf(line?.words ?? []);
   // A box beside the table can put a caption and its figure on the same line.
-  const figureAt = all.findIndex((cell) => cell.some((token) => isDate(token) || isMoney(token)));
+  const figureAt = all.findIndex((cell) => cell.some(isFigure));
   const cells = figureAt < 0 ? all : all.slice(0, Math.max(0, figureAt - 1));
   if (cells.some((cell) => cell.length > MAX_LABEL_WORDS)) return [];
   const labels = cells.flatMap(splitTight).map(columnOf);
@@ -113,16 +115,19 @@ function settleRoles(columns: Column[]): void {
 function headerAround(lines: readonly TokenLine[], index: number, earliest: number): Header | null {
   const columns = labelsOn(lines[index]);
   if (count(columns, isKnown) < 2 || cellsOf(lines[index]?.words ?? []).length < 2) return null;
-  const joins = (upper: number, side: 'above' | 'below'): boolean =>
-    drop(lines[upper], lines[upper + 1]) <= MAX_LINE_STEP &&
-    stack(columns, labelsOn(lines[side === 'above' ? upper : upper + 1]), side);
+  const hasBoxBeside = lines[index]?.words.some(isFigure);
+  const edge = hasBoxBeside ? (columns.at(-1)?.right ?? 0) : Infinity;
+  function joins(upper: number, side: 'above' | 'below'): boolean {
+    const labels = labelsOn(lines[side === 'above' ? upper : upper + 1]).filter(({ left }) => left < edge);
+    return drop(lines[upper], lines[upper + 1]) <= MAX_LINE_STEP && stack(columns, labels, side);
+  }
   let [start, end] = [index, index + 1];
   while (start > Math.max(earliest, index - 2) && joins(start - 1, 'above')) start--;
   while (end < index + 4 && joins(end - 1, 'below')) end++;
 
+  const isClear = most(columns, isKnown) || count(columns, isKnown) > 3;
   settleRoles(columns);
   const namesRows = columns.some(({ role }) => role === 'date' || (role === 'text' && columns.length > 2));
-  const isClear = most(columns, isKnown) || count(columns, isKnown) > 3;
   return namesRows && isClear && columns.some(holdsMoney) ? { columns, start, end } : null;
 }
 

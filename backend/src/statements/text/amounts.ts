@@ -94,7 +94,7 @@ export function amountAt(
   const textAt = (index: number): string => (words[index]?.text ?? '').replace(STRAY_SYMBOL, '¤');
   let end = start;
   while (end < start + 2 && isPrefix(textAt(end)) && !startsCell(words[end + 1])) end++;
-  const prefixes = words.slice(start, end).map((word) => word.text);
+  const prefixes = words.slice(start, end).map((_, offset) => textAt(start + offset));
 
   let text = textAt(end++);
   while (

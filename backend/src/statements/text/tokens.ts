@@ -44,7 +44,10 @@ function tokensOf(words: readonly Word[], style: NumberStyle): Token[] {
     const { end, ...meaning } = (date && (style.decimalComma || leads || date.end > (amount?.end ?? 0))
       ? date
       : amount) ?? { end: start + 1 };
-    tokens.push({ ...joinWords(words.slice(start, end)), ...meaning });
+    const parts = words.slice(start, end);
+    // A currency or a sign in the next column must not draw the figure under that column's label.
+    const { right } = joinWords('amount' in meaning ? (cellsOf(parts)[0] ?? parts) : parts);
+    tokens.push({ ...joinWords(parts), right, ...meaning });
     start = end;
   }
   return tokens;

@@ -32,8 +32,7 @@ const OUT = phrases(`debit*, dr, out, outgoing*, outflow*, withdraw*, payment, p
   obciążeni*, wypłat*, wydatki, winien, výdaj*, terhelés*, borç, ghi nợ, расход, χρέωση, 出金, 支払, 引出, 支出,
   提取, 支取, 출금`);
 
-const IN =
-  phrases(`credit*, cr, paid in, money in, amount in, payments in, in out, incoming*, inflow*, deposit*,
+const IN = phrases(`credit*, cr, paid in, money in, payments in, in out, incoming*, inflow*, deposit*,
   receipts, received, addition*, added, income, lodge*, haben, gutschrift*, gunsten, eingang, eingänge,
   zahlungseingang, einnahmen, dépôt*, entrant, entrée*, recette*, abono*, haber, ingreso*, entrada*, accredit*,
   entrat*, avere, bij, bijschrijving*, bijgeschreven, insättning*, inn, innskudd, indsat, ind, panot, hyvitys,
@@ -41,7 +40,7 @@ const IN =
   存入, 收入, 입금`);
 
 /** Too common as words to count unless they are the whole label. */
-const IN_ALONE = phrases('in, ma');
+const IN_ALONE = phrases('in, amount in, ma');
 
 const AMOUNT = phrases(`amount*, amt, sum, betrag, umsatz, montant, somme, importe, monto, cantidad, importo,
   montante, quantia, bedrag, belopp, beløp, beløb, määrä, summa, kwota, částka, suma, összeg, tutar*, jumlah,

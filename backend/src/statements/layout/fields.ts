@@ -88,7 +88,7 @@ function rowDates({ words, size }: TokenLine, columns: readonly Column[]): DateT
   return dates;
 }
 
-/** A sign in a cell of its own: Dr or Cr, Af or Bij, or a minus set apart from the figure. */
+/** A sign that stands apart from its figure: Dr or Cr, Af or Bij, or a lone minus. */
 export function detachedMark(
   line: TokenLine,
   figure: AmountToken,
@@ -97,7 +97,9 @@ export function detachedMark(
   const at = line.words.indexOf(figure);
   const marks = line.words.flatMap((token, index) => {
     const mark = markOf(token.text);
-    if (!mark || !startsCell(token) || !startsCell(line.words[index + 1])) return [];
+    const leadsFigure = index === at - 1 && !startsCell(figure) && /^[CD]R$/.test(token.text);
+    const fillsCell = startsCell(token) && startsCell(line.words[index + 1]);
+    if (!mark || !(fillsCell || leadsFigure)) return [];
     if (token.text.length === 1 && Math.abs(index - at) > 1) return [];
     // After the balance, it is the balance's sign.
     if (index > at + 1 && line.words[index - 1]?.amount) return [];

@@ -118,7 +118,8 @@ function headerAround(lines: readonly TokenLine[], index: number, earliest: numb
   const hasBoxBeside = lines[index]?.words.some(isFigure);
   const edge = hasBoxBeside ? (columns.at(-1)?.right ?? 0) : Infinity;
   function joins(upper: number, side: 'above' | 'below'): boolean {
-    const labels = labelsOn(lines[side === 'above' ? upper : upper + 1]).filter(({ left }) => left < edge);
+    const line = lines[side === 'above' ? upper : upper + 1];
+    const labels = line?.words.some(isFigure) ? [] : labelsOn(line).filter(({ left }) => left < edge);
     return drop(lines[upper], lines[upper + 1]) <= MAX_LINE_STEP && stack(columns, labels, side);
   }
   let [start, end] = [index, index + 1];

@@ -8,7 +8,7 @@ import { ACCOUNT_TITLE } from '../vocabulary/currencies';
 import { sectionOf, type Section } from '../vocabulary/directions';
 import { fold } from '../vocabulary/phrases';
 import { fieldsUnder, type Fields } from './fields';
-import { findHeaders, holdsMoney, type Column } from './headers';
+import { findHeaders, holdsMoney, type Column, type Header } from './headers';
 import { splitUnlabelled, unlabelledReader } from './unlabelled';
 
 /** Lines that share their columns and their heading, over any number of pages. */
@@ -47,8 +47,8 @@ function accountCurrency(above: readonly TokenLine[]): string | undefined {
   return titles.flatMap(({ words }) => unitsIn(words)).findLast(isCurrency);
 }
 
-function blocksOf(lines: readonly TokenLine[], useLabels: boolean): Block[] {
-  const headers = new Map((useLabels ? findHeaders(lines) : []).map((header) => [header.start, header]));
+function blocksOf(lines: readonly TokenLine[], found: readonly Header[]): Block[] {
+  const headers = new Map(found.map((header) => [header.start, header]));
   let block: Block = { columns: [], lines: [] };
   const blocks = [block];
   const open = (section: Section | undefined, columns: Column[]): void => {
@@ -116,7 +116,7 @@ function listsCheques({ columns }: Block): boolean {
 /** Reads the statement by its column labels. A table goes on where its labels are repeated. */
 export function labelledTables(lines: readonly TokenLine[], currency?: string): Table[] {
   const tables: (Table & { roles: string })[] = [];
-  for (const block of blocksOf(lines, true).filter((other) => other.lines.length > 0)) {
+  for (const block of blocksOf(lines, findHeaders(lines)).filter((other) => other.lines.length > 0)) {
     const section = listsCheques(block) ? 'cheques' : block.section;
     const table = { section, roles: rolesOf(block.columns), lines: readBlock(block, currency) };
     const last = tables.at(-1);
@@ -129,7 +129,8 @@ export function labelledTables(lines: readonly TokenLine[], currency?: string): 
 
 /** Reads the statement by the shape of its rows alone. */
 export function unlabelledTables(lines: readonly TokenLine[]): Table[] {
-  const blocks = blocksOf(lines.flatMap(splitUnlabelled), false);
+  const labels = new Set(findHeaders(lines).flatMap(({ start, end }) => lines.slice(start, end)));
+  const blocks = blocksOf(lines.filter((line) => !labels.has(line)).flatMap(splitUnlabelled), []);
   const read = unlabelledReader(blocks.flatMap((block) => (block.section === 'ignored' ? [] : block.lines)));
   return blocks.map(({ section, lines: own }) => ({ section, lines: own.map(read) }));
 }

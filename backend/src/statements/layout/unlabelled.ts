@@ -16,10 +16,14 @@ import { detachedMark, withoutFiller, type Fields, type Movement } from './field
 export const isAligned = (a: Span, b: Span, tolerance: number): boolean =>
   Math.abs(a.right - b.right) <= tolerance || Math.abs(a.left - b.left) <= tolerance;
 
-const datesOn = ({ words }: TokenLine): DateToken[] =>
-  words.filter(
+/** A row number may come first. */
+const leadsWithDate = ({ words: [first, second] }: TokenLine): boolean =>
+  Boolean(first?.date ?? (first?.amount?.bare && second?.date));
+
+const datesOn = (line: TokenLine): DateToken[] =>
+  line.words.filter(
     (token, index): token is DateToken =>
-      isDate(token) && (startsCell(token) || (index === 1 && !!words[0]?.date)),
+      isDate(token) && (startsCell(token) || (index <= 2 && leadsWithDate(line) && !!line.words[1]?.date)),
   );
 
 /** Amounts in cells of their own, or else those that end the line. */
@@ -60,8 +64,8 @@ function findSides(amounts: AmountToken[]): (amount: Span) => Movement['side'] {
 /** Learns the columns from the rows themselves, for statements whose labels are missing or unknown. */
 export function unlabelledReader(lines: readonly TokenLine[]): (line: TokenLine) => Fields {
   const dated = lines.filter((line) => datesOn(line).length > 0 && line.words.some(isMoney));
-  const datesLead = most(dated, ({ words }) => words[0]?.date);
-  const rowDates = (line: TokenLine): DateToken[] => (datesLead && !line.words[0]?.date ? [] : datesOn(line));
+  const datesLead = most(dated, leadsWithDate);
+  const rowDates = (line: TokenLine): DateToken[] => (datesLead && !leadsWithDate(line) ? [] : datesOn(line));
   const rows = dated
     .filter(
       (line) =>

@@ -14,6 +14,9 @@ const DAY_MS = 86_400_000;
 const PERIOD_SLACK = 20;
 /** A statement is issued within about this many days of its last row. */
 const ISSUE_DELAY = 45;
+// The first pages settle the year, so a long file need not be weighed whole.
+const MAX_PERIODS = 12;
+const MAX_ANCHORS = 500;
 
 const dayNumber = ({ day, month }: DateParts, year: number): number =>
   Date.UTC(year, month - 1, day) / DAY_MS;
@@ -117,10 +120,13 @@ function inferYears(
   );
   const { days, years } = outsideProse.days.length > 0 ? outsideProse : anchorsOf(lines, order);
   const support = ([first, last]: Period): number =>
-    sumBy(days, (day) => 1 / (1 + (distance(day, [first, last + ISSUE_DELAY]) / 30) ** 2));
+    sumBy(
+      days.slice(0, MAX_ANCHORS),
+      (day) => 1 / (1 + (distance(day, [first, last + ISSUE_DELAY]) / 30) ** 2),
+    );
 
   const periods = printedPeriods(lines, order)
-    .slice(0, 50)
+    .slice(0, MAX_PERIODS)
     .filter((period) =>
       rows.every((row) => distance(dayNumber(row, nearestYear(row, period)), period) <= PERIOD_SLACK),
     );

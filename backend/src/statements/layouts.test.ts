@@ -301,6 +301,16 @@ const LAYOUTS: [name: string, currency: string, text: string][] = [
     2025-03-14 Mill 2,100.00 3,047.50`,
   ],
   [
+    'numbered rows in running text, with the direction first',
+    'SAR',
+    `
+    Opening balance SAR 1,000.00
+    1 03/03/2025 04/03/2025 BAKERY DR 12.50
+    2 03/03/2025 04/03/2025 PAYROLL SERVICE DR 40.00
+    3 14/03/2025 14/03/2025 MILL CR 2,100.00
+    Closing balance SAR 3,047.50`,
+  ],
+  [
     'labels in an unknown language',
     'EUR',
     `

@@ -1,5 +1,5 @@
 import { fileURLToPath } from 'node:url';
-import { createSmtpMessenger } from './adapters/smtpMessenger';
+import { releaseAdapters } from './adapters';
 import { builtWebApp } from './src/http/webApp';
 import { startServer } from './src/server';
 import { readSettings } from './src/settings';
@@ -9,7 +9,7 @@ const WEB_APP_DIRECTORY = fileURLToPath(new URL('../../frontend/dist', import.me
 
 try {
   const settings = readSettings(process.env);
-  const adapters = { messenger: createSmtpMessenger(settings.smtpUrl, settings.mailFrom) };
+  const adapters = await releaseAdapters(settings);
   const server = await startServer(settings, adapters, builtWebApp(WEB_APP_DIRECTORY));
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
 } catch (error) {

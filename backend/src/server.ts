@@ -2,7 +2,7 @@ import { constants } from 'node:zlib';
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import { AppError } from '@fairpenny/core/errors';
-import Fastify, { type FastifyInstance, type FastifyPluginAsync } from 'fastify';
+import Fastify, { LogController, type FastifyInstance, type FastifyPluginAsync } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { connectDatabase, migrate } from './database/connect';
 import { DOMAINS } from './domains';
@@ -69,7 +69,7 @@ export async function startServer(
 ): Promise<RunningServer> {
   const app = Fastify({
     // Addresses hold invite tokens, so requests are not logged.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     logger: { level: settings.logLevel, serializers: { err: loggableError } },
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
   });

@@ -1,7 +1,10 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import type { Banks } from './banks/client';
 import type { Database } from './database/tables';
 import type { Messenger } from './mail/messenger';
+import type { PhotoStore } from './photos/store';
+import type { ReadRatesSource } from './rates/source';
 import type { Settings } from './settings';
 import type { SyncRules } from './sync/rules';
 import type { Signals } from './sync/signals';
@@ -10,6 +13,9 @@ import type { Transact } from './sync/transact';
 /** The outside world, as an entry point hands it in. */
 export interface Adapters {
   messenger: Messenger;
+  photoStore: PhotoStore;
+  banks: Banks;
+  readRatesSource: ReadRatesSource;
 }
 
 export interface Services extends Adapters {

@@ -2,6 +2,7 @@ import { AppError } from '@fairpenny/core/errors';
 import { LIMITS } from '@fairpenny/core/limits';
 import type { Member } from '@fairpenny/core/members';
 import { changesTo } from '@fairpenny/core/sync';
+import type { Row } from '@fairpenny/core/tables';
 import { scopesOf } from '../sync/queries';
 import type { Work } from '../sync/work';
 
@@ -20,6 +21,9 @@ export async function hasRoomForScope(work: Work, userId: string): Promise<boole
   );
 }
 
+export const bankAccountOf = ({ displayName, iban }: Row<'profiles'>): Member['bankAccount'] =>
+  iban ? { name: displayName, iban } : null;
+
 /** The place as it is once the user holds it. */
 export async function admit(work: Work, place: Member, userId: string): Promise<Member> {
   const profile = await work.get('profiles', userId, userId);
@@ -27,5 +31,11 @@ export async function admit(work: Work, place: Member, userId: string): Promise<
   if (!(await hasRoomForScope(work, userId)))
     throw new AppError('too_many_scopes', { limit: LIMITS.scopesPerUser });
   const inGroup = (await work.scope(place.scopeId))?.kind === 'group';
-  return { ...place, userId, formerUserId: null, joinedAt: work.now, iban: inGroup ? profile.iban : null };
+  return {
+    ...place,
+    userId,
+    formerUserId: null,
+    joinedAt: work.now,
+    bankAccount: inGroup ? bankAccountOf(profile) : null,
+  };
 }

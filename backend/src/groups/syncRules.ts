@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { AppError } from '@fairpenny/core/errors';
 import { balanceOf, totalsOf } from '@fairpenny/core/settling';
 import { changesTo, live } from '@fairpenny/core/sync';
@@ -5,7 +6,7 @@ import type { Row } from '@fairpenny/core/tables';
 import { scopesOf } from '../sync/queries';
 import type { Effect, Guard, SyncRules } from '../sync/rules';
 import type { Work } from '../sync/work';
-import { admit, assertRoomForMember, hasRoomForScope } from './admit';
+import { admit, assertRoomForMember, bankAccountOf, hasRoomForScope } from './admit';
 import { assertOwner } from './owner';
 
 async function ledgerOf(work: Work, groupId: string): Promise<[Row<'expenses'>[], Row<'payments'>[]]> {
@@ -51,18 +52,18 @@ const members: Guard<'members'> = async ({ work, row, previous, actorId }) => {
 };
 
 /** Members carry their user's IBAN, so that the transfer QR works offline. */
-const copyIbans: Effect = async (work, changes) => {
+const copyBankAccounts: Effect = async (work, changes) => {
   for (const { before, after } of changesTo('profiles', changes)) {
-    if (!before || !after || before.iban === after.iban) continue;
+    if (!before || !after || isDeepStrictEqual(bankAccountOf(before), bankAccountOf(after))) continue;
     const groupIds = (await scopesOf(work.db, after.id))
       .filter(({ kind }) => kind === 'group')
       .map(({ id }) => id);
     await work.lock(groupIds);
     for (const groupId of groupIds) {
       const [place] = await work.list('members', groupId, { userId: after.id });
-      if (place) await work.put('members', { ...place, iban: after.iban });
+      if (place) await work.put('members', { ...place, bankAccount: bankAccountOf(after) });
     }
   }
 };
 
-export const groupRules: SyncRules = { guards: { groups, households, members }, effects: [copyIbans] };
+export const groupRules: SyncRules = { guards: { groups, households, members }, effects: [copyBankAccounts] };

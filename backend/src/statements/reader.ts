@@ -37,7 +37,7 @@ function parseInProcess(request: ParserRequest): Promise<Statement> {
   return new Promise((resolve, reject) => {
     const child = fork(ENTRY, {
       cwd: DIRECTORY,
-      env: {},
+      env: { NODE_ENV: 'production' },
       execArgv: [...LOADER, `--max-old-space-size=${request.limits.memoryMegabytes}`],
       serialization: 'advanced',
       stdio: ['ignore', 'ignore', 'ignore', 'ipc'],

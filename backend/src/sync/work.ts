@@ -167,6 +167,11 @@ export class Work {
     for (const [scopeId, rows] of groupBy(latest.values(), ({ row }) => row.scopeId)) {
       const scope = await this.scope(scopeId);
       if (!scope) continue;
+      // Erasing comes last, so that effects could still read a scope whose last user was leaving.
+      if (scope.userIds.length === 0) {
+        await this.eraseScope(scopeId);
+        continue;
+      }
       if (this.newScopeIds.has(scopeId)) await this.db.insertInto('scopes').values(scope).execute();
       await storeRows(this.db, scope, rows);
     }

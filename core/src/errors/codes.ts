@@ -11,6 +11,7 @@ export const ERRORS = {
   server_error: [500, 'Something went wrong on the server.'],
   server_busy: [503, 'The server is busy. Try again in a moment.'],
   unreachable: [503, 'The server cannot be reached.'],
+  insecure_page: [403, 'The web app needs https.'],
   device_full: [507, 'The device is out of storage.'],
 
   wrong_credentials: [401, 'The e-mail address or password is wrong.'],

@@ -14,7 +14,7 @@ export function newMember(name: string, position: number, userId: string | null 
     userId,
     formerUserId: null,
     joinedAt: null,
-    iban: null,
+    bankAccount: null,
     erased: false,
     active: true,
   };

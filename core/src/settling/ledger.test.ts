@@ -2,7 +2,16 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { sumMinor } from '../money';
 import { allocate } from '../splitting';
-import { balanceOf, directDebts, likelyDuplicates, openExpenseIds, planBasis, steadyPlan, totalsOf } from '.';
+import {
+  balanceOf,
+  directDebts,
+  likelyDuplicates,
+  OpenExpenses,
+  balancesOf,
+  planBasis,
+  steadyPlan,
+  totalsOf,
+} from '.';
 
 const SEEDED = { seed: 1, numRuns: 300 };
 
@@ -40,6 +49,15 @@ const anyPayments = fc.array(
     .tuple(fc.uniqueArray(member, { minLength: 2, maxLength: 2 }), fc.integer({ min: 1, max: 80 }))
     .map(([[from, to], amount]) => payment(from, to, amount)),
 );
+
+function openExpenseIds(expenses, payments) {
+  const open = new OpenExpenses(balancesOf(totalsOf(expenses, payments)));
+  const newestFirst = [...expenses].sort(
+    (a, b) => b.date.localeCompare(a.date) || b.createdAt - a.createdAt || b.id.localeCompare(a.id),
+  );
+  newestFirst.forEach((expense) => open.consider(expense));
+  return new Set(open.ids);
+}
 
 describe('totalsOf', () => {
   it('adds up what each member paid, shared, sent and received', () => {

@@ -1,32 +1,33 @@
-import { compareText } from '../collections';
-import type { Day } from '../dates';
-import { byCreation } from './order';
 import { sidesOf, sidesOfExpense } from './sides';
-import { balancesOf, totalsOf } from './totals';
-import type { Recorded, SharedCost, Transfer } from './types';
+import type { Balance, SharedCost } from './types';
 
 /**
- * The expenses that are not yet repaid. Payments and offsetting expenses cover a debtor's shares oldest first, so
- * whatever a member still owes rests on their newest shares.
+ * Finds the expenses that are not yet repaid. Payments and offsetting expenses cover a debtor's shares oldest
+ * first, so whatever a member still owes rests on their newest shares, and older ones need never be read.
  */
-export function openExpenseIds(
-  expenses: readonly (SharedCost & Recorded & { date: Day })[],
-  payments: readonly Transfer[],
-): Set<string> {
-  const { debtors } = sidesOf(balancesOf(totalsOf(expenses, payments)));
-  const uncovered = new Map(debtors.map((debtor) => [debtor.memberId, debtor.amountMinor]));
-  const newestFirst = [...expenses].sort((a, b) => compareText(b.date, a.date) || byCreation(b, a));
+export class OpenExpenses {
+  readonly ids: string[] = [];
+  private readonly uncovered: Map<string, number>;
 
-  const open = new Set<string>();
-  for (const expense of newestFirst) {
-    if (uncovered.size === 0) break;
-    for (const { memberId, amountMinor } of sidesOfExpense(expense).debtors) {
-      const owedMinor = uncovered.get(memberId);
-      if (owedMinor === undefined) continue;
-      open.add(expense.id);
-      if (owedMinor > amountMinor) uncovered.set(memberId, owedMinor - amountMinor);
-      else uncovered.delete(memberId);
+  constructor(balances: readonly Balance[]) {
+    this.uncovered = new Map(
+      sidesOf(balances).debtors.map((debtor) => [debtor.memberId, debtor.amountMinor]),
+    );
+  }
+
+  /** Whether every debt has been traced to an expense. */
+  get complete(): boolean {
+    return this.uncovered.size === 0;
+  }
+
+  /** Takes the group's expenses one by one, newest first. */
+  consider(expense: SharedCost & { id: string }): void {
+    const debts = sidesOfExpense(expense).debtors.filter(({ memberId }) => this.uncovered.has(memberId));
+    if (debts.length > 0) this.ids.push(expense.id);
+    for (const { memberId, amountMinor } of debts) {
+      const leftMinor = (this.uncovered.get(memberId) ?? 0) - amountMinor;
+      if (leftMinor > 0) this.uncovered.set(memberId, leftMinor);
+      else this.uncovered.delete(memberId);
     }
   }
-  return open;
 }

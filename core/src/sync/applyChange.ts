@@ -91,6 +91,8 @@ export function applyChange(change: Change, content: object, context: WriteConte
   const definition = definitionOf(change.table);
   const { current, root, actorId, now } = context;
   assertMayWrite(definition, change, context);
+  if ([content, current].some((state) => state && definition.isDerived?.(state)))
+    throw new AppError('forbidden');
 
   const decision = DECIDE[change.op]({
     change,

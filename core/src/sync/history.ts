@@ -16,6 +16,11 @@ function headlineOf(table: TableName, row: Row): Record<string, unknown> {
   return Object.fromEntries(fields.map((name) => [name, row[name]]));
 }
 
+function snapshotOf(table: TableName, row: Row): Record<string, unknown> {
+  const omitted: readonly string[] = definitionOf(table).history?.omits ?? [];
+  return { ...row, ...Object.fromEntries(omitted.map((name) => [name, null])) };
+}
+
 /** The feed entry for something that happened to a row. With a `before`, it keeps both states whole. */
 export function activityFor({ id, kind, table, before, after, actorId, at }: Happening): Row<'activities'> {
   return {
@@ -30,7 +35,7 @@ export function activityFor({ id, kind, table, before, after, actorId, at }: Hap
     kind,
     refTable: table,
     refId: after.id,
-    before: before ? { ...before } : null,
-    after: before ? { ...after } : headlineOf(table, after),
+    before: before ? snapshotOf(table, before) : null,
+    after: before ? snapshotOf(table, after) : headlineOf(table, after),
   };
 }

@@ -41,6 +41,8 @@ export interface TableDefinition<Content> {
   writer: 'member' | 'author' | 'server';
   /** Set where rules, and not only people, make rows. */
   generated?: true;
+  /** Tells the rows that follow from other rows. No device may send one. */
+  isDerived?(row: NoInfer<Content>): boolean;
   /** Fields that the server never takes from a device, with their values in a new row. */
   serverFields?: Partial<NoInfer<Content>>;
   /** Fields that no change from a device alters once the row exists. */
@@ -60,6 +62,8 @@ export interface TableDefinition<Content> {
   history?: {
     /** What an entry keeps of a row that was created, deleted or restored. An edit keeps both rows whole. */
     headline: readonly (keyof NoInfer<Content>)[];
+    /** Fields that no entry keeps, because their owner must be able to withdraw them. */
+    omits?: readonly (keyof NoInfer<Content>)[];
     /** Records that a row was made and nothing more, so that the feed never holds its earlier content. */
     creationOnly?: true;
     /** Rows that arrive in bulk, and whose creation the feed leaves out. */

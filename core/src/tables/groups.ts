@@ -43,7 +43,8 @@ export const groupTables = {
       formerUserId: field.id.nullable(),
       /** When the user took the place. The earliest is in charge of the group. */
       joinedAt: field.moment.nullable(),
-      iban: z.string().nullable(),
+      /** A copy of the user's own name and IBAN, which nobody else can alter, for the transfer QR. */
+      bankAccount: z.object({ name: z.string(), iban: z.string() }).nullable(),
       /** Set when the user deleted their account. The neutral name then stays. */
       erased: z.boolean(),
       /** False once they have moved out. */
@@ -52,13 +53,17 @@ export const groupTables = {
       position: z.int().min(0),
     }),
     writer: 'member',
-    serverFields: { iban: null, formerUserId: null, joinedAt: null, erased: false },
+    serverFields: { bankAccount: null, formerUserId: null, joinedAt: null, erased: false },
     fixedFields: ['userId', 'position'],
     rebase: (edit, current) => (current.erased ? { ...edit, name: current.name } : edit),
     check({ row }) {
       if (row.deleted && row.userId) throw new AppError('member_in_use');
     },
-    history: { headline: ['name', 'userId'], arrivesQuietly: (member) => member.userId === member.createdBy },
+    history: {
+      headline: ['name', 'userId'],
+      omits: ['bankAccount'],
+      arrivesQuietly: (member) => member.userId === member.createdBy,
+    },
   }),
 
   /** One user's own settings for a group. The row's id is the group's. */

@@ -1,4 +1,5 @@
 export * from './activities';
+export * from './budgets';
 export * from './comments';
 export * from './define';
 export * from './expenses';

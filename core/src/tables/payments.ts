@@ -21,6 +21,8 @@ export const paymentTables = {
         pinnedRates: z.array(
           z.object({ expenseId: field.id, date: field.day, currency: field.currency, rate: field.rate }),
         ),
+        /** Set once someone has said that this is no duplicate of a payment that looks like it. */
+        confirmed: z.boolean(),
         imported: z.boolean(),
       })
       .refine((payment) => payment.fromMemberId !== payment.toMemberId, {

@@ -1,4 +1,5 @@
 import { activityTables } from './activities';
+import { budgetTables } from './budgets';
 import { commentTables } from './comments';
 import type { RowMeta, ScopeKind, TableDefinition } from './define';
 import { expenseTables } from './expenses';
@@ -17,6 +18,7 @@ const TABLES = {
   ...paymentTables,
   ...photoTables,
   ...commentTables,
+  ...budgetTables,
   ...activityTables,
 };
 

@@ -1,0 +1,5 @@
+import type { PhotoStore } from '../src/photos/store';
+
+export async function openPhotoDirectory(_directory: string): Promise<PhotoStore> {
+  return {};
+}

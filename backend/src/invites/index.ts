@@ -1,0 +1,3 @@
+import type { Domain } from '../services';
+
+export const invites: Domain = {};

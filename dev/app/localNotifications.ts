@@ -1,0 +1,1 @@
+export { createDeviceNotifications as createLocalNotifications } from '../../frontend/adapters/deviceNotifications';

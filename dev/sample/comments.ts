@@ -1,0 +1,3 @@
+import type { SampleGroups } from './groups';
+
+export async function addComments(_sample: SampleGroups): Promise<void> {}

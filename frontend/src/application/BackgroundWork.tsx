@@ -1,0 +1,17 @@
+import { useBudgetUpkeep } from '../features/budget/useBudgetUpkeep';
+import { useRepeatingExpenses } from '../features/expenses/useRepeatingExpenses';
+import { useNotificationDelivery } from '../features/notifications/useNotificationDelivery';
+import { useRateRefresh } from '../features/rates/useRateRefresh';
+import { useReceiptUploads } from '../features/receipts/useReceiptUploads';
+import { useTripReminders } from '../features/trips/useTripReminders';
+
+/** What the app does by itself while it is open, whichever screen is showing. */
+export default function BackgroundWork(): null {
+  useRateRefresh();
+  useRepeatingExpenses();
+  useBudgetUpkeep();
+  useReceiptUploads();
+  useTripReminders();
+  useNotificationDelivery();
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { Wordings } from '../activity/wording';
+
+export const repeatingExpenseWordings: Wordings = {};

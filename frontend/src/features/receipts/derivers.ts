@@ -1,0 +1,3 @@
+import type { Deriver } from '../../shared/store/store';
+
+export const receiptDerivers: readonly Deriver[] = [];

@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../shared/ui';
+import { SyncIndicator } from '../sync/SyncIndicator';
+import { ActivityFeed } from './ActivityFeed';
+
+export default function ActivityScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('common.tabs.Activity')} actions={<SyncIndicator />} scrolls={false}>
+      <ActivityFeed />
+    </Screen>
+  );
+}

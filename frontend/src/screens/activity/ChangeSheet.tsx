@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { wordingOf, type Description } from '../../features/activity/describe';
+import { useIsDeleted } from '../../features/activity/queries';
+import type { Activity } from '../../features/activity/wording';
+import { restoreFromHistory } from '../../features/activity/writes';
+import { useFormat } from '../../shared/i18n/format';
+import { useNavigator } from '../../shared/navigation/useNavigator';
+import { useSession } from '../../shared/session/session';
+import { Button, Card, Column, Line, notify, Sheet, Text, useAction } from '../../shared/ui';
+
+interface ChangeSheetProps {
+  activity: Activity;
+  description: Description;
+  /** False on the subject's own screen. */
+  linked?: boolean;
+  onClose(): void;
+}
+
+/** What an entry changed, from what to what, with the way to take it back. */
+export function ChangeSheet({
+  activity,
+  description,
+  linked = true,
+  onClose,
+}: ChangeSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigator = useNavigator();
+  const { store } = useSession();
+  const { open } = wordingOf(activity.refTable);
+  const isDeleted = useIsDeleted(activity);
+  const { differences } = description;
+  const mode = activity.kind === 'overruled' ? 'lost' : 'edit';
+  const state =
+    differences.length > 0 ? ((mode === 'lost' ? activity.after : activity.before) ?? undefined) : undefined;
+
+  const restore = useAction(async () => {
+    await restoreFromHistory(store, activity, state);
+    onClose();
+    notify(t('activity.restoredDone'));
+  });
+
+  const footer = (
+    <>
+      {(state || isDeleted) && (
+        <Button
+          kind="soft"
+          icon="restore"
+          label={state ? t(`activity.${mode}.restore`) : t('common.restore')}
+          busy={restore.busy}
+          onPress={restore.run}
+        />
+      )}
+      {linked && open && (
+        <Button
+          label={t('common.open')}
+          onPress={() => {
+            onClose();
+            open(activity, navigator);
+          }}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Sheet title={t(`activity.${mode}.title`)} onClose={onClose} footer={footer}>
+      <Column gap="xs">
+        <Text variant="bodyLarge">{description.sentence}</Text>
+        <Text tone="muted">
+          {[format.moment(activity.createdAt), description.amount].filter(Boolean).join(' · ')}
+        </Text>
+      </Column>
+      {differences.length > 0 && (
+        <Card>
+          {differences.map((difference) => (
+            <Column key={difference.label} gap="xs" padX="lg" padY="md">
+              <Text variant="titleSmall">{difference.label}</Text>
+              <Line gap="md" align="flex-start">
+                {(['before', 'after'] as const).map((side) => (
+                  <Column key={side} grow>
+                    <Text variant="bodySmall" tone="muted">
+                      {t(`activity.${mode}.${side}`)}
+                    </Text>
+                    <Text figures selectable>
+                      {difference[side] || '–'}
+                    </Text>
+                  </Column>
+                ))}
+              </Line>
+            </Column>
+          ))}
+        </Card>
+      )}
+    </Sheet>
+  );
+}

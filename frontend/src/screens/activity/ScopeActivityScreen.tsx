@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDirectory } from '../../features/activity/directory';
+import { Screen } from '../../shared/ui';
+import { ActivityFeed } from './ActivityFeed';
+
+export default function ScopeActivityScreen({ scopeId }: { scopeId: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('common.tabs.Activity')} subtitle={useDirectory()?.scopeName(scopeId)} scrolls={false}>
+      <ActivityFeed scopeId={scopeId} />
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+import { route } from '../../shared/navigation/route';
+
+export const activityRoutes = {
+  ScopeActivity: route('activity/:scopeId', () => import('./ScopeActivityScreen')),
+};

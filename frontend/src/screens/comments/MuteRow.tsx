@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+import type { Group } from '../../features/groups/queries';
+
+export function MuteRow(_props: { group: Group }): ReactNode {
+  return null;
+}

@@ -1,0 +1,8 @@
+import { route } from '../../shared/navigation/route';
+
+export const expenseRoutes = {
+  NewExpense: route('groups/:groupId/add', () => import('./NewExpenseScreen')),
+  Expense: route('groups/:groupId/expenses/:expenseId', () => import('./ExpenseScreen')),
+  EditExpense: route('groups/:groupId/expenses/:expenseId/edit', () => import('./EditExpenseScreen')),
+  RepeatingExpenses: route('groups/:groupId/repeating', () => import('./RepeatingExpensesScreen')),
+};

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useGroup } from '../../features/groups/queries';
+import { useNavigator } from '../../shared/navigation/useNavigator';
+import { Column, IconButton, LoadedScreen, Screen, Segments } from '../../shared/ui';
+import { ActivityFeed } from '../activity/ActivityFeed';
+import { ChartsTab } from '../charts/ChartsTab';
+import { LedgerTab } from '../ledger/LedgerTab';
+import { BalancesTab } from '../settling/BalancesTab';
+import { PositionCard } from '../settling/PositionCard';
+import { SyncIndicator } from '../sync/SyncIndicator';
+import { TripNotice } from '../trips/TripNotice';
+
+const TABS = ['expenses', 'balances', 'charts', 'activity'] as const;
+
+export default function GroupScreen({
+  groupId,
+  tab = 'expenses',
+}: {
+  groupId: string;
+  tab?: (typeof TABS)[number];
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  return (
+    <LoadedScreen read={useGroup(groupId)}>
+      {(group) => (
+        <Screen
+          title={group.name}
+          scrolls={false}
+          fab={{
+            label: t('groups.addExpense'),
+            onPress: () => navigator.navigate('NewExpense', { groupId }),
+          }}
+          actions={
+            <>
+              <SyncIndicator compact />
+              <IconButton
+                icon="magnify"
+                label={t('common.search')}
+                onPress={() => navigator.navigate('ExpenseSearch', { groupId })}
+              />
+              <IconButton
+                icon="cog-outline"
+                label={t('groups.settings')}
+                onPress={() => navigator.navigate('GroupSettings', { groupId })}
+              />
+            </>
+          }
+        >
+          <Column padX="lg" gap="sm">
+            <PositionCard group={group} />
+            <TripNotice group={group} />
+          </Column>
+          <Segments
+            tabs
+            label={group.name}
+            value={tab}
+            onChange={(next) => navigator.setParams({ tab: next })}
+            options={TABS.map((value) => ({ value, label: t(`groups.tabs.${value}`) }))}
+          />
+          {tab === 'expenses' && <LedgerTab group={group} />}
+          {tab === 'balances' && <BalancesTab group={group} />}
+          {tab === 'charts' && <ChartsTab group={group} />}
+          {tab === 'activity' && <ActivityFeed scopeId={groupId} />}
+        </Screen>
+      )}
+    </LoadedScreen>
+  );
+}

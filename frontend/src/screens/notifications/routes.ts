@@ -1,0 +1,5 @@
+import { route } from '../../shared/navigation/route';
+
+export const notificationRoutes = {
+  Notifications: route('settings/notifications', () => import('./NotificationsScreen')),
+};

@@ -1,0 +1,5 @@
+import { route } from '../../shared/navigation/route';
+
+export const settingsRoutes = {
+  About: route('settings/about', () => import('./AboutScreen')),
+};

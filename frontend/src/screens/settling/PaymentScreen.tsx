@@ -1,0 +1,87 @@
+import { totalsOf } from '@fairpenny/core/settling';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Group } from '../../features/groups/queries';
+import { usePayment, type Payment } from '../../features/settling/queries';
+import type { PaymentDetails } from '../../features/settling/writes';
+import { amountText } from '../../shared/forms';
+import { useSession } from '../../shared/session/session';
+import { removeWithUndo } from '../../shared/store/removeWithUndo';
+import { LoadedScreen, Notice, Screen, useAction } from '../../shared/ui';
+import { DuplicateNotices } from './DuplicateNotices';
+import { confirmForMovedOut } from './movedOutWarning';
+import { PaymentEditor } from './PaymentEditor';
+import { TransferList } from './TransferList';
+
+interface Subject {
+  group: Group;
+  payment: Payment;
+}
+
+function DeletedPayment({ group, payment }: Subject): ReactElement {
+  const { t } = useTranslation();
+  const { store } = useSession();
+  const restore = useAction(() => store.edit((edit) => edit.restore('payments', [payment])));
+  return (
+    <Screen title={t('settling.payment')} subtitle={group.name}>
+      <Notice
+        icon="trash-can-outline"
+        text={t('settling.isDeleted')}
+        actions={[{ label: t('common.restore'), onPress: restore.run }]}
+      />
+      <TransferList verb="paid" group={group} transfers={[payment]} />
+    </Screen>
+  );
+}
+
+function EditablePayment({ group, payment }: Subject): ReactElement {
+  const { t } = useTranslation();
+  const { store } = useSession();
+  // The edit is made on the version that the form opened with, whatever arrives meanwhile.
+  const [{ version, fromMemberId, toMemberId, date, note, amountMinor }] = useState(payment);
+
+  async function save(details: PaymentDetails): Promise<boolean> {
+    if (!(await confirmForMovedOut(group, totalsOf([], [payment]), totalsOf([], [details])))) return false;
+    await store.edit((edit) => edit.save('payments', { ...payment, ...details, version }));
+    return true;
+  }
+
+  async function remove(): Promise<boolean> {
+    if (!(await confirmForMovedOut(group, totalsOf([], [payment]), []))) return false;
+    await removeWithUndo(store, 'payments', payment, t('settling.deleted'));
+    return true;
+  }
+
+  return (
+    <PaymentEditor
+      title={t('settling.payment')}
+      group={group}
+      notice={<DuplicateNotices group={group} only={payment} />}
+      initialValues={{
+        amount: amountText(amountMinor, group.currency),
+        fromMemberId,
+        toMemberId,
+        date,
+        note,
+      }}
+      onSave={save}
+      onDelete={remove}
+    />
+  );
+}
+
+export default function PaymentScreen({
+  groupId,
+  paymentId,
+}: {
+  groupId: string;
+  paymentId: string;
+}): ReactElement {
+  return (
+    <LoadedScreen read={usePayment(groupId, paymentId)}>
+      {(subject) =>
+        subject.payment.deleted ? <DeletedPayment {...subject} /> : <EditablePayment {...subject} />
+      }
+    </LoadedScreen>
+  );
+}

@@ -1,0 +1,3 @@
+export type BudgetTables = object;
+
+export const budgets = '';

@@ -1,0 +1,3 @@
+export type LedgerTables = object;
+
+export const ledger = '';

@@ -1,0 +1,3 @@
+export type RateTables = object;
+
+export const rates = '';

@@ -1,0 +1,30 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { t } from 'i18next';
+import { useEffect } from 'react';
+import { Platform } from 'react-native';
+import { confirm } from '../ui';
+
+export const confirmDiscard = (): Promise<boolean> =>
+  confirm({
+    title: t('common.discardTitle'),
+    text: t('common.discardText'),
+    confirmLabel: t('common.discard'),
+    cancelLabel: t('common.keepEditing'),
+    danger: true,
+  });
+
+/** Asks before a half-filled screen is left. A form passes `dirty && !submitting`, so that saving can leave. */
+export function useLeaveGuard(dirty: boolean): void {
+  const navigation = useNavigation();
+
+  usePreventRemove(dirty, async ({ data }) => {
+    if (await confirmDiscard()) navigation.dispatch(data.action);
+  });
+
+  useEffect(() => {
+    if (!dirty || Platform.OS !== 'web') return undefined;
+    const ask = (event: Event): void => event.preventDefault();
+    window.addEventListener('beforeunload', ask);
+    return () => window.removeEventListener('beforeunload', ask);
+  }, [dirty]);
+}

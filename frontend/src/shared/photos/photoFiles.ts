@@ -1,0 +1,4 @@
+/** Keeps receipt files on the device. */
+export interface PhotoFiles {
+  eraseAll(): Promise<void>;
+}

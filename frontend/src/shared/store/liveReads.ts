@@ -1,0 +1,35 @@
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import type { Db } from '../database/open';
+import { noteTables } from '../database/tracking';
+import type { Store } from './store';
+
+/** Notes which tables each cached read used, and marks it out of date when a commit writes one of them. */
+export class LiveReads {
+  private readonly tablesByQuery = new WeakMap<object, Set<string>>();
+
+  constructor(
+    private readonly store: Store,
+    private readonly queryClient: QueryClient,
+  ) {
+    store.onCommit(({ tables }) => {
+      const written = [...tables];
+      const predicate = (query: object): boolean =>
+        written.some((table) => this.tablesByQuery.get(query)?.has(table));
+      void queryClient.invalidateQueries({ predicate }, { cancelRefetch: false });
+    });
+  }
+
+  /** A read that a commit overtakes runs again, so its result never mixes two states. */
+  async run<T>(queryKey: QueryKey, read: (db: Db) => Promise<T>): Promise<T> {
+    const query = this.queryClient.getQueryCache().find({ queryKey }) ?? {};
+    const tables = this.tablesByQuery.get(query) ?? new Set<string>();
+    this.tablesByQuery.set(query, tables);
+
+    let overtaken = false;
+    const stopWatching = this.store.onCommit(
+      (commit) => (overtaken ||= [...commit.tables].some((table) => tables.has(table))),
+    );
+    const result = await read(this.store.db.withPlugin(noteTables(tables))).finally(stopWatching);
+    return overtaken ? this.run(queryKey, read) : result;
+  }
+}

@@ -1,0 +1,150 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import { space } from '../theme';
+import type { Action } from './Button';
+import { Card } from './Card';
+import { Icon, type IconName } from './Icon';
+import { Column } from './layout';
+import { ListRow } from './ListRow';
+import { SearchField } from './SearchField';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+export interface Choice<T> {
+  value: T;
+  label: string;
+  detail?: string;
+  icon?: IconName;
+  left?: ReactNode;
+}
+
+interface ChoiceProps<T> {
+  title: string;
+  choices: readonly Choice<T>[];
+  value: T | undefined;
+  onChange(value: NoInfer<T>): void;
+}
+
+const SEARCHABLE_FROM = 30;
+
+/** Picks one of a list. A long list gets a search field. */
+export function ChoiceSheet<T extends string | number | null>({
+  title,
+  choices,
+  value,
+  onChange,
+  onClose,
+}: ChoiceProps<T> & { onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState('');
+  const searchable = choices.length >= SEARCHABLE_FROM;
+  const wanted = search.trim().toLowerCase();
+  const isExact = ({ detail }: Choice<T>): number => Number(detail?.toLowerCase() === wanted);
+  const shown = choices
+    .filter(({ label, detail = '' }) => `${label} ${detail}`.toLowerCase().includes(wanted))
+    .sort((a, b) => isExact(b) - isExact(a));
+
+  return (
+    <Sheet title={title} onClose={onClose} scrolls={false} tall={searchable}>
+      {searchable && (
+        <Column padX="lg" padY="xs">
+          <SearchField label={t('common.search')} value={search} onChangeText={setSearch} />
+        </Column>
+      )}
+      <FlatList
+        role="radiogroup"
+        aria-label={title}
+        data={shown}
+        initialNumToRender={16}
+        keyExtractor={(choice) => String(choice.value)}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+        ListEmptyComponent={
+          <Column pad="xl">
+            <Text tone="muted" align="center">
+              {t('common.noMatch')}
+            </Text>
+          </Column>
+        }
+        renderItem={({ item }) => (
+          <ListRow
+            role="radio"
+            aria-checked={item.value === value}
+            title={item.label}
+            subtitle={item.detail}
+            icon={item.icon}
+            left={item.left}
+            right={item.value === value && <Icon name="check" tone="accent" />}
+            onPress={() => {
+              onClose();
+              onChange(item.value);
+            }}
+          />
+        )}
+      />
+    </Sheet>
+  );
+}
+
+/** A row that shows the current choice and opens the sheet. */
+export function ChoiceRow<T extends string | number | null>({
+  icon,
+  disabled,
+  ...choice
+}: ChoiceProps<T> & { icon?: IconName; disabled?: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  const current = choice.choices.find(({ value }) => value === choice.value);
+  return (
+    <>
+      <ListRow
+        icon={icon ?? current?.icon}
+        title={choice.title}
+        value={current?.label ?? t('common.choose')}
+        disabled={disabled}
+        onPress={() => setOpen(true)}
+      />
+      {open && <ChoiceSheet {...choice} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+export type MenuItem = Action & { danger?: boolean; detail?: string };
+
+/** A menu. Items that are `false` are left out. */
+export function MenuSheet({
+  title,
+  items,
+  onClose,
+}: {
+  title: string;
+  items: readonly (MenuItem | false)[];
+  onClose(): void;
+}): ReactElement {
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <Card>
+        {items.map(
+          (item) =>
+            item && (
+              <ListRow
+                key={item.label}
+                title={item.label}
+                subtitle={item.detail}
+                icon={item.icon}
+                danger={item.danger}
+                right={null}
+                onPress={() => {
+                  onClose();
+                  item.onPress();
+                }}
+              />
+            ),
+        )}
+      </Card>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ list: { paddingBottom: space.lg, paddingHorizontal: space.xs } });

@@ -1,0 +1,62 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FAB_CLEARANCE, space } from '../theme';
+import { Section } from './Card';
+
+interface LongListProps<T> {
+  items: readonly T[];
+  /** Rows are recycled, so they must keep no state of their own. */
+  renderItem(item: T): ReactElement;
+  /** Items whose heading differs from the previous item's start a new section. */
+  headingOf?(item: T): string;
+  header?: ReactElement;
+  empty?: ReactElement;
+  onEndReached?(): void;
+}
+
+// New rows appear at the top, where they must push the others down and not hide above them.
+const STAY_AT_TOP = { disabled: true };
+
+/** A list that stays smooth at any length. */
+export function LongList<T extends { id: string }>({
+  items,
+  renderItem,
+  headingOf,
+  header,
+  empty,
+  onEndReached,
+}: LongListProps<T>): ReactElement {
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={(item) => item.id}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={2}
+      maintainVisibleContentPosition={STAY_AT_TOP}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      renderItem={({ item, index }) => {
+        const heading = headingOf?.(item);
+        const previous = items[index - 1];
+        return (
+          <>
+            {heading && (!previous || headingOf?.(previous) !== heading) ? (
+              <View style={styles.heading}>
+                <Section title={heading} />
+              </View>
+            ) : null}
+            {renderItem(item)}
+          </>
+        );
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: FAB_CLEARANCE },
+  heading: { paddingHorizontal: space.md, paddingTop: space.md, paddingBottom: space.xs },
+});

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { useColors } from '../theme';
+
+export type TappableProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
+
+/** Anything that can be tapped. It darkens under a finger or a pointer. */
+export function Tappable({ style, ...props }: TappableProps): ReactElement {
+  const { surfaceVariant } = useColors();
+  return (
+    <Pressable
+      role="button"
+      {...props}
+      style={({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => [
+        hovered && { backgroundColor: surfaceVariant },
+        style,
+        pressed && { backgroundColor: surfaceVariant },
+        props.disabled && { opacity: 0.5 },
+      ]}
+    />
+  );
+}

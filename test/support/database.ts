@@ -1,0 +1,16 @@
+import { randomBytes } from 'node:crypto';
+import { runSql, urlOfDatabase } from '../../dev/database';
+
+/** A throw-away database on the PostgreSQL server that DATABASE_URL names. */
+export async function createTestDatabase({ template = 'template1' } = {}) {
+  const name = `fairpenny_test_${randomBytes(6).toString('hex')}`;
+  const administer = (statement) => runSql(urlOfDatabase('postgres'), statement);
+  await administer(`create database ${name} template ${template}`);
+  const url = urlOfDatabase(name);
+  return {
+    name,
+    url,
+    query: (statement) => runSql(url, statement),
+    drop: () => administer(`drop database ${name} with (force)`),
+  };
+}

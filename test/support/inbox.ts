@@ -1,0 +1,27 @@
+import { once } from 'node:events';
+import { buffer } from 'node:stream/consumers';
+import PostalMime from 'postal-mime';
+import { SMTPServer } from 'smtp-server';
+
+/** A real SMTP server on loopback. `mail` holds what it has received. */
+export async function startInbox() {
+  const mail = [];
+  const smtp = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    closeTimeout: 100,
+    async onData(stream, { envelope }, done) {
+      const { subject, text, html } = await PostalMime.parse(await buffer(stream));
+      mail.push({ to: envelope.rcptTo[0].address, subject, text, html });
+      done();
+    },
+  });
+  // A server that is killed while it sends resets the connection.
+  smtp.on('error', () => undefined);
+  await once(smtp.listen(0, '127.0.0.1'), 'listening');
+  return {
+    mail,
+    url: `smtp://127.0.0.1:${smtp.server.address().port}`,
+    close: () => new Promise((done) => smtp.close(done)),
+  };
+}

@@ -12,7 +12,11 @@ await rm(outdir, { recursive: true, force: true });
 await build({
   absWorkingDir: import.meta.dirname,
   // The statement reader starts the second entry from beside the first.
-  entryPoints: { main: 'main.ts', parserProcess: 'src/statements/parserProcess.ts' },
+  entryPoints: {
+    main: 'main.ts',
+    parserProcess: 'src/statements/parserProcess.ts',
+    afterRestore: 'afterRestore.ts',
+  },
   outdir,
   external,
   bundle: true,

@@ -1,7 +1,8 @@
 import type { Cursors, PullResponse } from '@fairpenny/core/api/sync';
 import { SCOPE_KINDS, type Row, type TableName } from '@fairpenny/core/tables';
 import type { Database } from '../database/tables';
-import { currentEpoch, scopesOf } from './queries';
+import { currentEpoch } from './epoch';
+import { scopesOf } from './queries';
 import type { Scope } from './tables';
 
 const PAGE_ROWS = 4000;

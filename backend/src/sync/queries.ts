@@ -76,7 +76,3 @@ export async function listRows<T extends TableName>(
     .execute();
   return found.map(({ data }) => data as Row<T>);
 }
-
-export async function currentEpoch(db: Database): Promise<string> {
-  return (await db.selectFrom('syncEpoch').select('epoch').executeTakeFirstOrThrow()).epoch;
-}

@@ -13,7 +13,7 @@ async function hasNews(db: Database, userId: string, cursors: Cursors): Promise<
   );
 }
 
-/** Resolves when the user has something to pull, or when the time is up. It holds no database connection. */
+/** True once the user may have something to pull, false when the time is up. It holds no database connection. */
 export function waitForNews(
   db: Database,
   signals: Signals,
@@ -21,14 +21,15 @@ export function waitForNews(
   cursors: Cursors,
 ): Promise<boolean> {
   return new Promise((resolve, reject) => {
-    const finish = (): void => {
+    const finish = (news: boolean): void => {
       clearTimeout(timer);
       unsubscribe();
-      resolve(hasNews(db, userId, cursors));
+      resolve(news);
     };
-    const timer = setTimeout(finish, WAIT_MS);
-    // Listening before looking leaves no gap for a change to fall into.
-    const unsubscribe = signals.subscribe([userId, ...Object.keys(cursors)], finish);
-    hasNews(db, userId, cursors).then((news) => news && finish(), reject);
+    const timer = setTimeout(finish, WAIT_MS, false);
+    // Listening before looking leaves no gap for a change to fall into. Naming someone else's scope is news
+    // at once, so nobody can listen in on one.
+    const unsubscribe = signals.subscribe([userId, ...Object.keys(cursors)], () => finish(true));
+    hasNews(db, userId, cursors).then((news) => news && finish(true), reject);
   });
 }

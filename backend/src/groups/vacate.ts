@@ -1,4 +1,4 @@
-import type { Member } from '@fairpenny/core/members';
+import { vacated, type Member } from '@fairpenny/core/members';
 import type { Work } from '../sync/work';
 
 /**
@@ -11,14 +11,7 @@ export async function vacate(
   actorId: string,
   changes: Partial<Member> = {},
 ): Promise<void> {
-  const after = {
-    ...place,
-    userId: null,
-    formerUserId: place.userId,
-    joinedAt: null,
-    bankAccount: null,
-    ...changes,
-  };
+  const after = { ...vacated(place), ...changes };
   await work.put('members', after);
   work.record({ kind: 'edited', table: 'members', before: place, after, actorId });
 }

@@ -43,6 +43,8 @@ export const groupTables = {
       formerUserId: field.id.nullable(),
       /** When the user took the place. The earliest is in charge of the group. */
       joinedAt: field.moment.nullable(),
+      /** Set when the user took the place over from a placeholder, which may have been a mistake. */
+      claimed: z.boolean(),
       /** A copy of the user's own name and IBAN, which nobody else can alter, for the transfer QR. */
       bankAccount: z.object({ name: z.string(), iban: z.string() }).nullable(),
       /** Set when the user deleted their account. The neutral name then stays. */
@@ -53,7 +55,7 @@ export const groupTables = {
       position: z.int().min(0),
     }),
     writer: 'member',
-    serverFields: { bankAccount: null, formerUserId: null, joinedAt: null, erased: false },
+    serverFields: { bankAccount: null, formerUserId: null, joinedAt: null, claimed: false, erased: false },
     fixedFields: ['userId', 'position'],
     rebase: (edit, current) => (current.erased ? { ...edit, name: current.name } : edit),
     check({ row }) {
@@ -64,6 +66,24 @@ export const groupTables = {
       omits: ['bankAccount'],
       arrivesQuietly: (member) => member.userId === member.createdBy,
     },
+  }),
+
+  /**
+   * A request to end someone's stay in a group or household, so that leaving and removing work offline. It is
+   * among its author's own rows, which can be written even when the group is deleted or already lost.
+   */
+  departures: defineTable({
+    scopes: ['user'],
+    schema: z.object({
+      fromScopeId: field.id,
+      memberId: field.id,
+      userId: field.id,
+      /** Tells this stay from a later one. The server fills it in for a device that had yet to hear it. */
+      joinedAt: field.moment.nullable(),
+      wrongClaim: z.boolean(),
+    }),
+    writer: 'member',
+    fixedFields: ['fromScopeId', 'memberId', 'userId', 'joinedAt', 'wrongClaim'],
   }),
 
   /** One user's own settings for a group. The row's id is the group's. */

@@ -1,10 +1,12 @@
 import { groupBy } from '@fairpenny/core/collections';
-import { byPosition, type Member } from '@fairpenny/core/members';
+import { hasHistory, type Member } from '@fairpenny/core/members';
 import { balanceOf, type MemberTotals } from '@fairpenny/core/settling';
 import type { Row } from '@fairpenny/core/tables';
 import type { Db } from '../../shared/database/open';
 import { useRead, type Loading } from '../../shared/store/hooks';
+import { readPlaces } from '../people/places';
 import { noTotals } from '../settling/memberTotals';
+import { NO_PREFERENCE, type GroupPreference } from './writes';
 
 export type GroupMember = Member & { totals: MemberTotals; balanceMinor: number };
 
@@ -23,11 +25,7 @@ export async function readGroups(db: Db, userId: string, groupId?: string): Prom
       .selectAll()
       .where((where) => where.and(only))
       .execute(),
-    db
-      .selectFrom('members')
-      .selectAll()
-      .where((where) => where.and(only))
-      .execute(),
+    readPlaces(db, groupId),
     db
       .selectFrom('memberTotals')
       .selectAll()
@@ -36,11 +34,10 @@ export async function readGroups(db: Db, userId: string, groupId?: string): Prom
   ]);
   const totalsByMember = new Map(totals.map(({ scopeId, ...sums }) => [scopeId + sums.memberId, sums]));
 
-  const shown = members.sort(byPosition).flatMap((member) => {
+  const shown = members.flatMap((member) => {
     const sums = totalsByMember.get(member.scopeId + member.id) ?? noTotals(member.id);
     // Someone may have entered an expense for a placeholder while another person was deleting it.
-    const hasHistory = sums.paidMinor || sums.shareMinor || sums.sentMinor || sums.receivedMinor;
-    if (member.deleted && !hasHistory) return [];
+    if (member.deleted && !hasHistory(sums)) return [];
     return {
       ...member,
       active: member.active && !member.deleted,
@@ -66,4 +63,17 @@ export function useGroup(groupId: string): Loading<Group | null> {
 
 export function useGroups(): Loading<Group[]> {
   return useRead(['groups'], (db, userId) => readGroups(db, userId));
+}
+
+/** The user's own settings for a group. */
+export function useGroupPreference(groupId: string): GroupPreference {
+  const { data } = useRead(['groupPreference', groupId], async (db, userId) => {
+    const stored = await db
+      .selectFrom('groupPreferences')
+      .selectAll()
+      .where((where) => where.and({ scopeId: userId, id: groupId }))
+      .executeTakeFirst();
+    return stored ?? null;
+  });
+  return data ?? NO_PREFERENCE;
 }

@@ -21,7 +21,12 @@ export const groups = [
   syncedTable(
     'members',
     `name text not null, userId text, formerUserId text, joinedAt integer, bankAccount json, erased boolean not null,
-     active boolean not null, position integer not null`,
+     claimed boolean not null, active boolean not null, position integer not null`,
+  ),
+  syncedTable(
+    'departures',
+    `fromScopeId text not null, memberId text not null, userId text not null, joinedAt integer,
+     wrongClaim boolean not null`,
   ),
   syncedTable('groupPreferences', 'archived boolean not null, muted boolean not null'),
   `create table memberTotals (

@@ -1,0 +1,26 @@
+import type { Content } from '../tables';
+import type { Member } from './places';
+
+type Departure = Content<'departures'>;
+
+/** The placeholder that a user leaves behind. */
+export const vacated = (place: Member): Member => ({
+  ...place,
+  userId: null,
+  formerUserId: place.userId,
+  joinedAt: null,
+  claimed: false,
+  bankAccount: null,
+});
+
+/** A request that waited offline must not hit someone who has taken the place since, or has come back to it. */
+export const endsStayAt = (departure: Departure, place: Member): boolean =>
+  place.scopeId === departure.fromScopeId &&
+  place.id === departure.memberId &&
+  place.userId === departure.userId &&
+  (departure.joinedAt === null || place.joinedAt === departure.joinedAt);
+
+/** A place remembers who held it, unless it was never theirs. */
+export const traceOf = ({ wrongClaim, userId }: Departure): Pick<Member, 'formerUserId'> => ({
+  formerUserId: wrongClaim ? null : userId,
+});

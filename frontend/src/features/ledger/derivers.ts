@@ -1,3 +1,9 @@
 import type { Deriver } from '../../shared/store/store';
+import { deriveCategoryTotals } from '../charts/categoryTotals';
+import { deriveExpenseLines, derivePaymentLines } from './lines';
 
-export const ledgerDerivers: readonly Deriver[] = [];
+export const ledgerDerivers: readonly Deriver[] = [
+  deriveExpenseLines,
+  derivePaymentLines,
+  deriveCategoryTotals,
+];

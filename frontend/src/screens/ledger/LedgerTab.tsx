@@ -1,6 +1,15 @@
-import type { ReactNode } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { Group } from '../../features/groups/queries';
+import { EmptyState } from '../../shared/ui';
+import { EntryList } from './EntryList';
 
-export function LedgerTab(_props: { group: Group }): ReactNode {
-  return null;
+export function LedgerTab({ group }: { group: Group }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EntryList
+      group={group}
+      empty={<EmptyState scene="receipt" title={t('ledger.emptyTitle')} text={t('ledger.emptyText')} />}
+    />
+  );
 }

@@ -1,0 +1,68 @@
+import { unique } from '@fairpenny/core/collections';
+import { parseTypedAmount, toDecimalText } from '@fairpenny/core/money';
+
+const ASCII = /^[ -~]*$/;
+
+// Accents, Hebrew and Arabic vowel points, and emoji variants. Thai and Indic marks are letters, and stay.
+const ACCENTS = /[\u0300-\u036f]|[\u1dc0-\u1dff]|[\u0591-\u05c7]|[\u064b-\u065f]|\u0670|\u0640|\ufe0f/g;
+
+/** What Unicode does not take apart by itself. */
+const PLAIN: Record<string, string> = {
+  đ: 'd',
+  ð: 'd',
+  ħ: 'h',
+  ł: 'l',
+  ø: 'o',
+  æ: 'ae',
+  œ: 'oe',
+  ß: 'ss',
+  þ: 'th',
+  ς: 'σ',
+  '’': "'",
+  '‘': "'",
+};
+const NOT_PLAIN = new RegExp(`[${Object.keys(PLAIN).join('')}]`, 'g');
+
+/** The most decimals that any currency has. */
+const PLACES = 4;
+
+/** Far more than anyone types. It keeps a pasted page within what one SQL statement can hold. */
+const MOST_TERMS = 50;
+
+/** Text without its case and accents. SQLite's own comparisons do that for ASCII alone. */
+export function fold(text: string): string {
+  if (ASCII.test(text)) return text.toLowerCase();
+  return text
+    .normalize('NFKD')
+    .replace(ACCENTS, '')
+    .toUpperCase()
+    .toLowerCase()
+    .replace(NOT_PLAIN, (letter) => PLAIN[letter] ?? letter)
+    .normalize('NFC');
+}
+
+/** " 12.5000": one spelling in every currency, after a space that marks where the amount begins. */
+export function spellAmount(amountMinor: number, currency: string): string {
+  const [whole, fraction = ''] = toDecimalText(Math.abs(amountMinor), currency).split('.');
+  return ` ${whole}.${fraction.padEnd(PLACES, '0')}`;
+}
+
+/** A line matches if its words contain `word`, or its amounts contain one of `amounts`. */
+export interface SearchTerm {
+  word: string;
+  amounts: string[];
+}
+
+function amountsMeant(typed: string, currency: string, locale: string): string[] {
+  // "12" and "12,5" are both on the way to 12.55, and neither is on the way to 120.
+  const [, whole, fraction = ''] = /^(\d+)(?:[.,](\d*))?$/.exec(typed) ?? [];
+  const exact = parseTypedAmount(typed, currency, locale);
+  return [...(whole ? [` ${whole}.${fraction}`] : []), ...(exact ? [spellAmount(exact, currency)] : [])];
+}
+
+/** One term for each word typed. A line must match them all, in any order. */
+export function searchTerms(query: string, currency: string, locale: string): SearchTerm[] {
+  return unique(fold(query).split(/\s+/).filter(Boolean))
+    .slice(0, MOST_TERMS)
+    .map((word) => ({ word, amounts: amountsMeant(word, currency, locale) }));
+}

@@ -1,5 +1,5 @@
+import type { ReadOptions, Statement } from '@fairpenny/core/api/statements';
 import type { ErrorBody } from '@fairpenny/core/errors';
-import type { ReadOptions, Statement } from './statement';
 
 export interface ParserLimits {
   timeoutMs: number;

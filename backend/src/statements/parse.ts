@@ -1,3 +1,4 @@
+import type { BalanceCheck, ReadOptions, Statement, StatementRow } from '@fairpenny/core/api/statements';
 import { groupBy } from '@fairpenny/core/collections';
 import { AppError } from '@fairpenny/core/errors';
 import { isWithinLimit, minorDigits, toMinor } from '@fairpenny/core/money';
@@ -5,7 +6,6 @@ import { findEntries, isRow, type Entry } from './layout/rows';
 import { labelledTables, unlabelledTables, type Table } from './layout/tables';
 import { buildLedger, type Ledger } from './ledger/ledger';
 import { valueOf } from './ledger/postings';
-import type { BalanceCheck, ReadOptions, Statement, StatementRow } from './statement';
 import { maxBy, sumBy } from './tally';
 import { SCALE } from './text/amounts';
 import { findCurrency } from './text/currency';

@@ -1,10 +1,10 @@
 import { fork } from 'node:child_process';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
+import type { ReadOptions, Statement } from '@fairpenny/core/api/statements';
 import { AppError } from '@fairpenny/core/errors';
 import { inMegabytes, LIMITS } from '@fairpenny/core/limits';
 import type { ParserLimits, ParserReply, ParserRequest } from './messages';
-import type { ReadOptions, Statement } from './statement';
 
 export interface StatementReader {
   read(bytes: Uint8Array, options?: ReadOptions): Promise<Statement>;

@@ -1,5 +1,5 @@
+import type { ReadOptions, Statement } from '@fairpenny/core/api/statements';
 import { parseStatement } from '../parse';
-import type { ReadOptions, Statement } from '../statement';
 import type { TextRun } from '../text/lines';
 
 const SIZE = 10;

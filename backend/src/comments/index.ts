@@ -1,3 +1,4 @@
 import type { Domain } from '../services';
+import { commentRules } from './syncRules';
 
-export const comments: Domain = {};
+export const comments: Domain = { syncRules: commentRules };

@@ -1,0 +1,3 @@
+export * from './mentions';
+export * from './suggestions';
+export * from './thread';

@@ -1,0 +1,100 @@
+import { chunk, groupBy } from '@fairpenny/core/collections';
+import {
+  momentAfter,
+  toStoredText,
+  type Comment,
+  type StoredText,
+  type TypedText,
+} from '@fairpenny/core/comments';
+import { COMMENTS_PER_READ_MARK } from '@fairpenny/core/tables';
+import { anyOf } from '../../shared/database/bulk';
+import type { Db } from '../../shared/database/open';
+import type { Store } from '../../shared/store/store';
+import type { RowKey } from '../../shared/store/transaction';
+import { readLatestComments } from './thread';
+
+async function forgetDraft(db: Db, { scopeId, id }: RowKey): Promise<void> {
+  await db.deleteFrom('commentDrafts').where('scopeId', '=', scopeId).where('subjectId', '=', id).execute();
+}
+
+/** `subject` is the expense for a new comment, and the comment for an edit. Null lets the draft go. */
+export function keepDraft(store: Store, subject: RowKey, typed: TypedText | null): Promise<void> {
+  return store.transact((transaction) =>
+    typed
+      ? transaction.upsert('commentDrafts', [{ ...typed, scopeId: subject.scopeId, subjectId: subject.id }])
+      : forgetDraft(transaction.db, subject),
+  );
+}
+
+/** The draft goes in the transaction that saves its words, so that a failed save loses nothing. */
+async function finishDraft(db: Db, subject: RowKey, typed: TypedText): Promise<StoredText> {
+  await forgetDraft(db, subject);
+  const members = await db
+    .selectFrom('members')
+    .select(['id', 'name'])
+    .where((where) => where.and({ scopeId: subject.scopeId, deleted: false }))
+    .orderBy('position')
+    .execute();
+  return toStoredText(typed, members);
+}
+
+export function postComment(
+  store: Store,
+  expense: RowKey,
+  text: string,
+  pickedIds: string[] = [],
+): Promise<Comment> {
+  return store.edit(async (edit) =>
+    edit.save('comments', {
+      ...(await finishDraft(edit.db, expense, { text, pickedIds })),
+      scopeId: expense.scopeId,
+      expenseId: expense.id,
+      notBefore: momentAfter(await readLatestComments(edit.db, expense, 1)),
+      edited: false,
+      receivedAt: null,
+    }),
+  );
+}
+
+export function editComment(
+  store: Store,
+  comment: Comment,
+  text: string,
+  pickedIds: string[] = [],
+): Promise<Comment> {
+  return store.edit(async (edit) =>
+    edit.save('comments', { ...comment, ...(await finishDraft(edit.db, comment, { text, pickedIds })) }),
+  );
+}
+
+/** Returns the way to undo it. Deleting erases the text everywhere, so undoing has to write it again. */
+export async function deleteComment(store: Store, comment: Comment): Promise<() => Promise<void>> {
+  await store.edit(async (edit) => {
+    await forgetDraft(edit.db, comment);
+    await edit.remove('comments', [comment]);
+  });
+  return () =>
+    store.edit(async (edit) => {
+      await edit.restore('comments', [comment]);
+      await edit.save('comments', comment);
+    });
+}
+
+/** Marks these comments as read on all of the user's devices, or without ids, every comment. */
+export function markRead(store: Store, commentIds?: readonly string[]): Promise<void> {
+  return store.edit(async (edit) => {
+    const all = edit.db.selectFrom('unreadComments').selectAll();
+    const unread = await (commentIds ? all.where('id', 'in', anyOf(commentIds)) : all).execute();
+    for (const [groupId, inGroup] of groupBy(unread, ({ scopeId }) => scopeId)) {
+      const marks = [...groupBy(inGroup, ({ expenseId }) => expenseId)].flatMap(([expenseId, inThread]) =>
+        chunk(inThread, COMMENTS_PER_READ_MARK).map((part) => ({
+          scopeId: edit.userId,
+          groupId,
+          expenseId,
+          commentIds: part.map(({ id }) => id),
+        })),
+      );
+      await edit.saveAll('commentReads', marks);
+    }
+  });
+}

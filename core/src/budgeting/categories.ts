@@ -1,0 +1,70 @@
+import { compareText } from '../collections';
+import { computedId } from '../ids';
+import {
+  INCOME_CATEGORIES,
+  STARTING_CATEGORIES,
+  type Content,
+  type Row,
+  type StartingCategory,
+} from '../tables';
+
+export type Category = Content<'categories'> & {
+  id: string;
+  scopeId: string;
+  deleted: boolean;
+  version?: string;
+};
+export type CategoryKind = Category['kind'];
+
+/** The same in every budget. */
+export const STARTING_IDS = Object.fromEntries(
+  STARTING_CATEGORIES.map((starter) => [starter, computedId('category', starter)]),
+) as Record<StartingCategory, string>;
+
+/** These cannot be deleted, so that a deleted category's transactions always have somewhere to go. */
+export const FALLBACK_IDS: Record<CategoryKind, string> = {
+  spend: STARTING_IDS.general,
+  income: STARTING_IDS.otherIncome,
+};
+
+/** A budget's categories by id, deleted ones included: the starting ones, and over them its stored rows. */
+export function withStartingCategories(scopeId: string, rows: readonly Category[]): Map<string, Category> {
+  const starting = STARTING_CATEGORIES.map((starter): Category => ({
+    scopeId,
+    id: STARTING_IDS[starter],
+    deleted: false,
+    name: '',
+    starter,
+    kind: INCOME_CATEGORIES.some((income) => income === starter) ? 'income' : 'spend',
+    symbol: starter,
+    movedTo: null,
+  }));
+  return new Map([...starting, ...rows].map((category) => [category.id, category]));
+}
+
+/** The category that counts for an id: itself, or the one that took over when it was deleted. */
+export function resolveCategory(
+  categories: ReadonlyMap<string, Category>,
+  id: string | null,
+): Category | null {
+  let category = id === null ? undefined : categories.get(id);
+  // Two people may each have moved one category into the other.
+  for (let steps = 0; category?.deleted; steps++) {
+    const next = steps < categories.size ? categories.get(category.movedTo ?? '') : undefined;
+    if (!next) return categories.get(FALLBACK_IDS[category.kind]) ?? null;
+    category = next;
+  }
+  return category ?? null;
+}
+
+export const limitIdOf = (categoryId: string, month: string): string =>
+  computedId('limit', categoryId, month);
+
+/** The limit in force in a month, by category. */
+export function limitsIn<Limit extends Pick<Row<'categoryLimits'>, 'categoryId' | 'month'>>(
+  limits: readonly Limit[],
+  month: string,
+): Map<string, Limit> {
+  const begun = limits.filter((limit) => limit.month <= month).sort((a, b) => compareText(a.month, b.month));
+  return new Map(begun.map((limit) => [limit.categoryId, limit]));
+}

@@ -1,0 +1,122 @@
+// Recognises a typed or imported charge as one of the budget's repeating items.
+import { compareText } from '../collections';
+import { dayOf, daysBetween, plusDays, type Day } from '../dates';
+import type { Content, Row, Terms } from '../tables';
+import { plannedBetween, seriesOf, type Plan, type Rule } from './plan';
+
+export type Charge = Terms & { date: Day };
+export type Recognition = Pick<Content<'transactions'>, 'seriesId' | 'occurrenceId' | 'risenFromMinor'>;
+
+export const UNRECOGNISED: Recognition = { seriesId: null, occurrenceId: null, risenFromMinor: null };
+
+/** How far apart two amounts may be when the descriptions only overlap, so that "Bike rent" is not the rent. */
+const LIKE_AMOUNT_FACTOR = 2;
+
+const reachInDays = ({ frequency }: Rule): number => (frequency === 'weekly' ? 3 : 7);
+
+interface Worded<T> {
+  terms: T;
+  words: string[];
+}
+type Candidate = Worded<Charge> & { found: Recognition };
+
+function worded<T extends Terms>(terms: T): Worded<T> {
+  const plain = terms.description
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '');
+  return { terms, words: plain.split(/[\s!-/:-@[-`{-~\u2010-\u2027]+/).filter(Boolean) };
+}
+
+function isLike(a: Worded<Terms>, b: Worded<Terms>): boolean {
+  const [fewer, more] = a.words.length < b.words.length ? [a.words, b.words] : [b.words, a.words];
+  if (fewer.length === 0 || !fewer.every((word) => more.includes(word))) return false;
+  if (a.terms.isTransfer !== b.terms.isTransfer || a.terms.amountMinor > 0 !== b.terms.amountMinor > 0)
+    return false;
+  const sizes = [Math.abs(a.terms.amountMinor), Math.abs(b.terms.amountMinor)];
+  return (
+    fewer.length === more.length ||
+    a.terms.currency !== b.terms.currency ||
+    Math.max(...sizes) <= Math.min(...sizes) * LIKE_AMOUNT_FACTOR
+  );
+}
+
+/** A subscription's last real charge. What the rule posted by itself says nothing about the price. */
+export function lastChargeOf({ entries }: Plan, seriesId: string): Row<'transactions'> | undefined {
+  return entries
+    .filter((entry) => entry.seriesId === seriesId && !entry.deleted && entry.source !== 'recurring')
+    .sort((a, b) => compareText(a.date, b.date) || a.createdAt - b.createdAt || b.amountMinor - a.amountMinor)
+    .at(-1);
+}
+
+/** Pairs charges with open occurrences, the closest in amount and then in time first. */
+function takePlaces(plan: Plan, candidates: Candidate[], from: Day, to: Day): void {
+  const open = plannedBetween(plan, plusDays(from, -7), plusDays(to, 7)).filter(
+    ({ state }) => state === 'due' || state === 'posted',
+  );
+  const pairs = open.map(worded).flatMap((item) => {
+    const { date, rule, amountMinor } = item.terms;
+    const [earliest, latest] = [plusDays(date, -reachInDays(rule)), plusDays(date, reachInDays(rule))];
+    return candidates
+      .filter(
+        (charge) => charge.terms.date >= earliest && charge.terms.date <= latest && isLike(charge, item),
+      )
+      .map((charge) => ({
+        charge,
+        item: item.terms,
+        gapMinor: Math.abs(charge.terms.amountMinor - amountMinor),
+        gapDays: Math.abs(daysBetween(date, charge.terms.date)),
+      }));
+  });
+  const taken = new Set<string>();
+  for (const { charge, item } of pairs.sort((a, b) => a.gapMinor - b.gapMinor || a.gapDays - b.gapDays)) {
+    if (charge.found.occurrenceId || taken.has(item.id)) continue;
+    taken.add(item.id);
+    charge.found = { ...UNRECOGNISED, seriesId: item.rule.seriesId, occurrenceId: item.id };
+  }
+}
+
+/** `candidates` are oldest first. A charge on an unusual day takes no occurrence's place, but still sets the price. */
+function noticeRises(plan: Plan, series: Rule[], candidates: Candidate[]): void {
+  const [first] = series;
+  if (!first) return;
+  const { seriesId } = first;
+  const begins = (rule: Rule): Day => plusDays(rule.startDate, -reachInDays(rule));
+  const [knownSince = ''] = [begins(first), plusDays(dayOf(first.createdAt), -reachInDays(first))].sort();
+  const stages = series
+    .map((rule) => ({ ...worded(rule), from: rule === first ? knownSince : begins(rule) }))
+    .reverse();
+
+  let last: Charge | undefined = lastChargeOf(plan, seriesId);
+  for (const charge of candidates) {
+    const { date, amountMinor, currency } = charge.terms;
+    const stage = stages.find(({ from }) => from <= date);
+    if (!stage?.terms.isSubscription || (last && date < last.date)) continue;
+    if (charge.found.seriesId ? charge.found.seriesId !== seriesId : !isLike(charge, stage)) continue;
+
+    const price = last && last.date >= stage.from ? last : stage.terms;
+    const rose = amountMinor < 0 && price.currency === currency && amountMinor < price.amountMinor;
+    charge.found = { ...charge.found, seriesId, risenFromMinor: rose ? price.amountMinor : null };
+    last = charge.terms;
+  }
+}
+
+/** For each new charge, in order: the occurrence whose place it takes, and the price that it rose from. */
+export function recogniseCharges(plan: Plan, charges: readonly Charge[]): Recognition[] {
+  if (plan.rules.length === 0) return charges.map(() => UNRECOGNISED);
+  const all = charges.map((charge): Candidate => ({ ...worded(charge), found: UNRECOGNISED }));
+  const changed = plan.overrides.flatMap(({ amountMinor, ...terms }) =>
+    amountMinor ? { ...terms, amountMinor } : [],
+  );
+  const known = [...plan.rules, ...changed].map(worded);
+  const candidates = all
+    .filter((charge) => known.some((item) => isLike(charge, item)))
+    .sort((a, b) => compareText(a.terms.date, b.terms.date));
+
+  const [oldest, newest] = [candidates[0], candidates.at(-1)];
+  if (oldest && newest) {
+    takePlaces(plan, candidates, oldest.terms.date, newest.terms.date);
+    for (const series of seriesOf(plan.rules)) noticeRises(plan, series, candidates);
+  }
+  return all.map((charge) => charge.found);
+}

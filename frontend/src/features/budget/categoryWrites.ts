@@ -1,0 +1,90 @@
+import { limitIdOf, limitsIn, type Category, type CategoryKind } from '@fairpenny/core/budgeting';
+import { LIMITS } from '@fairpenny/core/limits';
+import type { Row } from '@fairpenny/core/tables';
+import type { Draft, Edit } from '../../shared/store/edit';
+import { liveCategories, requireBudget } from './budgets';
+import { saveChangeTo } from './rowWrites';
+
+const keyOf = (name: string): string => name.trim().toLowerCase();
+
+/** Cuts no character in half. */
+const shortened = (name: string): string =>
+  name
+    .trim()
+    .slice(0, LIMITS.nameLength)
+    .replace(/[\ud800-\udbff]$/, '');
+
+/**
+ * Finds categories by name, in any case, and creates those that the budget lacks. `ids` is keyed by the names as
+ * given. `nameOf` words the starting categories, whose names depend on the language.
+ */
+export async function ensureCategories(
+  edit: Edit,
+  budgetId: string,
+  wanted: readonly { name: string; kind: CategoryKind }[],
+  nameOf: (category: Category) => string = ({ name, starter }) => name || String(starter),
+): Promise<{ ids: Map<string, string>; created: Row<'categories'>[] }> {
+  const known = new Map(
+    liveCategories(await requireBudget(edit, budgetId)).map((category) => [
+      keyOf(nameOf(category)),
+      category.id,
+    ]),
+  );
+  const ids = new Map<string, string>();
+  const drafts: Draft<'categories'>[] = [];
+  for (const { name: given, kind } of wanted) {
+    const name = shortened(given);
+    if (!name) continue;
+    const id = known.get(keyOf(name)) ?? edit.newId();
+    if (!known.has(keyOf(name)))
+      drafts.push({ scopeId: budgetId, id, name, kind, starter: null, symbol: 'tag', movedTo: null });
+    known.set(keyOf(name), id);
+    ids.set(given, id);
+  }
+  return { ids, created: await edit.saveAll('categories', drafts) };
+}
+
+/** Its transactions count under `movedTo` until it is restored. */
+export async function deleteCategory(
+  edit: Edit,
+  category: Category,
+  movedTo: string,
+): Promise<Row<'categories'>> {
+  const row = await saveChangeTo(edit, 'categories', category, { movedTo });
+  await edit.remove('categories', [row]);
+  return row;
+}
+
+/** Applies from that budget month onward, over any change that was made for a later one. Null lifts the limit. */
+export async function setLimit(
+  edit: Edit,
+  budgetId: string,
+  categoryId: string,
+  month: string,
+  limitMinor: number | null,
+): Promise<void> {
+  const { currency } = await requireBudget(edit, budgetId);
+  const limits = await edit.db
+    .selectFrom('categoryLimits')
+    .selectAll()
+    .where((where) => where.and({ scopeId: budgetId, categoryId, deleted: false }))
+    .execute();
+  const soFar = limitsIn(limits, month).get(categoryId) ?? { limitMinor: null, currency };
+  await saveChangeTo(
+    edit,
+    'categoryLimits',
+    {
+      scopeId: budgetId,
+      id: limitIdOf(categoryId, month),
+      categoryId,
+      month,
+      limitMinor: soFar.limitMinor,
+      currency: soFar.currency,
+    },
+    { limitMinor, currency },
+  );
+  await edit.remove(
+    'categoryLimits',
+    limits.filter((limit) => limit.month > month),
+  );
+}

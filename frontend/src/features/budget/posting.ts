@@ -1,0 +1,54 @@
+import { convertAll, postingsFor, termsOf, UNRECOGNISED, type Plan } from '@fairpenny/core/budgeting';
+import { today, type Day } from '@fairpenny/core/dates';
+import type { Db } from '../../shared/database/open';
+import type { Edit } from '../../shared/store/edit';
+import { findRates } from '../rates/lookup';
+import { requireBudget } from './budgets';
+
+export async function readPlan(db: Db, budgetId: string): Promise<Plan> {
+  const inForce = { scopeId: budgetId, deleted: false };
+  const [rules, overrides, entries] = await Promise.all([
+    db
+      .selectFrom('recurringRules')
+      .selectAll()
+      .where((where) => where.and(inForce))
+      .execute(),
+    db
+      .selectFrom('recurringOverrides')
+      .selectAll()
+      .where((where) => where.and(inForce))
+      .execute(),
+    db
+      .selectFrom('transactions')
+      .selectAll()
+      .where('scopeId', '=', budgetId)
+      .where('seriesId', '>', '')
+      .execute(),
+  ]);
+  return { rules, overrides, entries };
+}
+
+/** Posts the occurrences that have come due, and takes back postings that the rules no longer give. */
+export async function postDue(edit: Edit, budgetId: string, day: Day = today()): Promise<void> {
+  const { post, retract } = postingsFor(await readPlan(edit.db, budgetId), day);
+  if (retract.length > 0) await edit.retract('transactions', retract);
+  if (post.length === 0) return;
+
+  const postings = post.map((item) => ({
+    ...termsOf(item),
+    ...UNRECOGNISED,
+    id: item.id,
+    scopeId: budgetId,
+    date: item.date,
+    note: '',
+    source: 'recurring' as const,
+    sourceRef: null,
+    seriesId: item.rule.seriesId,
+    share: null,
+  }));
+  const { currency } = await requireBudget(edit, budgetId);
+  await edit.generate(
+    'transactions',
+    await convertAll(postings, currency, (needs) => findRates(edit.db, needs)),
+  );
+}

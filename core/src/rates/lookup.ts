@@ -6,18 +6,14 @@ import { lastPublication, type RateIndex } from './publications';
 /** How many days back a publication still counts as a day's rate. */
 export const RATE_LOOKBACK_DAYS = 7;
 
-const CROSS_CURRENCY = 'EUR';
+export const CROSS_CURRENCY = 'EUR';
 const ONE = Decimal(1);
 
 export interface RateQuery {
   from: string;
   to: string;
   day: Day;
-  /**
-   * Up to which day the caller knows that no publication bearing on `day` is missing or still to come. For the
-   * server it is the day of its newest publication. A cache, which may have holes, passes null unless the server
-   * has vouched for the day.
-   */
+  /** Up to which day the caller knows that no publication bearing on `day` is missing or still to come. */
   completeThrough: Day | null;
 }
 
@@ -61,6 +57,11 @@ function crossedRatio(index: RateIndex, from: string, to: string, day: Day): Rat
 
 function lastRatio(index: RateIndex, from: string, to: string, day: Day): Ratio | undefined {
   return newer(publishedRatio(index, from, to, day), crossedRatio(index, from, to, day));
+}
+
+/** The day of a pair's newest rate. */
+export function newestDayOf(index: RateIndex, from: string, to: string): Day | null {
+  return (index.latestDate && lastRatio(index, from, to, index.latestDate)?.date) ?? null;
 }
 
 function toFoundRate({ date, dividend, divisor }: Ratio, estimated: boolean): FoundRate | null {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { AppError } from '../errors';
+import { keepSettledRate } from '../expenses/pricing';
 import { LIMITS } from '../limits';
 import { addsUp, SPLIT_MODES, SPLIT_VALUE_PLACES } from '../splitting';
 import { defineTable, type WriteCheck } from './define';
@@ -69,23 +70,51 @@ export function checkGroupCurrency({ row, root }: WriteCheck<{ groupCurrency: st
   if (!row.deleted && row.groupCurrency !== root?.currency) throw new AppError('currency_changed');
 }
 
+/** What each occurrence of a repeating expense has in common. */
+const template = expenseFields.omit({ date: true, seriesId: true, imported: true });
+export type ExpenseTemplate = z.infer<typeof template>;
+
+const coherent = <Expense extends ExpenseTemplate>(schema: z.ZodType<Expense>): z.ZodType<Expense> =>
+  schema
+    .refine(
+      ({ currency, groupCurrency, rate, rateKind }) =>
+        currency === groupCurrency ? rateKind === 'same' && rate === '1' : rateKind !== 'same',
+      { path: ['rate'], error: 'rate' },
+    )
+    .refine(addsUp, { path: ['shares'], error: 'invalid' });
+
+const references = ({ payers, shares }: ExpenseTemplate): { members: string[] } => ({
+  members: [...payers, ...shares].map((part) => part.memberId),
+});
+
 export const expenseTables = {
   expenses: defineTable({
     scopes: ['group'],
-    schema: expenseFields
-      .refine(
-        ({ currency, groupCurrency, rate, rateKind }) =>
-          currency === groupCurrency ? rateKind === 'same' && rate === '1' : rateKind !== 'same',
-        { path: ['rate'], error: 'rate' },
-      )
-      .refine(addsUp, { path: ['shares'], error: 'invalid' }),
+    schema: coherent(expenseFields),
     writer: 'member',
     generated: true,
-    references: ({ payers, shares }) => ({ members: [...payers, ...shares].map((part) => part.memberId) }),
+    rebase: keepSettledRate,
+    references,
     check: checkGroupCurrency,
     history: {
       headline: ['description', 'amountMinor', 'currency'],
       arrivesQuietly: (expense) => expense.imported,
     },
+  }),
+
+  /**
+   * How a series goes on from `startDate`. Its id is the series' id. "This and future" moves the start, and the
+   * past needs no rule, since it has been posted as expenses.
+   */
+  repeatingExpenses: defineTable({
+    scopes: ['group'],
+    schema: coherent(template.extend(field.schedule)),
+    writer: 'member',
+    fixedFields: ['seriesId'],
+    references,
+    check({ row }) {
+      if (row.id !== row.seriesId) throw new AppError('invalid_row');
+    },
+    history: { headline: ['description', 'amountMinor', 'currency', 'frequency'] },
   }),
 };

@@ -1,0 +1,44 @@
+import type { Day } from '../dates';
+import type { FoundRate, RateNeed } from '../rates';
+import { divideExpense } from '../splitting';
+import type { ExpenseTemplate } from '../tables/expenses';
+
+export type DatedExpense = ExpenseTemplate & { date: Day };
+
+/** An expense's rate, and where it came from. */
+export type Pricing = Pick<ExpenseTemplate, 'rate' | 'rateKind' | 'rateDate'>;
+
+export const pricingOf = ({ rate, date, estimated }: FoundRate): Pricing => ({
+  rate,
+  rateKind: estimated ? 'estimated' : 'published',
+  rateDate: date,
+});
+
+export const isLookedUp = ({ rateKind }: Pricing): boolean =>
+  rateKind === 'estimated' || rateKind === 'published' || rateKind === 'pinned';
+
+type Conversion = Pick<DatedExpense, 'currency' | 'groupCurrency' | 'date'>;
+
+export const rateNeedOf = ({ currency, groupCurrency, date }: Conversion): RateNeed => ({
+  from: currency,
+  to: groupCurrency,
+  day: date,
+});
+
+/** Only a new date or currency looks up a new rate. */
+export const needsSameRate = (a: Conversion, b: Conversion): boolean =>
+  a.date === b.date && a.currency === b.currency && a.groupCurrency === b.groupCurrency;
+
+/** The expense converted and divided at that rate. */
+export function repriced<Expense extends ExpenseTemplate>(
+  expense: Expense,
+  { rate, rateKind, rateDate }: Pricing,
+): Expense {
+  return { ...expense, rate, rateKind, rateDate, ...divideExpense({ ...expense, rate }) };
+}
+
+/** An edit that was made before the rate became final or was pinned must not bring the earlier rate back. */
+export function keepSettledRate<Expense extends DatedExpense>(edit: Expense, current: Expense): Expense {
+  const settled = isLookedUp(current) && current.rateKind !== 'estimated';
+  return settled && isLookedUp(edit) && needsSameRate(edit, current) ? repriced(edit, current) : edit;
+}

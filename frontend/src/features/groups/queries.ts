@@ -1,11 +1,12 @@
 import { groupBy } from '@fairpenny/core/collections';
-import { hasHistory, type Member } from '@fairpenny/core/members';
+import { hasHistory, ownerOf, type Member } from '@fairpenny/core/members';
 import { balanceOf, type MemberTotals } from '@fairpenny/core/settling';
 import type { Row } from '@fairpenny/core/tables';
 import type { Db } from '../../shared/database/open';
 import { useRead, type Loading } from '../../shared/store/hooks';
 import { readPlaces } from '../people/places';
 import { noTotals } from '../settling/memberTotals';
+import { hasEntries } from './entries';
 import { NO_PREFERENCE, type GroupPreference } from './writes';
 
 export type GroupMember = Member & { totals: MemberTotals; balanceMinor: number };
@@ -77,3 +78,10 @@ export function useGroupPreference(groupId: string): GroupPreference {
   });
   return data ?? NO_PREFERENCE;
 }
+
+/** Counts as true until it is known. */
+export function useHasEntries(groupId: string): boolean {
+  return useRead(['hasEntries', groupId], (db) => hasEntries(db, groupId)).data ?? true;
+}
+
+export const isInCharge = (group: Group): boolean => ownerOf(group, group.members) === group.me.userId;

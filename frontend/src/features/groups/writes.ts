@@ -1,10 +1,11 @@
 import { AppError } from '@fairpenny/core/errors';
 import { LIMITS } from '@fairpenny/core/limits';
 import { newMember, nextPosition, type Member } from '@fairpenny/core/members';
-import type { Content } from '@fairpenny/core/tables';
+import type { Content, Row } from '@fairpenny/core/tables';
 import type { Edit } from '../../shared/store/edit';
 import type { Store } from '../../shared/store/store';
 import { readPlaces } from '../people/places';
+import { hasEntries } from './entries';
 
 export interface Person {
   name: string;
@@ -43,6 +44,14 @@ export async function createGroup(
   await edit.save('groups', { ...content, id: groupId, scopeId: groupId });
   const members = await addPeople(edit, groupId, people);
   return { groupId, memberIds: members.map((member) => member.id) };
+}
+
+export async function updateGroup(edit: Edit, group: Row<'groups'>, added: readonly Person[]): Promise<void> {
+  const current = await edit.get('groups', group.id, group.id);
+  if (group.currency !== current?.currency && (await hasEntries(edit.db, group.id)))
+    throw new AppError('currency_fixed');
+  await edit.save('groups', group);
+  await addPeople(edit, group.id, added);
 }
 
 export async function setGroupPreference(

@@ -10,28 +10,32 @@ import { BalancesTab } from '../settling/BalancesTab';
 import { PositionCard } from '../settling/PositionCard';
 import { SyncIndicator } from '../sync/SyncIndicator';
 import { TripNotice } from '../trips/TripNotice';
+import { DeletedNotice } from './DeletedNotice';
 
 const TABS = ['expenses', 'balances', 'charts', 'activity'] as const;
 
 export default function GroupScreen({
   groupId,
-  tab = 'expenses',
+  tab: wanted,
 }: {
   groupId: string;
   tab?: (typeof TABS)[number];
 }): ReactElement {
   const { t } = useTranslation();
   const navigator = useNavigator();
+  // An address can name any tab.
+  const tab = TABS.find((name) => name === wanted) ?? 'expenses';
+  const addExpense = {
+    label: t('groups.addExpense'),
+    onPress: () => navigator.navigate('NewExpense', { groupId }),
+  };
   return (
     <LoadedScreen read={useGroup(groupId)}>
       {(group) => (
         <Screen
           title={group.name}
           scrolls={false}
-          fab={{
-            label: t('groups.addExpense'),
-            onPress: () => navigator.navigate('NewExpense', { groupId }),
-          }}
+          fab={group.deleted ? undefined : addExpense}
           actions={
             <>
               <SyncIndicator compact />
@@ -49,8 +53,14 @@ export default function GroupScreen({
           }
         >
           <Column padX="lg" gap="sm">
-            <PositionCard group={group} />
-            <TripNotice group={group} />
+            {group.deleted ? (
+              <DeletedNotice group={group} />
+            ) : (
+              <>
+                <PositionCard group={group} />
+                <TripNotice group={group} />
+              </>
+            )}
           </Column>
           <Segments
             tabs

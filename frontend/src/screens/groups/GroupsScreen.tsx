@@ -1,40 +1,65 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useGroups } from '../../features/groups/queries';
+import { useGroupOverview } from '../../features/groups/overview';
+import { useSyncStatus } from '../../features/sync/status';
 import { useNavigator } from '../../shared/navigation/useNavigator';
-import { Card, IconTile, ListRow, Loaded, Money, Screen } from '../../shared/ui';
+import { Button, Column, EmptyState, Loaded, Screen, type Action } from '../../shared/ui';
+import { PasteInviteSheet } from '../people/PasteInviteSheet';
 import { SyncIndicator } from '../sync/SyncIndicator';
 import { SyncNotices } from '../sync/SyncNotices';
 import { TripReminders } from '../trips/TripReminders';
+import { GroupList } from './GroupList';
+import { OverallPosition } from './OverallPosition';
 
 export default function GroupsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigator = useNavigator();
+  const [pasting, setPasting] = useState(false);
+  const overview = useGroupOverview();
+  const kept = overview.data?.filter((group) => !group.deleted) ?? [];
+  const stillArriving = useSyncStatus().progress !== undefined;
+  const hasNone = overview.data !== undefined && kept.length === 0 && !stillArriving;
+
+  const create: Action = {
+    label: t('groups.new'),
+    icon: 'plus',
+    onPress: () => navigator.navigate('NewGroup'),
+  };
+  const otherWaysIn = (
+    <Column align="center">
+      <Button
+        kind="text"
+        icon="link-variant"
+        label={t('people.paste.title')}
+        onPress={() => setPasting(true)}
+      />
+      <Button
+        kind="text"
+        icon="tray-arrow-down"
+        label={t('groups.importSplitwise')}
+        onPress={() => navigator.navigate('SplitwiseImport')}
+      />
+    </Column>
+  );
+
   return (
     <Screen
       title={t('common.tabs.Groups')}
       actions={<SyncIndicator />}
-      fab={{ label: t('groups.new'), onPress: () => navigator.navigate('NewGroup') }}
+      fab={overview.data && !hasNone ? create : undefined}
     >
       <SyncNotices />
-      <Loaded read={useGroups()}>
-        {(groups) => (
-          <>
-            <TripReminders groups={groups} />
-            <Card>
-              {groups.map((group) => (
-                <ListRow
-                  key={group.id}
-                  left={<IconTile name="airplane" />}
-                  title={group.name}
-                  right={<Money signed amountMinor={group.me.balanceMinor} currency={group.currency} />}
-                  onPress={() => navigator.navigate('Group', { groupId: group.id })}
-                />
-              ))}
-            </Card>
-          </>
-        )}
-      </Loaded>
+      {hasNone && (
+        <EmptyState scene="people" title={t('groups.emptyTitle')} text={t('groups.emptyText')}>
+          <Button {...create} />
+          {otherWaysIn}
+        </EmptyState>
+      )}
+      {kept.length > 0 && <OverallPosition groups={kept} />}
+      <TripReminders groups={kept.filter((group) => !group.archived)} />
+      <Loaded read={overview}>{(groups) => <GroupList groups={groups} />}</Loaded>
+      {kept.length > 0 && otherWaysIn}
+      {pasting && <PasteInviteSheet onClose={() => setPasting(false)} />}
     </Screen>
   );
 }

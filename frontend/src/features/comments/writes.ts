@@ -1,4 +1,3 @@
-import { chunk, groupBy } from '@fairpenny/core/collections';
 import {
   momentAfter,
   toStoredText,
@@ -6,8 +5,6 @@ import {
   type StoredText,
   type TypedText,
 } from '@fairpenny/core/comments';
-import { COMMENTS_PER_READ_MARK } from '@fairpenny/core/tables';
-import { anyOf } from '../../shared/database/bulk';
 import type { Db } from '../../shared/database/open';
 import type { Store } from '../../shared/store/store';
 import type { RowKey } from '../../shared/store/transaction';
@@ -78,23 +75,4 @@ export async function deleteComment(store: Store, comment: Comment): Promise<() 
       await edit.restore('comments', [comment]);
       await edit.save('comments', comment);
     });
-}
-
-/** Marks these comments as read on all of the user's devices, or without ids, every comment. */
-export function markRead(store: Store, commentIds?: readonly string[]): Promise<void> {
-  return store.edit(async (edit) => {
-    const all = edit.db.selectFrom('unreadComments').selectAll();
-    const unread = await (commentIds ? all.where('id', 'in', anyOf(commentIds)) : all).execute();
-    for (const [groupId, inGroup] of groupBy(unread, ({ scopeId }) => scopeId)) {
-      const marks = [...groupBy(inGroup, ({ expenseId }) => expenseId)].flatMap(([expenseId, inThread]) =>
-        chunk(inThread, COMMENTS_PER_READ_MARK).map((part) => ({
-          scopeId: edit.userId,
-          groupId,
-          expenseId,
-          commentIds: part.map(({ id }) => id),
-        })),
-      );
-      await edit.saveAll('commentReads', marks);
-    }
-  });
 }

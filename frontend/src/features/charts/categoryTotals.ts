@@ -1,28 +1,8 @@
-import { sumMinor } from '@fairpenny/core/money';
 import { changesTo, live } from '@fairpenny/core/sync';
-import type { Db } from '../../shared/database/open';
 import type { LedgerTables } from '../../shared/database/schema/ledger';
 import type { Deriver } from '../../shared/store/store';
 
-export type CategoryTotal = LedgerTables['groupCategoryTotals'];
-
-export interface Spending {
-  totalMinor: number;
-  /** Those that have expenses, the dearest first. */
-  categories: CategoryTotal[];
-}
-
-export async function readSpending(db: Db, groupId: string): Promise<Spending> {
-  const categories = await db
-    .selectFrom('groupCategoryTotals')
-    .selectAll()
-    .where('scopeId', '=', groupId)
-    .where('expenseCount', '>', 0)
-    .orderBy('spentMinor', 'desc')
-    .orderBy('categoryId')
-    .execute();
-  return { categories, totalMinor: sumMinor(categories.map((category) => category.spentMinor)) };
-}
+type CategoryTotal = LedgerTables['groupCategoryTotals'];
 
 export const deriveCategoryTotals: Deriver = async ({ db }, changes) => {
   const steps = new Map<string, CategoryTotal>();

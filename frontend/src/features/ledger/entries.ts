@@ -1,21 +1,27 @@
 import type { Day } from '@fairpenny/core/dates';
 import type { GroupCategory, Row } from '@fairpenny/core/tables';
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { anyOf } from '../../shared/database/bulk';
 import type { Db } from '../../shared/database/open';
+import type { LocalTables } from '../../shared/database/schema';
 import type { SearchTerm } from './searchText';
 
-export type Entry = (Row<'expenses'> & { kind: 'expense' }) | (Row<'payments'> & { kind: 'payment' });
+export type ExpenseEntry = Row<'expenses'> & { kind: 'expense' };
+export type Entry = ExpenseEntry | (Row<'payments'> & { kind: 'payment' });
 
-export interface LedgerFilter {
+/** Both days count, and either may be left open. */
+export interface Period {
+  from?: Day;
+  to?: Day;
+}
+
+export interface LedgerFilter extends Period {
   terms?: readonly SearchTerm[];
   kind?: Entry['kind'];
   /** Member ids. */
   paidBy?: string;
   paidFor?: string;
   category?: GroupCategory;
-  from?: Day;
-  to?: Day;
   ids?: readonly string[];
 }
 
@@ -38,7 +44,11 @@ const contains = (
 const sumOfParts = (column: PeopleColumn, memberId: string | undefined): RawBuilder<number> =>
   memberId ? sql`sum(${sql.ref(column)} ->> ${`$."${memberId}"`})` : sql`0`;
 
-function matching(db: Db, groupId: string, filter: LedgerFilter) {
+export function linesMatching(
+  db: Db,
+  groupId: string,
+  filter: LedgerFilter,
+): SelectQueryBuilder<LocalTables, 'ledgerLines', object> {
   const { terms = [], kind, paidBy, paidFor, category, from, to, ids } = filter;
   let lines = db.selectFrom('ledgerLines').where('scopeId', '=', groupId);
   if (from) lines = lines.where('date', '>=', from);
@@ -72,19 +82,19 @@ async function entriesOf(db: Db, groupId: string, lines: Pick<Entry, 'kind' | 'i
   return lines.flatMap(({ kind, id }) => entries.get(kind + id) ?? []);
 }
 
-/** Up to `size` expenses and payments that follow `last`, newest first. */
+/** Expenses and payments, newest first: all that match, or up to `size` that follow `last`. */
 export async function readEntries(
   db: Db,
   groupId: string,
   filter: LedgerFilter,
-  { size, last }: { size: number; last?: Entry | null },
+  { size, last }: { size?: number; last?: Entry | null } = {},
 ): Promise<Entry[]> {
-  let page = matching(db, groupId, filter)
+  let page = linesMatching(db, groupId, filter)
     .select(['kind', 'id'])
     .orderBy('date', 'desc')
     .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(size);
+    .orderBy('id', 'desc');
+  if (size) page = page.limit(size);
   if (last) {
     page = page.where(({ eb, refTuple, tuple }) =>
       eb(refTuple('date', 'createdAt', 'id'), '<', tuple(last.date, last.createdAt, last.id)),
@@ -93,8 +103,8 @@ export async function readEntries(
   return entriesOf(db, groupId, await page.execute());
 }
 
-export async function readBiggestExpenses(db: Db, groupId: string, count: number): Promise<Entry[]> {
-  const lines = await matching(db, groupId, { kind: 'expense' })
+export async function readBiggestExpenses(db: Db, groupId: string, count: number): Promise<ExpenseEntry[]> {
+  const lines = await linesMatching(db, groupId, { kind: 'expense' })
     .select(['kind', 'id'])
     .where('groupAmountMinor', '>', 0)
     .orderBy('groupAmountMinor', 'desc')
@@ -102,12 +112,12 @@ export async function readBiggestExpenses(db: Db, groupId: string, count: number
     .orderBy('id')
     .limit(count)
     .execute();
-  return entriesOf(db, groupId, lines);
+  return (await entriesOf(db, groupId, lines)).filter((entry) => entry.kind === 'expense');
 }
 
 /** Expenses, then payments. They are never added together, since a payment is not spending. */
 export function readMatchTotals(db: Db, groupId: string, filter: LedgerFilter): Promise<MatchTotal[]> {
-  return matching(db, groupId, filter)
+  return linesMatching(db, groupId, filter)
     .select(({ fn }) => [
       'kind',
       fn.countAll<number>().as('count'),

@@ -23,6 +23,9 @@ const PLAIN: Record<string, string> = {
 };
 const NOT_PLAIN = new RegExp(`[${Object.keys(PLAIN).join('')}]`, 'g');
 
+/** The sign in "12,50 €" belongs to the amount, and is no word to look for. */
+const SPACE_AT_CURRENCY_SIGN = /(\d) (?=[$£¥\u20a0-\u20c0](?: |$))|((?:^| )[$£¥\u20a0-\u20c0]) (?=\d)/g;
+
 /** The most decimals that any currency has. */
 const PLACES = 4;
 
@@ -62,7 +65,8 @@ function amountsMeant(typed: string, currency: string, locale: string): string[]
 
 /** One term for each word typed. A line must match them all, in any order. */
 export function searchTerms(query: string, currency: string, locale: string): SearchTerm[] {
-  return unique(fold(query).split(/\s+/).filter(Boolean))
+  const words = fold(query).replace(SPACE_AT_CURRENCY_SIGN, '$1$2').split(/\s+/);
+  return unique(words.filter(Boolean))
     .slice(0, MOST_TERMS)
     .map((word) => ({ word, amounts: amountsMeant(word, currency, locale) }));
 }

@@ -42,3 +42,7 @@ export function myPartOf(group: Group, expense: Expense): { caption: string; amo
     expense.amountMinor < 0 ? (['getBack', 'passOn'] as const) : (['lent', 'borrowed'] as const);
   return { amountMinor, caption: t(`ledger.part.${amountMinor > 0 ? up : down}`) };
 }
+
+/** "1,200 expenses" */
+export const countText = (kind: 'expense' | 'payment', count: number, format: Format): string =>
+  t(`ledger.counts.${kind}`, { count, number: format.number(count) });

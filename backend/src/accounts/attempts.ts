@@ -1,18 +1,13 @@
-import { createHmac } from 'node:crypto';
 import { AppError } from '@fairpenny/core/errors';
 import { sql } from 'kysely';
-import type { Database } from '../database/tables';
 import type { Services } from '../services';
+import { keyedHash } from './secrets';
 
 export interface Allowance {
   name: string;
   tries: number;
   minutes: number;
 }
-
-/** Keyed with the server's secret, so that the table holds no address that anyone could read back. */
-const keyOf = (secret: string, { name }: Allowance, subject: string): string =>
-  createHmac('sha256', secret).update(`${name}:${subject}`).digest('base64url');
 
 /**
  * Counts one try by a subject, such as an account or a network address, and refuses it past the allowance.
@@ -23,7 +18,7 @@ export async function spendAttempt(
   allowance: Allowance,
   subject: string,
 ): Promise<() => Promise<void>> {
-  const key = keyOf(settings.appSecret, allowance, subject);
+  const key = keyedHash(settings.appSecret, `${allowance.name}:${subject}`);
   const lapsed = sql`attempts.resets_at < now()`;
   const { count, resetsAt } = await db
     .insertInto('attempts')
@@ -51,6 +46,15 @@ export async function spendAttempt(
   };
 }
 
-export async function forgetLapsedAttempts(db: Database): Promise<void> {
-  await db.deleteFrom('attempts').where('resetsAt', '<', new Date()).execute();
+/** Runs a check whose failures count. The try is spent first, so that guesses sent at once gain nothing. */
+export async function limitFailures<R>(
+  services: Services,
+  allowance: Allowance,
+  subject: string,
+  check: () => Promise<R>,
+): Promise<R> {
+  const handBack = await spendAttempt(services, allowance, subject);
+  const result = await check();
+  await handBack();
+  return result;
 }

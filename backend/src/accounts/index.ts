@@ -1,12 +1,15 @@
 import type { Domain } from '../services';
-import { forgetLapsedAttempts } from './attempts';
-import { accountRoutes } from './routes';
-import { forgetExpiredSessions } from './sessions';
+import { accountRoutes } from './accountRoutes';
+import { authRoutes } from './authRoutes';
+import { rememberFormerPlaces } from './erasure/formerPlaces';
+import { forgetExpired } from './expiry';
+import { followName } from './placeNames';
+import { twoFactorRoutes } from './twoFactor/routes';
 
 export const accounts: Domain = {
-  routes: accountRoutes,
-  jobs: [
-    { name: 'forget expired sessions', everyHours: 24, run: ({ db }) => forgetExpiredSessions(db) },
-    { name: 'forget lapsed attempts', everyHours: 1, run: ({ db }) => forgetLapsedAttempts(db) },
-  ],
+  async routes(app, services) {
+    for (const routes of [authRoutes, twoFactorRoutes, accountRoutes]) await routes(app, services);
+  },
+  syncRules: { effects: [followName, rememberFormerPlaces] },
+  jobs: [{ name: 'forget expired sessions and codes', everyHours: 1, run: ({ db }) => forgetExpired(db) }],
 };

@@ -1,4 +1,9 @@
-import { COOKIE_SESSION_HEADER, type SessionResponse } from '@fairpenny/core/api/auth';
+import {
+  COOKIE_SESSION_HEADER,
+  type ChallengeResponse,
+  type SessionResponse,
+  type SignInResponse,
+} from '@fairpenny/core/api/auth';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Settings } from '../settings';
 import { SESSION_SECONDS, type Session } from './sessions';
@@ -22,6 +27,17 @@ export function deliverSession(reply: FastifyReply, settings: Settings, session:
   });
   return rest;
 }
+
+export function deliverSignIn(
+  reply: FastifyReply,
+  settings: Settings,
+  outcome: Session | ChallengeResponse,
+): SignInResponse {
+  return 'challenge' in outcome ? outcome : deliverSession(reply, settings, outcome);
+}
+
+export const presentedAccessToken = ({ headers }: FastifyRequest): string =>
+  headers.authorization?.slice('Bearer '.length) ?? '';
 
 export function presentedRefreshToken(request: FastifyRequest, fromBody: string | undefined): string {
   return (usesCookie(request) ? request.cookies[COOKIE] : fromBody) ?? '';

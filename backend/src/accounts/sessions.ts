@@ -1,14 +1,12 @@
 import type { SessionResponse } from '@fairpenny/core/api/auth';
 import { AppError } from '@fairpenny/core/errors';
 import type { Database } from '../database/tables';
-import { hashToken, newToken } from './tokens';
+import { hashToken, inSeconds, newToken } from './tokens';
 
 const ACCESS_SECONDS = 15 * 60;
 export const SESSION_SECONDS = 365 * 24 * 60 * 60;
 
 export type Session = Required<SessionResponse>;
-
-const inSeconds = (seconds: number): Date => new Date(Date.now() + seconds * 1000);
 
 function issueTokens() {
   const tokens = { accessToken: newToken(), refreshToken: newToken() };
@@ -63,6 +61,12 @@ export async function userOfAccessToken(db: Database, accessToken: string): Prom
   return session?.userId;
 }
 
-export async function forgetExpiredSessions(db: Database): Promise<void> {
-  await db.deleteFrom('sessions').where('expiresAt', '<', new Date()).execute();
+/** Ends a user's sessions and half-finished sign-ins, except the session of the access token given. */
+export async function closeOtherSessions(db: Database, userId: string, accessToken = ''): Promise<void> {
+  await db.deleteFrom('challenges').where('userId', '=', userId).execute();
+  await db
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .where('accessHash', '!=', hashToken(accessToken))
+    .execute();
 }

@@ -1,8 +1,10 @@
 import type { SignUpRequest } from '@fairpenny/core/api/auth';
 import { AppError } from '@fairpenny/core/errors';
 import { hash } from '@node-rs/argon2';
+import { sendUnawaited } from '../mail/send';
 import type { Services } from '../services';
 import { spendAttempt, type Allowance } from './attempts';
+import { mailCode } from './mailedCodes';
 import { openSession, type Session } from './sessions';
 
 /** Generous, because a campus or a mobile carrier puts many people behind one address. */
@@ -13,7 +15,7 @@ export async function signUp(services: Services, request: SignUpRequest, address
   await spendAttempt(services, SIGN_UPS_PER_ADDRESS, address);
   const passwordHash = await hash(password);
 
-  return services.transact(async (work) => {
+  const session = await services.transact(async (work) => {
     const user = await work.db
       .insertInto('users')
       .values({ email, passwordHash, language })
@@ -32,4 +34,6 @@ export async function signUp(services: Services, request: SignUpRequest, address
     );
     return openSession(work.db, id);
   });
+  sendUnawaited(services, mailCode(services, { id: session.userId, email, language }, 'confirm'));
+  return session;
 }

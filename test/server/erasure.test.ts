@@ -1,0 +1,173 @@
+import { describe, expect, it } from 'vitest';
+import { admit } from '../../backend/src/groups/admit';
+import { vacate } from '../../backend/src/groups/vacate';
+import { expenseDraft } from '../../dev/drafts';
+import { openNodeSqlite } from '../../dev/nodeSqlite';
+import { readTotals } from '../../frontend/src/features/settling/memberTotals';
+import { turnOnTwoFactor } from '../support/accounts';
+import { rowsOf } from '../support/people';
+import { serverForTests } from '../support/server';
+
+const server = await serverForTests();
+const IBAN = 'DE89370400440532013000';
+
+const save = (device, table, draft) => device.store.edit((edit) => edit.save(table, draft));
+const erase = ({ api, password }, changes = {}) =>
+  api.call({ method: 'DELETE', url: '/account', data: { confirmation: 'DELETE', password, ...changes } });
+const placeOf = async (device, memberId) =>
+  (await rowsOf(device, 'members')).find(({ id }) => id === memberId);
+const onPlace = (group, index, task) =>
+  server.services.transact(async (work) =>
+    task(work, await work.get('members', group.id, group.memberIds[index])),
+  );
+const leave = (group, index, changes?) =>
+  onPlace(group, index, (work, place) => vacate(work, place, place.userId, changes));
+const claim = (group, index, { userId }, changes = {}) =>
+  onPlace(group, index, async (work, before) => {
+    const after = { ...(await admit(work, before, userId)), ...changes };
+    await work.put('members', after);
+    work.record({ kind: 'edited', table: 'members', before, after, actorId: userId });
+  });
+
+async function syncAll(...devices) {
+  for (const device of [...devices, ...devices]) await device.sync();
+}
+
+/** A user whose device's database can be searched. */
+async function witness() {
+  const sqlite = openNodeSqlite();
+  return { ...(await server.signUp('Ben', { sqlite })), sqlite };
+}
+
+/** The rows that match, from every table of the server and of a device. */
+async function traces(pattern, { sqlite }) {
+  const found = { server: [], device: [] };
+  const { query } = server.database;
+  for (const { tablename } of (await query(`select tablename from pg_tables where schemaname = 'public'`))
+    .rows)
+    found.server.push(...(await query(`select * from ${tablename}`)).rows);
+  for (const { name } of await sqlite.query(`select name from sqlite_master where type = 'table'`, []))
+    found.device.push(...(await sqlite.query(`select * from "${name}"`, [])));
+  const matching = (rows) => rows.filter((row) => pattern.test(JSON.stringify(row)));
+  return { server: matching(found.server), device: matching(found.device) };
+}
+const NONE = { server: [], device: [] };
+
+/** A group of the two, in which the second has paid for something and commented on it. */
+async function lively(first, second) {
+  const group = await server.groupOf([first, second, 'Chi']);
+  const expense = await save(second, 'expenses', expenseDraft(group, 3000, { paidBy: group.memberIds[1] }));
+  await save(second, 'comments', {
+    scopeId: group.id,
+    expenseId: expense.id,
+    text: `A remark by ${second.displayName}`,
+  });
+  await syncAll(second, first);
+  return { ...group, expense };
+}
+
+describe('deleting an account', () => {
+  it('needs the typed word and the password', async () => {
+    const ana = await server.signUp('Ana');
+    await expect(erase(ana, { confirmation: 'delete' })).rejects.toMatchObject({
+      fields: { confirmation: 'confirmation' },
+    });
+    await expect(erase(ana, { password: 'not it' })).rejects.toMatchObject({ code: 'wrong_password' });
+    const other = await server.signIn(ana);
+
+    await erase(ana);
+    await expect(server.signIn(ana)).rejects.toMatchObject({ code: 'wrong_credentials' });
+    await expect(other.sync()).rejects.toMatchObject({ code: 'unauthorized' });
+  });
+
+  it("leaves the balances, and no trace on the server or on another member's device", async () => {
+    const [zelda, ben] = [await server.signUp('Zelda Quill'), await witness()];
+    const group = await lively(ben, zelda);
+    const about = { scopeId: group.id, expenseId: group.expense.id };
+    await save(ben, 'members', { ...(await placeOf(ben, group.memberIds[1])), name: 'Zizi' });
+    await save(ben, 'comments', { ...about, text: 'Thanks' });
+    await save(zelda, 'comments', { ...about, text: 'The xylophone was mine' });
+    await save(zelda, 'photos', { ...about, kind: 'image', storageKey: null });
+    await save(zelda, 'profiles', { ...(await rowsOf(zelda, 'profiles'))[0], iban: IBAN });
+    await server.groupOf([zelda, 'Chi'], { name: 'Xylophone lessons' });
+    await turnOnTwoFactor(zelda);
+    await syncAll(ben, zelda);
+    const pattern = new RegExp(`zelda|quill|zizi|xylophone|${IBAN}`, 'i');
+    expect((await traces(pattern, ben)).device.length).toBeGreaterThan(3);
+    const totals = await readTotals(ben.store.db, group.id);
+
+    await erase(zelda);
+    await ben.sync();
+    expect(await traces(pattern, ben)).toEqual(NONE);
+    expect(await placeOf(ben, group.memberIds[1])).toMatchObject({
+      name: 'Former member',
+      userId: null,
+      erased: true,
+    });
+    expect(await readTotals(ben.store.db, group.id)).toEqual(totals);
+    expect(await rowsOf(ben, 'photos')).toMatchObject([{ deleted: false }]);
+    expect((await rowsOf(ben, 'comments')).filter(({ deleted }) => !deleted)).toMatchObject([
+      { text: 'Thanks' },
+    ]);
+    // Her id lives on only as the author of rows in the group, where it no longer leads to anyone.
+    const byId = (await traces(new RegExp(zelda.userId), ben)).server;
+    expect(byId.filter((row) => !row.data || row.scope_id !== group.id)).toEqual([]);
+  });
+
+  it('reaches groups that the user has left, and places that are no longer theirs', async () => {
+    const [yusuf, ben, dora] = [await server.signUp('Yusuf'), await witness(), await server.signUp('Dora')];
+    const [left, handedOn] = [await lively(ben, yusuf), await lively(ben, yusuf)];
+    await leave(left, 1);
+    await leave(handedOn, 1);
+    await claim(handedOn, 1, dora);
+    const mistaken = await server.groupOf([ben, 'Chi']);
+    await claim(mistaken, 1, yusuf, { name: 'Yusuf' });
+    await leave(mistaken, 1, { formerUserId: null, name: 'Chi' });
+    await save(yusuf, 'profiles', { ...(await rowsOf(yusuf, 'profiles'))[0], displayName: 'Joe' });
+    await syncAll(yusuf, ben);
+
+    await erase(yusuf);
+    await syncAll(ben, dora);
+    expect(await traces(/yusuf/i, ben)).toEqual(NONE);
+    expect(await placeOf(ben, left.memberIds[1])).toMatchObject({
+      name: 'Former member',
+      erased: true,
+      formerUserId: null,
+    });
+    expect(await placeOf(dora, handedOn.memberIds[1])).toMatchObject({
+      name: 'Dora',
+      erased: false,
+      userId: dora.userId,
+    });
+    expect(await placeOf(ben, mistaken.memberIds[1])).toMatchObject({ name: 'Chi', erased: false });
+  });
+
+  it('is not undone by an edit that was made offline', async () => {
+    const [wanda, ben] = [await server.signUp('Wanda'), await witness()];
+    const group = await lively(ben, wanda);
+    await erase(wanda);
+    await save(ben, 'members', { ...(await placeOf(ben, group.memberIds[1])), name: 'Wanda W.' });
+    await save(ben, 'members', { ...(await placeOf(ben, group.memberIds[1])), active: false });
+    await ben.sync();
+    expect(await placeOf(ben, group.memberIds[1])).toMatchObject({ name: 'Former member', active: false });
+    expect(await traces(/wanda/i, ben)).toEqual(NONE);
+  });
+
+  it('keeps two former members apart, and erases the group with its last user', async () => {
+    const [ana, ben, chi] = [
+      await server.signUp('Ana'),
+      await server.signUp('Ben'),
+      await server.signUp('Chi'),
+    ];
+    const group = await server.groupOf([ana, ben, chi]);
+    await Promise.all([erase(ana), erase(ben)]);
+    await chi.sync();
+    expect((await rowsOf(chi, 'members')).map(({ name }) => name).sort()).toEqual([
+      'Chi',
+      'Former member',
+      'Former member 2',
+    ]);
+    await erase(chi);
+    expect(await traces(new RegExp(group.id), await witness())).toEqual(NONE);
+  });
+});

@@ -27,7 +27,6 @@ export async function startBundler(publicUrl: string): Promise<Bundler> {
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
-      EXPO_NO_METRO_LAZY: '1',
     },
   });
   process.once('exit', () => expo.kill());

@@ -12,5 +12,8 @@ const dropComputedImport = ({ template }) => ({
 module.exports = {
   presets: ['babel-preset-expo'],
   plugins: [dropComputedImport],
-  env: { production: { plugins: ['react-native-paper/babel'] } },
+  env: {
+    production: { plugins: ['react-native-paper/babel'] },
+    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+  },
 };

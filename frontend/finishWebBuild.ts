@@ -17,6 +17,7 @@ await generateSW({
   maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
   navigateFallback: 'index.html',
   navigateFallbackDenylist: [/^\/(health|openapi\.json|bank\/|\.well-known\/)/],
+  importScripts: ['notification-taps.js'],
   inlineWorkboxRuntime: true,
   clientsClaim: true,
   sourcemap: false,

@@ -95,7 +95,11 @@ const members: Wording<'members'> = {
 const onExpense = (what: 'comment' | 'receipt'): Wording<'comments' | 'photos'> => ({
   subject: (row, { nameOf }) => t(`activity.subjects.${what}`, { expense: quoted(nameOf(row.expenseId)) }),
   open: ({ scopeId, after }, navigator) =>
-    navigator.navigate('Expense', { groupId: scopeId, expenseId: after.expenseId }),
+    navigator.navigate('Expense', {
+      groupId: scopeId,
+      expenseId: after.expenseId,
+      show: what === 'comment' ? 'comments' : undefined,
+    }),
 });
 
 export const groupWordings: Wordings = {

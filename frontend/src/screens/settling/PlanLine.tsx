@@ -10,6 +10,7 @@ import { useNavigator } from '../../shared/navigation/useNavigator';
 import { space, TOUCH_TARGET } from '../../shared/theme';
 import { Button, Card, Icon, Line, Text } from '../../shared/ui';
 import { QrSheet } from './QrSheet';
+import { RemindButton } from './RemindButton';
 import { TransferRow } from './TransferList';
 import { transferQr } from './transferQr';
 
@@ -56,6 +57,7 @@ export function PlanLine({
         <TransferRow verb="pays" group={group} transfer={transfer} onPress={() => onPay(transfer)} />
         <Line wrap justify="space-between" padX="xs">
           <Button kind="text" label={t('settling.otherAmount')} onPress={payOtherAmount} />
+          <RemindButton group={group} transfer={transfer} />
           {qr ? (
             <Button
               kind="text"

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useLostEdits } from '../../features/activity/queries';
 import { useSyncStatus } from '../../features/sync/status';
 import { Bar, Card, lazy, Text } from '../../shared/ui';
+import { ReceivedNotices } from '../notifications/ReceivedNotices';
 import { SignInAgain } from './SignInAgain';
 
 const LostEditNotice = lazy(() => import('../activity/LostEditNotice'));
@@ -21,6 +22,7 @@ export function SyncNotices(): ReactElement {
           <Bar fraction={progress} label={t('sync.states.syncing')} />
         </Card>
       )}
+      <ReceivedNotices />
       {lostEdit && <LostEditNotice key={lostEdit.id} activity={lostEdit} />}
     </>
   );

@@ -15,7 +15,7 @@ function toAppError(error: unknown): unknown {
 /** Calls a Fairpenny server for JSON, without a session. Rejects with an `AppError`. */
 export async function callServer<T>(serverUrl: string, request: AxiosRequestConfig): Promise<T> {
   const { data, status } = await axios
-    .request<T>({ baseURL: serverUrl, timeout: TIMEOUT_MS, ...request })
+    .request<T>({ baseURL: serverUrl, timeout: TIMEOUT_MS, data: request.method && {}, ...request })
     .catch((error: unknown) => {
       throw toAppError(error);
     });

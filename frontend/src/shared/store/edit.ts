@@ -16,7 +16,7 @@ export type Draft<T extends TableName> = Content<T> & { scopeId: string; id?: st
 export class Edit extends Transaction {
   /** How many changes it has put into the outbox. */
   queued = 0;
-  private batchId = '';
+  private batch = { id: '', room: 0 };
   private steps = 0;
 
   constructor(
@@ -55,6 +55,11 @@ export class Edit extends Transaction {
   /** Deletes generated rows that their rule no longer gives. Any that a person has touched stays. */
   async retract<T extends TableName>(table: T, drafts: readonly Draft<T>[]): Promise<void> {
     await this.change('retract', table, drafts);
+  }
+
+  /** Lets the server take what came before even if it refuses what follows. */
+  endBatch(): void {
+    this.batch.room = 0;
   }
 
   private async change<T extends TableName>(
@@ -118,8 +123,9 @@ export class Edit extends Transaction {
 
   /** What is saved together reaches the server together, in runs of at most one push. */
   private nextBatchId(): string {
-    if (this.queued % LIMITS.changesPerPush === 0) this.batchId = this.newId();
+    if (this.batch.room === 0) this.batch = { id: this.newId(), room: LIMITS.changesPerPush };
+    this.batch.room -= 1;
     this.queued += 1;
-    return this.batchId;
+    return this.batch.id;
   }
 }

@@ -14,11 +14,12 @@ export async function assertRoomForMember(work: Work, scopeId: string): Promise<
 
 export async function hasRoomForScope(work: Work, userId: string): Promise<boolean> {
   const stored = (await scopesOf(work.db, userId)).filter((scope) => scope.kind !== 'user');
-  const joining = changesTo('members', work.changes).filter(({ after }) => after?.userId === userId);
-  return (
-    new Set([...stored.map(({ id }) => id), ...joining.map(({ scopeId }) => scopeId)]).size <
-    LIMITS.scopesPerUser
-  );
+  const held = new Set(stored.map(({ id }) => id));
+  for (const { scopeId, before, after } of changesTo('members', work.changes)) {
+    if (before?.userId === userId) held.delete(scopeId);
+    if (after?.userId === userId) held.add(scopeId);
+  }
+  return held.size < LIMITS.scopesPerUser;
 }
 
 export const bankAccountOf = ({ displayName, iban }: Row<'profiles'>): Member['bankAccount'] =>

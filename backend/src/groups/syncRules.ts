@@ -1,12 +1,14 @@
 import { isDeepStrictEqual } from 'node:util';
 import { AppError } from '@fairpenny/core/errors';
 import { balanceOf, totalsOf } from '@fairpenny/core/settling';
-import { changesTo, live } from '@fairpenny/core/sync';
+import { changesTo } from '@fairpenny/core/sync';
 import type { Row } from '@fairpenny/core/tables';
 import { scopesOf } from '../sync/queries';
 import type { Effect, Guard, SyncRules } from '../sync/rules';
 import type { Work } from '../sync/work';
-import { admit, assertRoomForMember, bankAccountOf, hasRoomForScope } from './admit';
+import { bankAccountOf } from './admit';
+import { departures } from './departures';
+import { members } from './members';
 import { assertOwner } from './owner';
 
 async function ledgerOf(work: Work, groupId: string): Promise<[Row<'expenses'>[], Row<'payments'>[]]> {
@@ -34,23 +36,6 @@ const households: Guard<'households'> = async ({ work, row, previous, actorId })
   return row;
 };
 
-/** A user can be added by themselves, or by someone they already share a group or household with. */
-async function mayAdd(work: Work, scopeId: string, userId: string, actorId: string): Promise<boolean> {
-  if ((await work.list('members', scopeId, { userId })).length > 0) return false;
-  if (userId === actorId) return true;
-  const acquainted = (await scopesOf(work.db, actorId)).some((scope) => scope.userIds.includes(userId));
-  return acquainted && hasRoomForScope(work, userId);
-}
-
-/** A person who cannot be added becomes a placeholder, so that the expenses entered for them still count. */
-const members: Guard<'members'> = async ({ work, row, previous, actorId }) => {
-  if (live(row) && !live(previous)) await assertRoomForMember(work, row.scopeId);
-  if (previous || !row.userId) return row;
-  return (await mayAdd(work, row.scopeId, row.userId, actorId))
-    ? admit(work, row, row.userId)
-    : { ...row, userId: null };
-};
-
 /** Members carry their user's IBAN, so that the transfer QR works offline. */
 const copyBankAccounts: Effect = async (work, changes) => {
   for (const { before, after } of changesTo('profiles', changes)) {
@@ -66,4 +51,7 @@ const copyBankAccounts: Effect = async (work, changes) => {
   }
 };
 
-export const groupRules: SyncRules = { guards: { groups, households, members }, effects: [copyBankAccounts] };
+export const groupRules: SyncRules = {
+  guards: { groups, households, members, departures },
+  effects: [copyBankAccounts],
+};

@@ -1,5 +1,6 @@
+import { AppError } from '../errors';
 import type { Content } from '../tables';
-import type { Member } from './places';
+import { ownerOf, type Circle, type Member } from './places';
 
 type Departure = Content<'departures'>;
 
@@ -24,3 +25,15 @@ export const endsStayAt = (departure: Departure, place: Member): boolean =>
 export const traceOf = ({ wrongClaim, userId }: Departure): Pick<Member, 'formerUserId'> => ({
   formerUserId: wrongClaim ? null : userId,
 });
+
+/** Anyone may leave, and only the person in charge removes others. */
+export function assertMayDepart(
+  { root, places }: Circle,
+  place: Member,
+  actorId: string,
+  wrongClaim: boolean,
+): void {
+  if (place.userId !== actorId && ownerOf(root, places) !== actorId) throw new AppError('owner_only');
+  // Undoing takes the user's past shares out of their budget, which is right only if the place was another's.
+  if (wrongClaim && !place.claimed) throw new AppError('forbidden');
+}

@@ -1,3 +1,4 @@
 export * from './departures';
 export * from './names';
 export * from './places';
+export * from './usage';

@@ -4,6 +4,13 @@ import type { Content, Row, RowMeta } from '../tables';
 
 export type Member = Row<'members'>;
 
+/** A group or a household, with everyone who has or had a place in it. */
+export interface Circle {
+  kind: 'group' | 'household';
+  root: Row<'groups' | 'households'>;
+  places: Member[];
+}
+
 /** The order in which members were added, which is the same on every device. */
 export const byPosition = (a: Member, b: Member): number =>
   a.position - b.position || compareText(a.id, b.id);

@@ -11,6 +11,7 @@ import { PositionCard } from '../settling/PositionCard';
 import { SyncIndicator } from '../sync/SyncIndicator';
 import { TripNotice } from '../trips/TripNotice';
 import { DeletedNotice } from './DeletedNotice';
+import { InviteNudge } from './InviteNudge';
 
 const TABS = ['expenses', 'balances', 'charts', 'activity'] as const;
 
@@ -59,6 +60,7 @@ export default function GroupScreen({
               <>
                 <PositionCard group={group} />
                 <TripNotice group={group} />
+                <InviteNudge group={group} />
               </>
             )}
           </Column>

@@ -12,7 +12,7 @@ import { newcomersBeside, type Newcomers } from './newcomers';
 const SUGGESTED = 12;
 
 interface NewcomersFieldProps {
-  present: readonly Person[];
+  present: readonly (Person & { formerUserId?: string | null })[];
   value: Newcomers;
   onChange(value: Newcomers): void;
   error: string | undefined;
@@ -35,6 +35,8 @@ export function NewcomersField({
   const known = useAcquaintances();
   const suggestions = known
     .filter(({ userId }) => !everyone.some((person) => person.userId === userId))
+    // Someone who left is invited back to their own place. Adding them would start a second balance.
+    .filter(({ userId }) => !present.some((person) => person.formerUserId === userId))
     .filter(({ name }) => name.toLowerCase().includes(typed.trim().toLowerCase()))
     .slice(0, SUGGESTED);
 

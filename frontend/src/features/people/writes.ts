@@ -1,0 +1,72 @@
+import { AppError } from '@fairpenny/core/errors';
+import {
+  assertMayDepart,
+  hasHistory,
+  mentions,
+  TABLES_WITH_REFERENCES,
+  type Member,
+} from '@fairpenny/core/members';
+import type { Edit } from '../../shared/store/edit';
+import type { Store } from '../../shared/store/store';
+import type { RowKey } from '../../shared/store/transaction';
+import { readTotals } from '../settling/memberTotals';
+import { readCircle } from './circle';
+
+async function latest(edit: Edit, { scopeId, id }: RowKey): Promise<Member> {
+  const place = await edit.get('members', scopeId, id);
+  if (!place) throw new AppError('no_access');
+  return place;
+}
+
+export async function changeMember(
+  store: Store,
+  key: RowKey,
+  changes: Partial<Pick<Member, 'name' | 'active'>>,
+): Promise<void> {
+  await store.edit(async (edit) => {
+    // A deleted placeholder is listed again once an expense that was entered offline turns out to name it.
+    await edit.restore('members', [await latest(edit, key)]);
+    await edit.save('members', { ...(await latest(edit, key)), ...changes });
+  });
+}
+
+async function isInUse({ db }: Edit, { scopeId, id }: RowKey): Promise<boolean> {
+  // The running totals answer for expenses and payments, of which there may be very many.
+  if ((await readTotals(db, scopeId)).some((totals) => totals.memberId === id && hasHistory(totals)))
+    return true;
+  for (const table of TABLES_WITH_REFERENCES.filter((name) => name !== 'expenses' && name !== 'payments')) {
+    const rows = await db
+      .selectFrom(table)
+      .selectAll()
+      .where('scopeId', '=', scopeId)
+      .where('deleted', '=', false)
+      .execute();
+    if (rows.some((row) => mentions(table, row, id))) return true;
+  }
+  return false;
+}
+
+export async function deletePlaceholder(store: Store, key: RowKey): Promise<void> {
+  await store.edit(async (edit) => {
+    if (await isInUse(edit, key)) throw new AppError('member_in_use');
+    await edit.remove('members', [await latest(edit, key)]);
+  });
+}
+
+/** Leaves, or removes the user whom the place shows. Either leaves a placeholder with the same balance. */
+export async function depart(store: Store, place: Member, { wrongClaim = false } = {}): Promise<void> {
+  await store.edit(async (edit) => {
+    const { scopeId: fromScopeId, id: memberId, userId, joinedAt } = place;
+    const circle = await readCircle(edit.db, edit.userId, fromScopeId);
+    if (!circle || !userId) throw new AppError('no_access');
+    assertMayDepart(circle, place, edit.userId, wrongClaim);
+    await edit.save('departures', {
+      scopeId: edit.userId,
+      fromScopeId,
+      memberId,
+      userId,
+      joinedAt,
+      wrongClaim,
+    });
+  });
+}

@@ -1,0 +1,40 @@
+import { isNameTaken, type Member } from '@fairpenny/core/members';
+import { field } from '@fairpenny/core/tables';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import type { Roster } from '../../features/people/roster';
+import { changeMember } from '../../features/people/writes';
+import { TextField, useForm } from '../../shared/forms';
+import { useSession } from '../../shared/session/session';
+import { FormSheet } from './FormSheet';
+
+interface RenameSheetProps {
+  roster: Roster;
+  person: Member;
+  onClose(): void;
+}
+
+export function RenameSheet({ roster, person, onClose }: RenameSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { store } = useSession();
+  const taken = roster.people.filter(({ id }) => id !== person.id).map(({ name }) => name);
+  const form = useForm({
+    initialValues: { name: person.name },
+    schema: z.object({ name: field.name.refine((name) => !isNameTaken(name, taken), 'nameTaken') }),
+    onSubmit: (changes) => changeMember(store, person, changes).then(onClose),
+  });
+  return (
+    <FormSheet title={t('people.rename')} form={form} onClose={onClose}>
+      <TextField
+        label={t('common.name')}
+        hint={t('people.renameHint', { scope: roster.root.name })}
+        autoFocus
+        selectTextOnFocus
+        autoCapitalize="words"
+        onSubmitEditing={form.submit}
+        {...form.field('name')}
+      />
+    </FormSheet>
+  );
+}

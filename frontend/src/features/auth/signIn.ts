@@ -1,5 +1,7 @@
 import type { SessionResponse } from '@fairpenny/core/api/auth';
+import { callServer } from '../../shared/api/http';
 import type { TokenStorage } from '../../shared/api/tokenStorage';
+import { currentLanguage } from '../../shared/i18n/language';
 import { useAccount } from '../../shared/session/account';
 
 /** Makes this the account of the device, which opens the app. */
@@ -10,4 +12,12 @@ export async function beginSession(
 ): Promise<void> {
   await tokens.write(refreshToken);
   useAccount.setState({ account: { serverUrl, userId }, untoldServerUrl: null });
+}
+
+export function mailResetCode(serverUrl: string, email: string): Promise<void> {
+  return callServer(serverUrl, {
+    method: 'POST',
+    url: '/auth/reset/code',
+    data: { email, language: currentLanguage() },
+  });
 }

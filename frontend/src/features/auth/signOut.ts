@@ -1,3 +1,4 @@
+import { clearInitialURL } from 'expo-linking';
 import { callAuth } from '../../shared/api/api';
 import type { TokenStorage } from '../../shared/api/tokenStorage';
 import { navigationRef } from '../../shared/navigation/useNavigator';
@@ -23,6 +24,8 @@ export async function finishSignOut(tokens: TokenStorage): Promise<void> {
 /** Wipes the device's copy of the user's data, unsent changes included. */
 export async function signOut({ databases, tokens }: Adapters, session: Session): Promise<void> {
   if (navigationRef.isReady()) navigationRef.resetRoot({ routes: [{ name: 'Home' }] });
+  // The link that last opened the app would otherwise open again for whoever signs in next.
+  clearInitialURL();
   session.sync.stop();
   await session.notifications.cancelAll();
   await session.photoFiles.eraseAll();

@@ -1,5 +1,54 @@
-import type { ReactNode } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useProfile } from '../../features/account/profile';
+import { FieldMessage } from '../../shared/forms';
+import { useNavigator } from '../../shared/navigation/useNavigator';
+import { Card, Icon, ListRow, Screen, Section } from '../../shared/ui';
+import { ConfirmEmailNotice } from './ConfirmEmailNotice';
+import { CountryRow } from './CountryRow';
+import { NameRow } from './NameRow';
+import { DeleteAccountRow, DownloadRow, TwoFactorRow } from './rows';
 
-export default function AccountScreen(): ReactNode {
-  return null;
+export default function AccountScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  const { email, emailConfirmed } = useProfile();
+  return (
+    <Screen title={t('account.title')}>
+      <Section title={t('account.sections.you')}>
+        <Card>
+          <NameRow />
+          <CountryRow />
+        </Card>
+        <FieldMessage hint={t('account.countryHint')} />
+      </Section>
+      <Section title={t('account.sections.signIn')}>
+        <Card>
+          <ListRow
+            icon="email-outline"
+            title={t('auth.email')}
+            subtitle={email}
+            right={
+              emailConfirmed && (
+                <Icon name="check-decagram-outline" tone="positive" label={t('account.email.confirmed')} />
+              )
+            }
+          />
+          <ListRow
+            icon="key-outline"
+            title={t('account.password.title')}
+            onPress={() => navigator.navigate('ChangePassword')}
+          />
+          <TwoFactorRow />
+        </Card>
+        <ConfirmEmailNotice />
+      </Section>
+      <Section title={t('account.sections.data')}>
+        <Card>
+          <DownloadRow />
+          <DeleteAccountRow />
+        </Card>
+      </Section>
+    </Screen>
+  );
 }

@@ -1,39 +1,28 @@
-import { signInRequest, type SessionResponse } from '@fairpenny/core/api/auth';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { callAuth } from '../../shared/api/api';
-import { PasswordField, SubmitButton, TextField, useForm } from '../../shared/forms';
-import { useAdapters } from '../../shared/session/dependencies';
-import { Column } from '../../shared/ui';
+import type { SignInResponse } from '@fairpenny/core/api/auth';
+import { useEffect, useState, type ReactElement } from 'react';
+import { ForgottenStep } from './ForgottenStep';
+import type { AuthFormProps } from './formProps';
+import { PasswordStep } from './PasswordStep';
+import { ResetStep } from './ResetStep';
+import { SecondFactorStep } from './SecondFactorStep';
+import { useTyped } from './useTyped';
 
-export interface AuthFormProps {
-  serverUrl: string;
-  onSession(session: SessionResponse): Promise<void>;
-}
+type Stage = 'password' | 'forgotten' | 'reset' | { challenge: string };
 
-export function SignInForm({
-  serverUrl,
-  onSession,
-  email = '',
-}: AuthFormProps & { email?: string }): ReactElement {
-  const { t } = useTranslation();
-  const { tokens } = useAdapters();
-  const form = useForm({
-    initialValues: { email, password: '' },
-    schema: signInRequest,
-    onSubmit: async (request) => onSession(await callAuth(serverUrl, tokens, '/auth/login', request)),
-  });
-  return (
-    <Column gap="md">
-      <TextField
-        label={t('auth.email')}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        {...form.field('email')}
-      />
-      <PasswordField label={t('auth.password')} onSubmitEditing={form.submit} {...form.field('password')} />
-      <SubmitButton form={form} label={t('auth.signIn')} />
-    </Column>
-  );
+/** Every way of signing in: the password or a mailed code, and then the second factor where there is one. */
+export function SignInForm({ serverUrl, onSession, onType, email, password }: AuthFormProps): ReactElement {
+  const [stage, setStage] = useState<Stage>('password');
+  const [typed, type] = useTyped({ email, password });
+  useEffect(() => onType?.(typed), [onType, typed]);
+
+  const onAnswer = async (answer: SignInResponse): Promise<void> =>
+    'challenge' in answer ? setStage(answer) : onSession(answer);
+  const step = { ...typed, serverUrl, onType: type, onAnswer };
+  const back = (): void => setStage('password');
+
+  if (stage === 'password') return <PasswordStep {...step} onForgotten={() => setStage('forgotten')} />;
+  if (stage === 'forgotten')
+    return <ForgottenStep {...step} onSent={() => setStage('reset')} onBack={back} />;
+  if (stage === 'reset') return <ResetStep {...step} onBack={back} />;
+  return <SecondFactorStep {...step} challenge={stage.challenge} onBack={back} />;
 }

@@ -1,0 +1,38 @@
+// The changes to an account that only the server can make, and that therefore need a connection.
+import type { ChangePasswordRequest, DeleteAccountRequest } from '@fairpenny/core/api/account';
+import { usePreferences, type Preferences } from '../../shared/device/preferences';
+import { currentLanguage, switchLanguage } from '../../shared/i18n/language';
+import type { Adapters } from '../../shared/session/dependencies';
+import type { Session } from '../../shared/session/session';
+import { signOut } from '../auth/signOut';
+
+export const mailConfirmationCode = ({ api }: Session): Promise<void> =>
+  api.call({ method: 'POST', url: '/account/email/code', data: {} });
+
+export async function confirmEmail({ api, sync }: Session, code: string): Promise<void> {
+  await api.call({ method: 'POST', url: '/account/email/confirm', data: { code } });
+  await sync.syncNow();
+}
+
+export const changePassword = ({ api }: Session, data: ChangePasswordRequest): Promise<void> =>
+  api.call({ method: 'POST', url: '/account/password', data });
+
+export async function deleteAccount(
+  adapters: Adapters,
+  session: Session,
+  data: DeleteAccountRequest,
+): Promise<void> {
+  // Expenses that are still unsent belong to their groups, and would be lost to them.
+  await session.sync.syncNow();
+  await session.api.call({ method: 'DELETE', url: '/account', data });
+  await signOut(adapters, session);
+}
+
+/** Changes the app's language. Mail follows if the server can be reached. */
+export async function chooseLanguage({ api }: Session, language: Preferences['language']): Promise<void> {
+  usePreferences.setState({ language });
+  await switchLanguage(language);
+  api
+    .call({ method: 'PATCH', url: '/account', data: { language: currentLanguage() } })
+    .catch(() => undefined);
+}

@@ -19,7 +19,8 @@ export function suggestMentions<M extends Mentionable>(
   members: readonly M[],
 ): M[] {
   const at = startOfMention(text, caret);
-  if (at === undefined) return [];
+  // After a finished "@Ana ", an Ana María is not offered until more of her name is typed.
+  if (at === undefined || text[caret - 1] === ' ') return [];
   const wanted = ` ${plain(text.slice(at + 1, caret))}`;
   return members.filter(({ name }) => ` ${plain(name)}`.includes(wanted));
 }

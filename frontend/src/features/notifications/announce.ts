@@ -78,18 +78,16 @@ export async function announceNews(
 
 /** Takes a notification away once its subject has been read, dismissed or deleted, on whichever device. */
 export async function withdrawOldNews(store: Store, notifications: NotificationService): Promise<void> {
-  const old = await store.transact(({ db }) => {
-    const current = db
-      .selectFrom('unreadComments')
-      .select('id')
-      .unionAll(db.selectFrom('notices').select('id').where('deleted', '=', false));
-    return db
-      .updateTable('announcements')
-      .set({ inTray: false })
-      .where('inTray', '=', true)
-      .where('id', 'not in', current)
-      .returning(['scopeId', 'id'])
-      .execute();
-  });
+  const { db } = store;
+  const old = await db
+    .selectFrom('announcements')
+    .select(['scopeId', 'id'])
+    .where('inTray', '=', true)
+    .where('id', 'not in', db.selectFrom('unreadComments').select('id'))
+    .where('id', 'not in', db.selectFrom('notices').select('id').where('deleted', '=', false))
+    .execute();
+  if (old.length === 0) return;
+  const withdrawn = old.map((row) => ({ ...row, inTray: false }));
+  await store.transact((transaction) => transaction.upsert('announcements', withdrawn));
   for (const row of old) await notifications.cancel(notificationIdOf(row));
 }

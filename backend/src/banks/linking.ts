@@ -72,7 +72,7 @@ export async function returnFromBank(
     outcome = { failure: 'failed' };
   }
   if (outcome.failure) await revokeConsents(services, (where) => where.and({ id }));
-  return `${returnUrl}?${new URLSearchParams({ ...outcome })}`;
+  return `${returnUrl}?${new URLSearchParams({ ...outcome, bankId })}`;
 }
 
 /** Safe to repeat. The new consent replaces the user's earlier ones at that bank. */

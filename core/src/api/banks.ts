@@ -11,6 +11,7 @@ export const bankScreenPath = (budgetId: string): string => `budget/${budgetId}/
 
 /** What that screen gets in its query: a code to confirm, or why there is none. */
 export interface BankReturn {
+  bankId?: string;
   code?: string;
   failure?: 'declined' | 'failed';
 }

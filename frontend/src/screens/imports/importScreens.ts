@@ -1,0 +1,3 @@
+export { BankScreen } from './BankScreen';
+export { ImportScreen } from './ImportScreen';
+export { PreviewScreen } from './PreviewScreen';

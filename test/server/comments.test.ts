@@ -1,14 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { admit } from '../../backend/src/groups/admit';
 import { expenseDraft } from '../../dev/drafts';
+import { draftKeeper } from '../../frontend/src/features/comments/drafts';
 import { markRead } from '../../frontend/src/features/comments/markRead';
 import { readThread } from '../../frontend/src/features/comments/thread';
-import {
-  deleteComment,
-  editComment,
-  keepDraft,
-  postComment,
-} from '../../frontend/src/features/comments/writes';
+import { deleteComment, editComment, postComment } from '../../frontend/src/features/comments/writes';
 import { rowsOf } from '../support/people';
 import { serverForTests } from '../support/server';
 import { dinnerForTwo, syncInTurn } from '../support/threads';
@@ -158,7 +154,7 @@ describe('bad input', () => {
   it('is refused, and the draft is kept', async () => {
     const { ana, ben, expense, say } = await dinnerForTwo(server);
     const text = '🍕'.repeat(1001);
-    await keepDraft(ana.store, expense, { text, pickedIds: [] });
+    await draftKeeper(ana.store, expense)({ text, pickedIds: [] });
     await expect(postComment(ana.store, expense, text)).rejects.toMatchObject({
       fields: { text: 'tooLong' },
     });

@@ -8,20 +8,8 @@ import {
 import type { Db } from '../../shared/database/open';
 import type { Store } from '../../shared/store/store';
 import type { RowKey } from '../../shared/store/transaction';
+import { forgetDraft } from './drafts';
 import { readLatestComments } from './thread';
-
-async function forgetDraft(db: Db, { scopeId, id }: RowKey): Promise<void> {
-  await db.deleteFrom('commentDrafts').where('scopeId', '=', scopeId).where('subjectId', '=', id).execute();
-}
-
-/** `subject` is the expense for a new comment, and the comment for an edit. Null lets the draft go. */
-export function keepDraft(store: Store, subject: RowKey, typed: TypedText | null): Promise<void> {
-  return store.transact((transaction) =>
-    typed
-      ? transaction.upsert('commentDrafts', [{ ...typed, scopeId: subject.scopeId, subjectId: subject.id }])
-      : forgetDraft(transaction.db, subject),
-  );
-}
 
 /** The draft goes in the transaction that saves its words, so that a failed save loses nothing. */
 async function finishDraft(db: Db, subject: RowKey, typed: TypedText): Promise<StoredText> {

@@ -19,13 +19,14 @@ export function CommentMenu({ comment, group, onEdit, onClose }: MenuProps): Rea
   const { t } = useTranslation();
   const { store, userId } = useSession();
   const mayChange = comment.createdBy === userId && !group.deleted;
-  const copy = useAction(() => copyText(typedTextOf(comment, group).text));
+  const { text } = typedTextOf(comment, group);
+  const copy = useAction(() => copyText(text));
   const remove = useAction(async () =>
     notifyWithUndo(t('comments.deleted'), await deleteComment(store, comment)),
   );
   return (
     <MenuSheet
-      title={t('comments.comment')}
+      title={t('activity.quoted', { text })}
       onClose={onClose}
       items={[
         mayChange && { icon: 'pencil-outline', label: t('comments.edit'), onPress: () => onEdit(comment) },

@@ -1,12 +1,22 @@
 import type { Comment } from '@fairpenny/core/comments';
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useHistory } from '../../features/activity/queries';
 import type { ExpenseInGroup } from '../../features/expenses/queries';
 import { useSyncStatus, useUnsentIds } from '../../features/sync/status';
 import { space, useColors } from '../../shared/theme';
-import { Button, Column, ErrorState, Icon, layoutStyles, Line, Section, Text } from '../../shared/ui';
+import {
+  Button,
+  Column,
+  ErrorState,
+  Icon,
+  layoutStyles,
+  Line,
+  Section,
+  Spinner,
+  Text,
+} from '../../shared/ui';
 import { HistoryEntry } from '../activity/HistoryEntry';
 import { CommentBubble } from './CommentBubble';
 import { CommentMenu } from './CommentMenu';
@@ -33,7 +43,7 @@ interface ThreadProps extends ExpenseInGroup {
   onEdit(comment: Comment): void;
 }
 
-export function CommentThread({ group, expense, reading, markerRef, onEdit }: ThreadProps): ReactNode {
+export function CommentThread({ group, expense, reading, markerRef, onEdit }: ThreadProps): ReactElement {
   const { t } = useTranslation();
   const history = useHistory(group.id, expense.id);
   const unsentIds = useUnsentIds('comments', group.id);
@@ -43,7 +53,7 @@ export function CommentThread({ group, expense, reading, markerRef, onEdit }: Th
   const failed = [reading.thread, history].find(({ error }) => error);
   if (failed) return <ErrorState error={failed.error} onRetry={failed.refetch} />;
   const thread = reading.thread.data;
-  if (!thread || !history.data) return null;
+  if (!thread || !history.data) return <Spinner />;
 
   function draw(entry: TimelineEntry): ReactElement {
     if ('activity' in entry) return <HistoryEntry key={entry.activity.id} activity={entry.activity} />;

@@ -1,5 +1,5 @@
 import { beginMention, completeMention, type TypedText } from '@fairpenny/core/comments';
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 import type { GroupMember } from '../../features/groups/queries';
@@ -30,6 +30,11 @@ export function Composer(props: ComposerProps): ReactElement {
   const [{ at, isForced }, setCaret] = useState({ at: Infinity, isForced: isEdit });
   const caret = Math.min(at, typed.text.length);
   const suggestions = suggestionsAt(caret);
+
+  // `autoFocus` would come too soon: the menu holds on to the focus until it has closed.
+  useEffect(() => {
+    if (isEdit) requestAnimationFrame(() => input.current?.focus());
+  }, [isEdit]);
 
   function insert(result: { typed: TypedText; caret: number }): void {
     input.current?.focus();
@@ -63,7 +68,6 @@ export function Composer(props: ComposerProps): ReactElement {
         <Column grow>
           <CommentInput
             ref={input}
-            autoFocus={isEdit}
             value={typed.text}
             selection={isForced ? { start: caret, end: caret } : undefined}
             onSelectionChange={({ nativeEvent }) =>

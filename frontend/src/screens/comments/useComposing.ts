@@ -1,8 +1,9 @@
 import { suggestMentions, toTypedText, type Comment, type TypedText } from '@fairpenny/core/comments';
 import { LIMITS } from '@fairpenny/core/limits';
 import { useState } from 'react';
+import { draftKeeper } from '../../features/comments/drafts';
 import { useKeptDraft } from '../../features/comments/queries';
-import { editComment, keepDraft, postComment } from '../../features/comments/writes';
+import { editComment, postComment } from '../../features/comments/writes';
 import type { ExpenseInGroup } from '../../features/expenses/queries';
 import { memberOf } from '../../features/groups/names';
 import type { Group, GroupMember } from '../../features/groups/queries';
@@ -43,6 +44,7 @@ export function useComposing({ group, expense, editing, onDone }: ComposerProps)
   const { store, notifications } = useSession();
   const subject = editing ?? expense;
   const kept = useKeptDraft(subject);
+  const [keepDraft] = useState(() => draftKeeper(store, subject));
   const [changed, setChanged] = useState<TypedText>();
   const typed = changed ?? kept ?? (editing ? typedTextOf(editing, group) : NOTHING);
   const { length } = [...typed.text.trim()];
@@ -70,13 +72,14 @@ export function useComposing({ group, expense, editing, onDone }: ComposerProps)
     suggestionsAt: (caret) => suggestMentions(typed.text, caret, mentionable(group)),
     change(next) {
       setChanged(next.text ? next : NOTHING);
-      keepDraft(store, subject, next.text ? next : null).catch(notifyError);
+      keepDraft(next).catch(notifyError);
     },
     send() {
       if (maySend) save(typed).catch(notifyError);
     },
     cancel() {
-      keepDraft(store, subject, null).then(onDone, notifyError);
+      keepDraft(NOTHING).catch(notifyError);
+      onDone();
     },
   };
 }

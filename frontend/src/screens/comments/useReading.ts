@@ -13,13 +13,18 @@ export interface Reading {
   thread: Loading<Thread>;
   /** The comment to scroll to. */
   markerId: string | undefined;
-  /** The comment under the "New" line. The line stays for the visit, although the comment is read by then. */
+  /** The comment under the "New" line. The line stays until a reply, although the comment is read by then. */
   firstNewId: string | undefined;
   /** How many comments have arrived out of sight. */
   waitingCount: number;
   showWaiting(): void;
   showEarlier(): void;
+  /** For when the user has replied. */
+  showEnd(): void;
 }
+
+/** So many comments are in view at the end of a thread, and need no line to point them out. */
+const CHAT_TAIL = 2;
 
 /** Decides when unread comments are brought into view, and marks them as read once they have been. */
 export function useReading(
@@ -45,7 +50,8 @@ export function useReading(
     setShownIds(unreadIds);
     if (!commentId) return;
     setCount(Math.max(count, comments.length));
-    const continuesChat = shownIds && isAtEnd && commentId === comments.at(-1)?.id;
+    const continuesChat =
+      shownIds && isAtEnd && comments.slice(-CHAT_TAIL).some(({ id }) => id === commentId);
     setTarget(continuesChat ? {} : { commentId });
     if (!continuesChat) setFirstNewId(commentId);
   }
@@ -63,6 +69,10 @@ export function useReading(
     firstNewId,
     waitingCount: waitingIds.length,
     showWaiting,
+    showEnd() {
+      setFirstNewId(undefined);
+      setTarget({});
+    },
     showEarlier() {
       setCount(comments.length + PAGE_SIZE);
       setTarget({ commentId: comments[0]?.id });

@@ -28,7 +28,7 @@ function ExpensePage({
       key={editing?.id}
       {...subject}
       editing={editing}
-      onDone={() => (editing ? setEditingId(undefined) : scroll.anchorTo('end'))}
+      onDone={() => (editing ? setEditingId(undefined) : reading.showEnd())}
     />
   );
   const waiting = {

@@ -1,5 +1,9 @@
 import type { ReactNode } from 'react';
+import { useUnsentReceipts } from '../../features/receipts/receipts';
+import { isRefused } from '../../features/receipts/unsent';
+import { UnsentList } from './lazyParts';
 
 export function RefusedReceipts(): ReactNode {
-  return null;
+  const stuck = useUnsentReceipts().data?.filter((unsent) => isRefused(unsent) || unsent.error) ?? [];
+  return stuck.length > 0 && <UnsentList uploads={stuck} />;
 }

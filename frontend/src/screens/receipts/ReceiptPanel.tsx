@@ -1,0 +1,127 @@
+import { LIMITS } from '@fairpenny/core/limits';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Receipt } from '../../features/receipts/receipts';
+import type { Source } from '../../shared/photos/pick';
+import {
+  Card,
+  Column,
+  Icon,
+  IconButton,
+  IconTile,
+  layoutStyles,
+  Line,
+  ListRow,
+  Section,
+  Sheet,
+  Text,
+  useAction,
+} from '../../shared/ui';
+import { ProblemNotices, UploadNotices } from './notices';
+import { ReceiptTile } from './ReceiptTile';
+import { AddTile, PreparingTile } from './tiles';
+import { useAdding, type AddingHandlers } from './useAdding';
+import { Viewer, type ViewerSubject } from './viewer/Viewer';
+
+const SOURCES = [
+  ['camera', 'camera-outline'],
+  ['library', 'image-multiple-outline'],
+  ['files', 'file-document-outline'],
+] as const;
+
+function SourceSheet({ onPick, onClose }: { onPick(source: Source): void; onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t('receipts.add')} onClose={onClose}>
+      <Card>
+        {SOURCES.map(([source, icon]) => (
+          <ListRow
+            key={source}
+            left={<IconTile name={icon} />}
+            title={t(`receipts.sources.${source}`)}
+            right={null}
+            onPress={() => onPick(source)}
+          />
+        ))}
+      </Card>
+      <Line gap="sm" padX="xs">
+        <Icon name="map-marker-off-outline" size={18} />
+        <Text variant="bodySmall" tone="muted" style={layoutStyles.grow}>
+          {t('receipts.privacy')}
+        </Text>
+      </Line>
+    </Sheet>
+  );
+}
+
+interface ReceiptPanelProps extends AddingHandlers, ViewerSubject {
+  mode: 'draft' | 'saved' | 'readOnly';
+  onRemove(receipt: Receipt): Promise<void>;
+}
+
+/** Thumbnails that open the viewer, and the ways to add more. Without receipts it is a single row. */
+export function ReceiptPanel({ mode, onAdd, onBusy, onRemove, ...subject }: ReceiptPanelProps): ReactNode {
+  const { t } = useTranslation();
+  const { receipts } = subject;
+  const adding = useAdding(receipts.length, { onAdd, onBusy });
+  const remove = useAction(onRemove);
+  const [viewed, setViewed] = useState<number | null>(null);
+  if (viewed !== null && receipts.length === 0) setViewed(null);
+
+  const isEmpty = receipts.length + adding.preparing === 0;
+  if (isEmpty && mode === 'readOnly') return null;
+  const hasRoom =
+    mode !== 'readOnly' && adding.preparing === 0 && receipts.length < LIMITS.receiptsPerExpense;
+  const choose = (): void => adding.setChoosing(true);
+
+  return (
+    <Column gap="sm">
+      {isEmpty ? (
+        <Card>
+          <Line>
+            <Column grow>
+              <ListRow icon="paperclip" title={t('receipts.add')} right={null} onPress={choose} />
+            </Column>
+            <Column padX="xs">
+              <IconButton
+                icon="camera-outline"
+                label={t('receipts.photograph')}
+                onPress={() => adding.pick('camera')}
+              />
+            </Column>
+          </Line>
+        </Card>
+      ) : (
+        <Section title={t('receipts.title')}>
+          <Line wrap gap="sm">
+            {receipts.map((receipt, index) => (
+              <ReceiptTile
+                key={receipt.id}
+                receipt={receipt}
+                number={index + 1}
+                onOpen={() => setViewed(index)}
+                onRemove={mode === 'draft' ? () => remove.run(receipt) : undefined}
+              />
+            ))}
+            {Array.from({ length: adding.preparing }, (_, index) => (
+              <PreparingTile key={index} />
+            ))}
+            {hasRoom && <AddTile onPress={choose} />}
+          </Line>
+          <UploadNotices receipts={receipts} onRemove={mode === 'readOnly' ? undefined : remove.run} />
+        </Section>
+      )}
+      <ProblemNotices problems={adding.problems} onDismiss={adding.dismissProblems} />
+      {adding.choosing && <SourceSheet onPick={adding.pick} onClose={() => adding.setChoosing(false)} />}
+      {viewed !== null && (
+        <Viewer
+          {...subject}
+          index={Math.min(viewed, receipts.length - 1)}
+          onIndex={setViewed}
+          onRemove={mode === 'readOnly' ? undefined : remove.run}
+          onClose={() => setViewed(null)}
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,2 @@
+export { ReceiptPanel } from './ReceiptPanel';
+export { UnsentList } from './UnsentList';

@@ -1,6 +1,7 @@
 import { plusDays, today } from '@fairpenny/core/dates';
 import i18next from 'i18next';
 import { expect, it } from 'vitest';
+import { recordNotifications } from '../../../../test/support/notifications';
 import trips from '../../shared/i18n/locales/en/trips.json';
 import { alarmsFor, setAlarms } from './alarms';
 
@@ -44,11 +45,8 @@ it('keeps the soonest when there are more than iOS takes', () => {
 });
 
 it('moves and cancels alarms with their trip', async () => {
-  const pending = new Map();
-  const notifications = {
-    schedule: async (id, date) => void pending.set(id, date.getTime()),
-    cancel: async (id) => void pending.delete(id),
-  };
+  const notifications = recordNotifications();
+  const pending = () => [...notifications.scheduled].map(([id, { date }]) => [id, date.getTime()]);
   let earlier = {};
   const follow = (list) =>
     setAlarms(notifications, alarmsFor(list, Date.now()), {
@@ -57,9 +55,9 @@ it('moves and cancels alarms with their trip', async () => {
     });
 
   await follow([{ ...trip, startDate: plusDays(today(), 10), endDate: plusDays(today(), 12) }]);
-  expect(pending.size).toBe(4);
+  expect(pending()).toHaveLength(4);
   await follow([{ ...trip, startDate: plusDays(today(), 2), endDate: null }]);
-  expect([...pending]).toEqual([['trip/japan/tomorrow', local(`${plusDays(today(), 1)}T09:00`)]]);
+  expect(pending()).toEqual([['trip/japan/tomorrow', local(`${plusDays(today(), 1)}T09:00`)]]);
   await follow([]);
-  expect(pending.size).toBe(0);
+  expect(pending()).toEqual([]);
 });

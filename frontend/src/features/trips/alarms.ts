@@ -37,7 +37,7 @@ export function alarmsFor(trips: readonly (Trip & { id: string; name: string })[
   return alarms.sort((a, b) => a.at - b.at).slice(0, MOST_SCHEDULED);
 }
 
-/** Makes `wanted` the only alarms pending. `remember` is told of them before any is set, so that none is ever lost track of. */
+/** Makes `wanted` the only alarms pending. They are remembered first, so that a crash loses track of none. */
 export async function setAlarms(
   notifications: Pick<NotificationService, 'schedule' | 'cancel'>,
   wanted: readonly Alarm[],
@@ -45,6 +45,7 @@ export async function setAlarms(
 ): Promise<void> {
   const times = Object.fromEntries(wanted.map(({ id, at }) => [id, at]));
   for (const [id, at] of Object.entries(earlier)) {
+    // Cancelling one that has gone off would take it out of the notification centre, unread.
     if (!(id in times) && at > Date.now()) await notifications.cancel(id);
   }
   await remember(times);

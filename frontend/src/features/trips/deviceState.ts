@@ -6,11 +6,9 @@ interface TripDeviceState {
   alarms: AlarmTimes;
   /** The last reminder that was dismissed, by the id of the user's place in the group. */
   dismissed: Record<string, string>;
-  askedToNotify: boolean;
 }
 
 export const useTripDeviceState = storedState<TripDeviceState>('trips', {
   alarms: {},
   dismissed: {},
-  askedToNotify: false,
 });

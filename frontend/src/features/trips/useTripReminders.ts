@@ -1,8 +1,9 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
 import { useNotificationSwitches } from '../../shared/notifications/switches';
 import { useSession } from '../../shared/session/session';
+import { usePermission } from '../notifications/permission';
+import { useIsInFront } from '../notifications/useIsInFront';
 import { alarmsFor, setAlarms } from './alarms';
 import { useTripDeviceState } from './deviceState';
 import { useFollowedTrips } from './queries';
@@ -10,35 +11,28 @@ import { useFollowedTrips } from './queries';
 /** One update at a time, or a slow one could set an alarm that a later one has cancelled. */
 let updates: Promise<unknown> = Promise.all([useTripDeviceState.loaded, useNotificationSwitches.loaded]);
 
-/** Keeps this device's scheduled notifications in step with the user's trips. */
+/**
+ * Keeps this device's scheduled notifications in step with the user's trips. They are set afresh when the app
+ * comes back, perhaps in another time zone, and once notifications are allowed, since iOS refuses them till then.
+ */
 export function useTripReminders(): void {
   const { notifications } = useSession();
   const { language } = useTranslation().i18n;
   const trips = useFollowedTrips();
   const switchedOn = useNotificationSwitches((switches) => switches.trips);
+  const permission = usePermission().data;
+  const inFront = useIsInFront();
 
   useEffect(() => {
-    if (!trips) return undefined;
     let current = true;
-    const apply = (): Promise<void> =>
-      setAlarms(notifications, alarmsFor(switchedOn ? trips : [], Date.now()), {
+    async function update(): Promise<void> {
+      if (!trips || !current) return;
+      await setAlarms(notifications, alarmsFor(switchedOn ? trips : [], Date.now()), {
         earlier: useTripDeviceState.getState().alarms,
         remember: (alarms) => useTripDeviceState.setState({ alarms }),
       });
-    const update = (): void =>
-      void (updates = updates.then(() => (current ? apply() : undefined)).catch(console.error));
-
-    update();
-    // By the time the app comes back, a traveller's morning may be in another time zone.
-    const appState = AppState.addEventListener('change', (state) => state === 'active' && update());
-    // A phone may have refused what was scheduled before the user allowed notifications.
-    const stopWatching = useTripDeviceState.subscribe(
-      (state, before) => state.askedToNotify !== before.askedToNotify && update(),
-    );
-    return () => {
-      current = false;
-      appState.remove();
-      stopWatching();
-    };
-  }, [notifications, trips, switchedOn, language]);
+    }
+    updates = updates.then(update).catch(console.error);
+    return () => void (current = false);
+  }, [notifications, trips, switchedOn, language, permission, inFront]);
 }

@@ -11,6 +11,8 @@ import { radius, useColors } from '../../shared/theme';
 import { Card, Column, Icon, ListRow, Section, seriesColor, Text } from '../../shared/ui';
 import { countText } from '../ledger/wording';
 
+const SMALLEST_PORTION = 0.01;
+
 interface CategoryChartProps {
   currency: string;
   categories: Spending['categories'];
@@ -33,8 +35,11 @@ export function CategoryChart({ currency, categories, onPress }: CategoryChartPr
   const count = parts.reduce((sum, part) => sum + part.count, 0);
   // A category with more refunded than spent has no slice, so it is no part of the whole either.
   const whole = sumMinor(parts.map((part) => Math.max(0, part.value)));
-  const portionOf = (value: number): string =>
-    value > 0 ? format.number(value / whole, { style: 'percent' }) : t('charts.refunded');
+  function portionOf(value: number): string {
+    if (value <= 0) return t('charts.refunded');
+    const percent = format.number(Math.max(value / whole, SMALLEST_PORTION), { style: 'percent' });
+    return value / whole < SMALLEST_PORTION ? `<${percent}` : percent;
+  }
 
   return (
     <Section title={t('charts.byCategory')}>

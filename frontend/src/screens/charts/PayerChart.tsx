@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Spending } from '../../features/charts/spending';
+import { nameOf } from '../../features/groups/names';
 import type { Group } from '../../features/groups/queries';
 import { BarChart } from '../../shared/charts';
 import { useFormat } from '../../shared/i18n/format';
 import { useColors } from '../../shared/theme';
 import { Card, Column, Section, seriesColor } from '../../shared/ui';
-import { shortNameOf } from '../ledger/wording';
 
 interface PayerChartProps {
   group: Group;
@@ -24,7 +24,7 @@ export function PayerChart({ group, payers, onPress }: PayerChartProps): ReactEl
       if (!active && value === 0) return [];
       return {
         key: id,
-        label: id === group.me.id ? t('common.you') : shortNameOf(group, id),
+        label: nameOf(group, id),
         value,
         valueText: format.money(value, group.currency),
         color: seriesColor(colors, position),

@@ -10,10 +10,13 @@ import { Column, Icon, IconTile, layoutStyles, Line, Tappable, Text } from '../.
 
 /** On a narrower screen, or with large text, the icon moves into the date block to leave room for words. */
 const ROOMY_FROM = 360;
+const TILE = 38;
 
 interface EntryFrameProps {
   entry: Entry;
   title: string;
+  /** Beside the title. */
+  label?: ReactNode;
   unsent?: boolean;
   /** The line under the title. */
   children: ReactNode;
@@ -21,13 +24,14 @@ interface EntryFrameProps {
 }
 
 /** A row of the ledger, which opens its expense or payment. */
-export function EntryFrame({ entry, title, unsent, children, right }: EntryFrameProps): ReactElement {
+export function EntryFrame({ entry, title, label, unsent, children, right }: EntryFrameProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigator = useNavigator();
   const { width, fontScale } = useWindowDimensions();
   const roomy = width / fontScale >= ROOMY_FROM;
   const icon = entry.kind === 'expense' ? CATEGORY_ICONS[entry.categoryId] : 'hand-coin-outline';
+  const tone = entry.kind === 'expense' ? 'accent' : 'positive';
 
   function open(): void {
     if (entry.kind === 'expense')
@@ -43,18 +47,26 @@ export function EntryFrame({ entry, title, unsent, children, right }: EntryFrame
             {format.date(entry.date, { month: 'short' })}
           </Text>
         ) : (
-          <Icon name={icon} size={18} tone="accent" />
+          <Icon name={icon} size={18} tone={tone} />
         )}
         <Text variant="titleMedium" tone="muted" figures>
           {Number(entry.date.slice(-2))}
         </Text>
       </Column>
-      {roomy && <IconTile name={icon} size={38} />}
+      {roomy &&
+        (entry.kind === 'expense' ? (
+          <IconTile name={icon} size={TILE} />
+        ) : (
+          <Column align="center" style={styles.bareIcon}>
+            <Icon name={icon} size={24} tone={tone} />
+          </Column>
+        ))}
       <Column grow>
         <Line gap="xs">
           <Text variant="bodyLarge" numberOfLines={2} style={layoutStyles.shrink}>
             {title}
           </Text>
+          {label}
           {unsent && <Icon name="cloud-upload-outline" size={15} label={t('ledger.marks.unsent')} />}
         </Line>
         <Line wrap style={styles.details}>
@@ -84,6 +96,7 @@ const styles = StyleSheet.create({
     paddingRight: space.lg,
     paddingVertical: space.sm,
   },
+  bareIcon: { width: TILE },
   date: { minWidth: 28 },
   details: { columnGap: 6, rowGap: 2 },
   end: { maxWidth: '45%' },

@@ -35,6 +35,16 @@ function Mark({ icon, label, count = 1 }: { icon: IconName; label: string; count
   );
 }
 
+function Status({ status }: Pick<ExpenseRowProps, 'status'>): ReactElement {
+  const { t } = useTranslation();
+  if (status === 'open') return <Tag label={t('ledger.marks.open')} />;
+  return (
+    <Text variant="labelSmall" tone="positive">
+      {t('ledger.marks.repaid')}
+    </Text>
+  );
+}
+
 export const ExpenseRow = memo(function ExpenseRow({
   group,
   entry,
@@ -50,18 +60,13 @@ export const ExpenseRow = memo(function ExpenseRow({
     <EntryFrame
       entry={entry}
       title={entry.description}
+      label={status && <Status status={status} />}
       unsent={unsent}
       right={<CaptionedMoney {...myPartOf(group, entry)} currency={entry.groupCurrency} />}
     >
       <Detail text={paidText(group, entry, format)} />
       {entry.amountMinor < 0 && <Tag label={t('ledger.marks.refund')} />}
       {entry.rateKind === 'estimated' && <Tag label={t('ledger.marks.estimated')} />}
-      {status === 'open' && <Tag label={t('ledger.marks.open')} />}
-      {status === 'repaid' && (
-        <Text variant="labelSmall" tone="positive">
-          {t('ledger.marks.repaid')}
-        </Text>
-      )}
       {entry.seriesId !== null && <Mark icon="repeat" label={t('ledger.marks.repeating')} />}
       {receipts > 0 && (
         <Mark icon="paperclip" count={receipts} label={t('ledger.marks.receipts', { count: receipts })} />
@@ -69,7 +74,7 @@ export const ExpenseRow = memo(function ExpenseRow({
       {comments > 0 && (
         <Mark
           icon="comment-outline"
-          count={comments}
+          count={unread > 0 ? undefined : comments}
           label={t('ledger.marks.comments', { count: comments })}
         />
       )}

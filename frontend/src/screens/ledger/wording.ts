@@ -5,14 +5,18 @@ import { memberOf } from '../../features/groups/names';
 import type { Group } from '../../features/groups/queries';
 import type { Format } from '../../shared/i18n/format';
 
-const LONGEST_NAME = 14;
+const LONGEST_NAME = 16;
 
-/** Cuts a long name to its first word, where nobody else in the group shares that. */
+/** Cuts a long name short, so that what follows it in a line stays in view. */
 export function shortNameOf(group: Group, memberId: string): string {
   const { name } = memberOf(group, memberId);
-  const [first = name] = name.split(' ');
-  const namesakes = group.members.filter((member) => member.name.split(' ')[0] === first);
-  return name.length > LONGEST_NAME && namesakes.length === 1 ? first : name;
+  const characters = [...name];
+  return characters.length > LONGEST_NAME
+    ? `${characters
+        .slice(0, LONGEST_NAME - 1)
+        .join('')
+        .trim()}…`
+    : name;
 }
 
 /** "Ben paid ¥10,000 (€62.00)" */

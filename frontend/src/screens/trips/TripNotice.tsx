@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Group } from '../../features/groups/queries';
-import { useTripDeviceState } from '../../features/trips/deviceState';
+import { usePermission } from '../../features/notifications/permission';
 import { useFollowedTrips } from '../../features/trips/queries';
 import { stageText } from '../../features/trips/wording';
 import { useToday } from '../../shared/device/useToday';
@@ -18,14 +18,14 @@ import { STAGE_ICONS } from './stageIcons';
 function RemindMe({ groupId }: { groupId: string }): ReactNode {
   const { t } = useTranslation();
   const { notifications } = useSession();
-  const asked = useTripDeviceState((state) => state.askedToNotify);
+  const permission = usePermission();
   const switchedOn = useNotificationSwitches((switches) => switches.trips);
   const followed = useFollowedTrips()?.some((trip) => trip.id === groupId);
   const ask = useAction(async () => {
     notify(t((await notifications.requestPermission()) ? 'trips.willRemind' : 'trips.inAppOnly'));
-    useTripDeviceState.setState({ askedToNotify: true });
+    permission.refetch();
   });
-  if (asked || !switchedOn || !followed) return null;
+  if (permission.data !== 'undecided' || !switchedOn || !followed) return null;
   return <Button kind="text" label={t('trips.remindMe')} onPress={ask.run} />;
 }
 

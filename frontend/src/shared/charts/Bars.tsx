@@ -8,9 +8,15 @@ import type { BarChartProps, ChartPart } from './parts';
 const STEPS = 12;
 const STEP_HEIGHT = 10;
 const WIDEST_BAR = 44;
-const DIGIT_WIDTH = 6.5;
+const DIGIT_WIDTH = 6;
 /** The library draws this far below the top of its frame. */
 const HEADROOM = 10;
+
+/** Where not all bars fit, the edge cuts one in half, which shows that there are more. */
+function slotWidthIn(width: number, count: number, narrowest: number): number {
+  const inView = count * narrowest <= width ? count : Math.floor(width / narrowest - 0.5) + 0.5;
+  return Math.max(narrowest, width / Math.max(1, inView));
+}
 
 function Slot({ part, width, top }: { part: ChartPart; width: number; top: number }): ReactElement {
   const style = [styles.slot, { width, paddingTop: top }];
@@ -40,7 +46,7 @@ export function Bars({ label, parts }: BarChartProps): ReactElement {
 
   const longest = Math.max(0, ...parts.map((part) => part.valueText.length));
   const labelWidth = longest * DIGIT_WIDTH * fontScale + space.sm;
-  const slotWidth = Math.floor(Math.max(width / (parts.length || 1), labelWidth, TOUCH_TARGET));
+  const slotWidth = Math.floor(slotWidthIn(width, parts.length, Math.max(labelWidth, TOUCH_TARGET)));
   const barWidth = Math.min(WIDEST_BAR, Math.round(slotWidth * 0.6));
 
   const highest = Math.max(0, ...parts.map((part) => part.value));

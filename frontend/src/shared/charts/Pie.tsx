@@ -38,6 +38,8 @@ export function Pie({ label, parts, children }: PieChartProps): ReactElement {
         innerRadius={HOLE}
         innerCircleColor={colors.surface}
         innerCircleBorderWidth={0}
+        strokeWidth={1.5}
+        strokeColor={colors.surface}
       />
       <View style={styles.middle}>{children}</View>
       <View aria-hidden style={StyleSheet.absoluteFill}>

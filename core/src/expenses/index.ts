@@ -1,1 +1,4 @@
+export * from './occurrences';
 export * from './pricing';
+export * from './splitAmong';
+export * from './suggestions';

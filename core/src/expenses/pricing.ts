@@ -2,6 +2,7 @@ import type { Day } from '../dates';
 import type { FoundRate, RateNeed } from '../rates';
 import { divideExpense } from '../splitting';
 import type { ExpenseTemplate } from '../tables/expenses';
+import type { SplitTerms } from './splitAmong';
 
 export type DatedExpense = ExpenseTemplate & { date: Day };
 
@@ -29,12 +30,14 @@ export const rateNeedOf = ({ currency, groupCurrency, date }: Conversion): RateN
 export const needsSameRate = (a: Conversion, b: Conversion): boolean =>
   a.date === b.date && a.currency === b.currency && a.groupCurrency === b.groupCurrency;
 
-/** The expense converted and divided at that rate. */
+/** The expense converted at that rate, and divided anew. */
 export function repriced<Expense extends ExpenseTemplate>(
   expense: Expense,
   { rate, rateKind, rateDate }: Pricing,
+  split?: SplitTerms,
 ): Expense {
-  return { ...expense, rate, rateKind, rateDate, ...divideExpense({ ...expense, rate }) };
+  const terms = { ...expense, ...split, rate, rateKind, rateDate };
+  return { ...terms, ...divideExpense(terms) };
 }
 
 /** An edit that was made before the rate became final or was pinned must not bring the earlier rate back. */

@@ -32,10 +32,11 @@ export type RateKind = (typeof RATE_KINDS)[number];
 const people = <Part extends z.ZodType>(part: Part): z.ZodArray<Part> =>
   z.array(part).min(1, { abort: true }).max(LIMITS.membersPerGroup, { abort: true });
 
-const splitPart = z.object({
-  memberId: field.id,
-  value: z.string().regex(new RegExp(`^\\d{1,13}(\\.\\d{1,${SPLIT_VALUE_PLACES}})?$`), { abort: true }),
-});
+export const splitValue = z
+  .string()
+  .regex(new RegExp(`^\\d{1,13}(\\.\\d{1,${SPLIT_VALUE_PLACES}})?$`), { abort: true });
+
+const splitPart = z.object({ memberId: field.id, value: splitValue });
 
 export const splitParts = people(splitPart);
 

@@ -1,5 +1,105 @@
-import type { ReactNode } from 'react';
+import { today } from '@fairpenny/core/dates';
+import { totalsOf } from '@fairpenny/core/settling';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { RepeatingExpense } from '../../features/expenses/posting';
+import { useExpense, type ExpenseInGroup } from '../../features/expenses/queries';
+import { saveWithFuture } from '../../features/expenses/series';
+import { useUpcoming } from '../../features/expenses/upcoming';
+import { useFormat } from '../../shared/i18n/format';
+import { useNavigator } from '../../shared/navigation/useNavigator';
+import { useSession } from '../../shared/session/session';
+import { LoadedScreen, Notice, Segments } from '../../shared/ui';
+import { useEditorReceipts } from '../receipts/useEditorReceipts';
+import { confirmForMovedOut } from '../settling/movedOutWarning';
+import { DeletedNotice } from './DeletedNotice';
+import { ExpenseEditor } from './editor/ExpenseEditor';
+import type { Entry } from './editor/useExpenseForm';
+import { valuesOf } from './editor/values';
 
-export default function EditExpenseScreen(_props: { groupId: string; expenseId: string }): ReactNode {
-  return null;
+const REACHES = ['one', 'future'] as const;
+
+function EditExpense({
+  group,
+  expense,
+  ...series
+}: ExpenseInGroup & { rule?: RepeatingExpense }): ReactElement {
+  const { t } = useTranslation();
+  const { locale } = useFormat();
+  const navigator = useNavigator();
+  const { store } = useSession();
+  const receipts = useEditorReceipts(expense);
+  // The edit is made on the version that the form opened with, whatever arrives meanwhile.
+  const [{ version, rule }] = useState({ ...series, version: expense.version });
+  const [reach, setReach] = useState<(typeof REACHES)[number]>('one');
+  const canRepeat = expense.seriesId === null || reach === 'future';
+  const changedMeanwhile = expense.version !== version && expense.updatedBy !== group.me.userId;
+
+  async function save(entry: Entry): Promise<void> {
+    const draft = { ...expense, ...entry.expense, version };
+    if (!(await confirmForMovedOut(group, totalsOf([expense], []), totalsOf([draft], [])))) return;
+    await store.edit(async (edit) => {
+      const saved = await (canRepeat
+        ? saveWithFuture(edit, draft, entry.repeat, today())
+        : edit.save('expenses', draft));
+      await receipts.attach(edit, saved);
+    });
+    navigator.goBack();
+  }
+
+  return (
+    <ExpenseEditor
+      title={t('expenses.editTitle')}
+      group={group}
+      original={expense}
+      initialValues={{
+        ...valuesOf(expense, locale),
+        ...(rule && { frequency: rule.frequency, endDate: rule.endDate }),
+      }}
+      receipts={receipts}
+      canRepeat={canRepeat}
+      notice={
+        expense.deleted ? (
+          <DeletedNotice group={group} expense={expense} />
+        ) : (
+          changedMeanwhile && <Notice text={t('expenses.changedMeanwhile')} />
+        )
+      }
+      question={
+        rule && (
+          <Segments
+            label={t('expenses.repeat.reach')}
+            options={REACHES.map((value) => ({ value, label: t(`expenses.repeat.reaches.${value}`) }))}
+            value={reach}
+            onChange={setReach}
+          />
+        )
+      }
+      onSave={save}
+    />
+  );
+}
+
+export default function EditExpenseScreen({
+  groupId,
+  expenseId,
+}: {
+  groupId: string;
+  expenseId: string;
+}): ReactElement {
+  const read = useExpense(groupId, expenseId);
+  return (
+    <LoadedScreen read={useUpcoming(groupId)}>
+      {(upcoming) => (
+        <LoadedScreen read={read}>
+          {(subject) => (
+            <EditExpense
+              {...subject}
+              rule={upcoming.find(({ rule }) => rule.id === subject.expense.seriesId)?.rule}
+            />
+          )}
+        </LoadedScreen>
+      )}
+    </LoadedScreen>
+  );
 }

@@ -5,4 +5,8 @@ export const expenseRoutes = {
   Expense: route('groups/:groupId/expenses/:expenseId', () => import('./ExpenseScreen')),
   EditExpense: route('groups/:groupId/expenses/:expenseId/edit', () => import('./EditExpenseScreen')),
   RepeatingExpenses: route('groups/:groupId/repeating', () => import('./RepeatingExpensesScreen')),
+  EditRepeatingExpense: route(
+    'groups/:groupId/repeating/:seriesId',
+    () => import('./EditRepeatingExpenseScreen'),
+  ),
 };

@@ -1,0 +1,82 @@
+// Any device may post an occurrence, perhaps from a rule that somebody has changed or stopped meanwhile. So each
+// device also holds what was posted against the rule, and puts right whatever no person has touched.
+import isEqual from 'fast-deep-equal';
+import { plusMonths, type Day } from '../dates';
+import type { Member } from '../members';
+import { occurrencesBetween, type Occurrence } from '../repeating';
+import { GENERATED, type Content, type Row } from '../tables';
+import { isLookedUp, needsSameRate, repriced } from './pricing';
+import { splitAmong } from './splitAmong';
+
+type Rule = Row<'repeatingExpenses'>;
+type Posted = Row<'expenses'>;
+export type OccurrenceDraft = Content<'expenses'> & Pick<Posted, 'scopeId' | 'id'>;
+
+export interface SeriesState {
+  rule: Rule;
+  /** The series' expenses, deleted ones included. */
+  posted: readonly Posted[];
+  members: readonly Member[];
+  today: Day;
+  /** Members whom a person has just put into the split, and who therefore join what is posted already. */
+  joining?: readonly string[];
+}
+
+function draftOf(rule: Rule, { id, date }: Pick<Occurrence, 'id' | 'date'>): OccurrenceDraft {
+  const { frequency, startDate, endDate, dayOfMonth, ...row } = rule;
+  const { version, deleted, createdAt, createdBy, updatedAt, updatedBy, ...template } = row;
+  const keepsItsRate = rule.rateKind === 'same' || rule.rateKind === 'typed';
+  return { ...template, id, date, imported: false, rateKind: keepsItsRate ? rule.rateKind : 'estimated' };
+}
+
+const activeMember = (members: readonly Member[], memberId: string): Member | undefined =>
+  members.find(({ id, active, deleted }) => id === memberId && active && !deleted);
+
+/** The rule without those who have moved out. Null when one of them pays, or nobody is left to share it. */
+export function amongActive(rule: Rule, members: readonly Member[]): Rule | null {
+  const isActive = (memberId: string): boolean => Boolean(activeMember(members, memberId));
+  const split = rule.payers.every(({ memberId }) => isActive(memberId)) && splitAmong(rule, isActive);
+  return split ? repriced(rule, rule, split) : null;
+}
+
+/** What a posted occurrence should be, if it is not. Moving out or back in never changes the past. */
+function correction(
+  { rule, members, joining = [] }: SeriesState,
+  occurrence: Occurrence,
+  posted: Posted,
+): OccurrenceDraft | null {
+  const split = splitAmong(rule, (memberId) => {
+    if (joining.includes(memberId) || posted.shares.some((share) => share.memberId === memberId)) return true;
+    const member = activeMember(members, memberId);
+    return member !== undefined && member.updatedAt <= Math.max(posted.createdAt, member.createdAt);
+  });
+  if (!split) return null;
+  const draft = draftOf(rule, occurrence);
+  const hasItsRate = isLookedUp(draft) && isLookedUp(posted) && needsSameRate(draft, posted);
+  const wanted = repriced(draft, hasItsRate ? posted : draft, split);
+  return isEqual({ ...posted, ...wanted }, posted) ? null : wanted;
+}
+
+/** What to write so that a series' expenses follow its rule. */
+export function planOccurrences(state: SeriesState): Record<'generate' | 'retract', OccurrenceDraft[]> {
+  const { rule, members, today } = state;
+  const posted = new Map(state.posted.map((expense) => [expense.id, expense]));
+  const untouched = new Set(state.posted.filter((row) => row.updatedAt === GENERATED && !row.deleted));
+  const generate: OccurrenceDraft[] = [];
+  const retract: OccurrenceDraft[] = [];
+
+  // Looks ahead, since a phone further east or an earlier schedule may have posted one that is not due here yet.
+  for (const occurrence of occurrencesBetween(rule, rule.startDate, plusMonths(today, 12))) {
+    const existing = posted.get(occurrence.id);
+    if (existing) {
+      const corrected = untouched.delete(existing) && correction(state, occurrence, existing);
+      if (corrected) generate.push(corrected);
+    } else if (occurrence.date <= today) {
+      const current = amongActive(rule, members);
+      // One that is skipped is stored as deleted, so that its payer's return does not bring it after all.
+      (current ? generate : retract).push(draftOf(current ?? rule, occurrence));
+    }
+  }
+  const isGoverned = ({ date }: Posted): boolean => date >= rule.startDate || date > (rule.endDate ?? date);
+  return { generate, retract: [...retract, ...[...untouched].filter(isGoverned)] };
+}

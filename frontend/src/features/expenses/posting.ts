@@ -1,0 +1,74 @@
+import type { Day } from '@fairpenny/core/dates';
+import {
+  planOccurrences,
+  pricingOf,
+  rateNeedOf,
+  repriced,
+  type OccurrenceDraft,
+} from '@fairpenny/core/expenses';
+import { live } from '@fairpenny/core/sync';
+import type { Row } from '@fairpenny/core/tables';
+import type { Db } from '../../shared/database/open';
+import type { Edit } from '../../shared/store/edit';
+import type { Store } from '../../shared/store/store';
+import type { RowKey } from '../../shared/store/transaction';
+import { findRates } from '../rates/lookup';
+
+export type RepeatingExpense = Row<'repeatingExpenses'>;
+
+interface PostingOptions {
+  /** See `SeriesState`. */
+  joining?: readonly string[];
+  /** For a device that may hold only part of a group: it adds what is missing, and alters nothing. */
+  onlyMissing?: boolean;
+  /** Remembers what has been written, so that a write which the server refuses is not made again and again. */
+  tried?: Set<string>;
+}
+
+async function atDayRates(db: Db, drafts: OccurrenceDraft[]): Promise<OccurrenceDraft[]> {
+  const rates = await findRates(db, drafts.map(rateNeedOf));
+  return drafts.map((draft, index) => {
+    const found = draft.rateKind === 'estimated' && rates[index];
+    return found ? repriced(draft, pricingOf(found)) : draft;
+  });
+}
+
+/** Brings one series' expenses in line with its rule, up to today. */
+export async function postSeries(
+  edit: Edit,
+  { scopeId, id }: RowKey,
+  today: Day,
+  { joining, onlyMissing, tried = new Set() }: PostingOptions = {},
+): Promise<void> {
+  const rule = live(await edit.get('repeatingExpenses', scopeId, id));
+  const group = live(await edit.get('groups', scopeId, scopeId));
+  if (!rule || group?.currency !== rule.groupCurrency) return;
+
+  const members = await edit.db.selectFrom('members').selectAll().where('scopeId', '=', scopeId).execute();
+  const posted = await edit.db
+    .selectFrom('expenses')
+    .selectAll()
+    .where((where) => where.and({ scopeId, seriesId: id }))
+    .execute();
+  const versions = new Map(posted.map((expense) => [expense.id, expense.version]));
+  const claim = (draft: OccurrenceDraft): boolean => {
+    const attempt = [scopeId, draft.id, rule.version, versions.get(draft.id)].join();
+    if (tried.has(attempt) || (onlyMissing && versions.has(draft.id))) return false;
+    tried.add(attempt);
+    return true;
+  };
+
+  const { generate, retract } = planOccurrences({ rule, posted, members, today, joining });
+  await edit.generate('expenses', await atDayRates(edit.db, generate.filter(claim)));
+  await edit.retract('expenses', retract.filter(claim));
+}
+
+/** Posts what is due in every group. One series that fails does not hold up the others. */
+export async function postRepeatingExpenses(
+  store: Store,
+  today: Day,
+  options?: PostingOptions,
+): Promise<void> {
+  const rules = await store.db.selectFrom('repeatingExpenses').select(['scopeId', 'id']).execute();
+  await Promise.all(rules.map((rule) => store.edit((edit) => postSeries(edit, rule, today, options))));
+}

@@ -1,0 +1,109 @@
+import { plusDays, plusMonths, type Day } from '@fairpenny/core/dates';
+import type { DatedExpense } from '@fairpenny/core/expenses';
+import { nextOccurrence, splitSchedule, type Schedule } from '@fairpenny/core/repeating';
+import type { Row } from '@fairpenny/core/tables';
+import type { Draft, Edit } from '../../shared/store/edit';
+import { postSeries, type RepeatingExpense } from './posting';
+
+export type Repeat = Pick<Schedule, 'frequency' | 'endDate'>;
+
+type Expense = Row<'expenses'>;
+type Terms = DatedExpense & { scopeId: string };
+
+/** After 28 years, weekdays and leap days fall on the same dates again. */
+const CALENDAR_CYCLE_MONTHS = 28 * 12;
+
+const startingOn = (startDate: Day, seriesId: string, repeat: Repeat): Schedule => ({
+  ...repeat,
+  seriesId,
+  startDate,
+  dayOfMonth: null,
+});
+
+const firstIdOf = (schedule: Schedule): string | undefined =>
+  nextOccurrence(schedule, schedule.startDate)?.id;
+
+/** The schedule from its first occurrence after that expense, which may lie before the schedule's start. */
+function following(schedule: Schedule, { id, date }: Pick<Expense, 'id' | 'date'>): Schedule {
+  const endless = {
+    ...schedule,
+    startDate: plusMonths(schedule.startDate, -CALENDAR_CYCLE_MONTHS),
+    endDate: null,
+  };
+  const next = nextOccurrence(endless, plusDays(date, 1));
+  const { future } = splitSchedule(endless, plusDays(next?.id === id ? next.date : date, 1));
+  return { ...(future ?? schedule), endDate: schedule.endDate };
+}
+
+function saveRule(edit: Edit, terms: Terms, schedule: Schedule, version?: string): Promise<RepeatingExpense> {
+  const { seriesId, frequency, startDate, endDate, dayOfMonth } = schedule;
+  const timing = { seriesId, frequency, startDate, endDate, dayOfMonth };
+  return edit.save('repeatingExpenses', { ...terms, ...timing, id: seriesId, version });
+}
+
+/** Sets a series' last day. What was posted for later days is taken back, unless a person has touched it. */
+export async function endSeries(
+  edit: Edit,
+  rule: RepeatingExpense,
+  endDate: Day | null,
+  today: Day,
+): Promise<void> {
+  const current = await edit.get('repeatingExpenses', rule.scopeId, rule.id);
+  await postSeries(edit, await edit.save('repeatingExpenses', { ...(current ?? rule), endDate }), today);
+}
+
+/** Starts a series on the date of `terms`, or with `rule` changes one from its next occurrence on. */
+export async function saveUpcoming(
+  edit: Edit,
+  terms: Terms,
+  repeat: Repeat,
+  today: Day,
+  rule?: RepeatingExpense,
+): Promise<void> {
+  if (rule) {
+    await postSeries(edit, rule, today);
+    const { future } = splitSchedule(rule, plusDays(today, 1));
+    const schedule =
+      future?.startDate === terms.date ? { ...future, ...repeat } : startingOn(terms.date, rule.id, repeat);
+    const periodIsTaken = await edit.get('expenses', rule.scopeId, firstIdOf(schedule) ?? '');
+    if (rule.frequency === repeat.frequency && !periodIsTaken)
+      return postSeries(edit, await saveRule(edit, terms, schedule, rule.version), today);
+    await endSeries(edit, rule, today, today);
+  }
+  return postSeries(edit, await saveRule(edit, terms, startingOn(terms.date, edit.newId(), repeat)), today);
+}
+
+/** The series' own schedule if it can go on, which needs the expense to stay the occurrence that it is. */
+function continued(rule: RepeatingExpense, before: Expense, date: Day, repeat: Repeat): Schedule | undefined {
+  if (rule.frequency !== repeat.frequency) return undefined;
+  if (before.date === date) return { ...rule, ...repeat };
+  const moved = startingOn(date, rule.id, repeat);
+  return firstIdOf(moved) === before.id ? moved : undefined;
+}
+
+/**
+ * "This and future": saves an expense and has its series go on like it, leaving earlier occurrences alone. An
+ * expense outside any series starts one, and without `repeat` the series ends with this expense.
+ */
+export async function saveWithFuture(
+  edit: Edit,
+  draft: Draft<'expenses'>,
+  repeat: Repeat | null,
+  today: Day,
+): Promise<Expense> {
+  const { scopeId, date } = draft;
+  const before = draft.id ? await edit.get('expenses', scopeId, draft.id) : undefined;
+  const rule = before?.seriesId ? await edit.get('repeatingExpenses', scopeId, before.seriesId) : undefined;
+  const kept = rule && before && repeat ? continued(rule, before, date, repeat) : undefined;
+  if (rule && before && !kept) await endSeries(edit, rule, before.date, today);
+  if (!repeat) return edit.save('expenses', draft);
+
+  const schedule = kept ?? startingOn(date, edit.newId(), repeat);
+  const id = draft.id ?? firstIdOf(schedule);
+  const expense = await edit.save('expenses', { ...draft, id, seriesId: schedule.seriesId });
+  const joining = expense.shares
+    .map((share) => share.memberId)
+    .filter((memberId) => !before?.shares.some((share) => share.memberId === memberId));
+  await postSeries(edit, await saveRule(edit, expense, following(schedule, expense)), today, { joining });
+  return expense;
+}

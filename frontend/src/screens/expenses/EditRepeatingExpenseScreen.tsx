@@ -1,0 +1,64 @@
+import { today } from '@fairpenny/core/dates';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { saveUpcoming } from '../../features/expenses/series';
+import { useUpcoming, type Upcoming } from '../../features/expenses/upcoming';
+import { useGroup, type Group } from '../../features/groups/queries';
+import { useFormat } from '../../shared/i18n/format';
+import { useNavigator } from '../../shared/navigation/useNavigator';
+import { useSession } from '../../shared/session/session';
+import { LoadedScreen, Notice } from '../../shared/ui';
+import { ExpenseEditor } from './editor/ExpenseEditor';
+import type { Entry } from './editor/useExpenseForm';
+import { copiedValues } from './editor/values';
+import { stopWithUndo } from './stopWithUndo';
+
+function EditUpcoming({ group, upcoming }: { group: Group; upcoming: Upcoming }): ReactElement {
+  const { t } = useTranslation();
+  const { locale } = useFormat();
+  const navigator = useNavigator();
+  const { store } = useSession();
+  // The edit is made on the version that the form opened with, whatever arrives meanwhile.
+  const [{ rule, date }] = useState(upcoming);
+
+  async function save({ expense, repeat }: Entry): Promise<void> {
+    if (repeat) await store.edit((edit) => saveUpcoming(edit, expense, repeat, today(), rule));
+    else await stopWithUndo(store, rule);
+    navigator.goBack();
+  }
+
+  return (
+    <ExpenseEditor
+      title={t('expenses.repeat.editTitle')}
+      group={group}
+      initialValues={{
+        ...copiedValues(group, { ...rule, date }, date, locale),
+        frequency: rule.frequency,
+        endDate: rule.endDate,
+      }}
+      dateTitle={t('expenses.repeat.nextDate')}
+      notice={<Notice text={t('expenses.repeat.editText')} />}
+      onSave={save}
+    />
+  );
+}
+
+export default function EditRepeatingExpenseScreen({
+  groupId,
+  seriesId,
+}: {
+  groupId: string;
+  seriesId: string;
+}): ReactElement {
+  const all = useUpcoming(groupId);
+  const data = all.data && (all.data.find(({ rule }) => rule.id === seriesId) ?? null);
+  return (
+    <LoadedScreen read={useGroup(groupId)}>
+      {(group) => (
+        <LoadedScreen read={{ ...all, data }}>
+          {(upcoming) => <EditUpcoming group={group} upcoming={upcoming} />}
+        </LoadedScreen>
+      )}
+    </LoadedScreen>
+  );
+}

@@ -1,0 +1,93 @@
+import { plusDays, today } from '@fairpenny/core/dates';
+import { occurrencesBetween } from '@fairpenny/core/repeating';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+import { AmountField, FieldMessage, SubmitButton, TextField, useLeaveGuard } from '../../../shared/forms';
+import { Column, Screen } from '../../../shared/ui';
+import type { EditorReceipts } from '../../receipts/useEditorReceipts';
+import { Conversion } from './Conversion';
+import { DescriptionField } from './DescriptionField';
+import { DetailRows, type DetailOptions } from './DetailRows';
+import { ProblemLine } from './ProblemLine';
+import { problemText } from './problemText';
+import { RateField } from './RateField';
+import { useExpenseForm, type ExpenseFormOptions } from './useExpenseForm';
+import { DAY_RATE, type ExpenseValues } from './values';
+
+interface ExpenseEditorProps extends ExpenseFormOptions, DetailOptions {
+  title: string;
+  receipts?: EditorReceipts;
+  /** Above the amount. */
+  notice?: ReactNode;
+  /** Above Save. */
+  question?: ReactNode;
+}
+
+/** How many more expenses a series that starts in the past adds at once. */
+function backlogOf({ frequency, date, endDate }: ExpenseValues): number {
+  if (!frequency) return 0;
+  const schedule = { seriesId: '', frequency, startDate: date, endDate, dayOfMonth: null };
+  return occurrencesBetween(schedule, plusDays(date, 1), today()).length;
+}
+
+export function ExpenseEditor({
+  title,
+  receipts,
+  notice,
+  question,
+  canRepeat,
+  dateTitle,
+  ...options
+}: ExpenseEditorProps): ReactElement {
+  const { t } = useTranslation();
+  const form = useExpenseForm(options);
+  const { values, reading, group } = form;
+  const description = useRef<TextInput>(null);
+  useLeaveGuard((form.dirty || Boolean(receipts?.dirty)) && !form.submitting);
+
+  const problem = problemText(form, 'split') ?? problemText(form, 'payers');
+  const readingRate = reading.rateMode === 'day' && !reading.pricing;
+  const blocked = Boolean(problem ?? receipts?.busy) || readingRate;
+  const backlog = options.initialValues.frequency === values.frequency ? 0 : backlogOf(values);
+
+  return (
+    <Screen
+      title={title}
+      subtitle={group.name}
+      footer={
+        <>
+          {problem && <ProblemLine {...problem} />}
+          {question}
+          <SubmitButton form={form} disabled={blocked} />
+        </>
+      }
+    >
+      {notice}
+      <Column gap="sm">
+        <AmountField
+          label={t('common.amount')}
+          currency={values.currency}
+          onChangeCurrency={(currency) => currency !== values.currency && form.set({ currency, ...DAY_RATE })}
+          autoFocus={!options.initialValues.amount}
+          onSubmitEditing={() => description.current?.focus()}
+          {...form.field('amount')}
+        />
+        {values.currency !== group.currency && <Conversion form={form} />}
+        <DescriptionField ref={description} form={form} onSubmit={() => blocked || form.submit()} />
+        {reading.lacksDayRate && reading.rateMode === 'typed' && (
+          <RateField form={form} hint={t('expenses.rate.ask', { currency: values.currency })} />
+        )}
+      </Column>
+      <Column gap="xs">
+        <DetailRows form={form} canRepeat={canRepeat} dateTitle={dateTitle} />
+        <FieldMessage
+          error={form.errorOf('date') ?? form.errorOf('endDate')}
+          hint={backlog > 0 ? t('expenses.repeat.backlog', { count: backlog }) : undefined}
+        />
+      </Column>
+      {receipts?.section}
+      <TextField label={t('common.note')} multiline {...form.field('note')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
+import { fonts, radius, space, TOUCH_TARGET, useColors } from '../../../shared/theme';
+import { Line, Text } from '../../../shared/ui';
+import type { PartsProblem } from './readParts';
+import type { Texts } from './values';
+
+interface PartInputProps {
+  label: string;
+  memberId: string;
+  texts: Texts;
+  onChange(texts: Texts): void;
+  problem: PartsProblem | null;
+  kind: keyof typeof WIDTHS;
+}
+
+const WIDTHS = { exact: 112, percent: 88, shares: 52 };
+
+/** One person's amount, percentage or shares, at the end of their row. */
+export function PartInput({ label, memberId, texts, onChange, problem, kind }: PartInputProps): ReactElement {
+  const colors = useColors();
+  const [focused, setFocused] = useState(false);
+  const unreadable = problem?.kind === 'unreadable' && problem.memberIds.includes(memberId);
+  const restingBorder = focused ? colors.primary : colors.outline;
+  return (
+    <Line
+      style={[
+        styles.frame,
+        focused && styles.focused,
+        { width: WIDTHS[kind], borderColor: unreadable ? colors.error : restingBorder },
+      ]}
+    >
+      <TextInput
+        aria-label={label}
+        value={texts[memberId] ?? ''}
+        onChangeText={(text) => onChange({ ...texts, [memberId]: text })}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        inputMode="decimal"
+        autoComplete="off"
+        selectTextOnFocus
+        placeholder="0"
+        placeholderTextColor={colors.outline}
+        selectionColor={colors.primary}
+        style={[styles.input, kind === 'shares' && styles.centred, { color: colors.onSurface }]}
+      />
+      {kind === 'percent' && (
+        <Text aria-hidden tone="muted" style={styles.unit}>
+          %
+        </Text>
+      )}
+    </Line>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { borderWidth: 1, padding: 1, borderRadius: radius.sm },
+  focused: { borderWidth: 2, padding: 0 },
+  // The frame shows the focus.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: space.sm,
+    paddingVertical: 0,
+    fontFamily: fonts.titleMedium.fontFamily,
+    fontSize: fonts.titleMedium.fontSize,
+    textAlign: 'right',
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  centred: { textAlign: 'center', paddingHorizontal: 0 },
+  unit: { paddingRight: space.sm },
+});

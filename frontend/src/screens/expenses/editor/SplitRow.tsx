@@ -1,0 +1,79 @@
+import { Decimal, toTypedDecimal } from '@fairpenny/core/money';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { nameOf } from '../../../features/groups/names';
+import type { GroupMember } from '../../../features/groups/queries';
+import { useFormat } from '../../../shared/i18n/format';
+import { space } from '../../../shared/theme';
+import { Avatar, CheckRow, IconButton, Line, ListRow, Money } from '../../../shared/ui';
+import { PartInput } from './PartInput';
+import type { ExpenseForm } from './useExpenseForm';
+import type { Texts } from './values';
+
+interface SplitRowProps {
+  form: ExpenseForm;
+  member: GroupMember;
+  /** In the expense's currency. Missing while it cannot be told. */
+  shareMinor: number | undefined;
+  texts: Texts;
+  onChange(texts: Texts): void;
+}
+
+export function SplitRow({ form, member, shareMinor, texts, onChange }: SplitRowProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { splitMode, currency } = form.values;
+  const { parts, problem } = form.reading.split;
+  const { id, name } = member;
+  const person = { title: nameOf(form.group, id), left: <Avatar person={member} size={32} /> };
+  const setText = (text: string): void => onChange({ ...texts, [id]: text });
+
+  if (splitMode === 'equal') {
+    return (
+      <CheckRow
+        {...person}
+        checked={Boolean(texts[id])}
+        onChange={(checked) => setText(checked ? '1' : '')}
+        right={shareMinor !== undefined && <Money amountMinor={shareMinor} currency={currency} />}
+      />
+    );
+  }
+
+  function step(by: number): void {
+    const next = Decimal(parts.find((part) => part.memberId === id)?.value ?? 0).plus(by);
+    setText(next.gt(0) ? toTypedDecimal(next.toString(), format.locale) : '');
+  }
+  const input = (
+    <PartInput
+      kind={splitMode}
+      label={t(`expenses.split.inputs.${splitMode}`, { name })}
+      memberId={id}
+      texts={texts}
+      onChange={onChange}
+      problem={problem}
+    />
+  );
+  const stepper = (
+    <Line style={styles.stepper}>
+      <IconButton
+        icon="minus"
+        label={t('expenses.split.fewer', { name })}
+        disabled={!texts[id]}
+        onPress={() => step(-1)}
+      />
+      {input}
+      <IconButton icon="plus" label={t('expenses.split.more', { name })} onPress={() => step(1)} />
+    </Line>
+  );
+  return (
+    <ListRow
+      {...person}
+      subtitle={splitMode !== 'exact' && shareMinor !== undefined && format.money(shareMinor, currency)}
+      right={splitMode === 'shares' ? stepper : input}
+    />
+  );
+}
+
+// The buttons bring their own room around their icons.
+const styles = StyleSheet.create({ stepper: { marginHorizontal: -space.md } });

@@ -11,10 +11,11 @@ const external = Object.keys(manifest.dependencies).filter((name) => !name.start
 await rm(outdir, { recursive: true, force: true });
 await build({
   absWorkingDir: import.meta.dirname,
-  // The statement reader starts the second entry from beside the first.
+  // The server starts the other entries from beside its own.
   entryPoints: {
     main: 'main.ts',
     parserProcess: 'src/statements/parserProcess.ts',
+    pdfProcess: 'src/photos/pdfProcess.ts',
     afterRestore: 'afterRestore.ts',
   },
   outdir,

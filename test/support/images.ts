@@ -30,7 +30,7 @@ export async function sidewaysPhotoWithGps() {
     .toBuffer();
 }
 
-/** Noise does not compress: at 4000×3000 this is over 12 MB. */
+/** Noise does not compress, so this takes about a byte a pixel. */
 export const noisyPhoto = (width, height) =>
   sharp(randomBytes(width * height * 3), { raw: { width, height, channels: 3 } })
     .jpeg({ quality: 95 })

@@ -1,9 +1,9 @@
 import { AppError } from '@fairpenny/core/errors';
 import { kindOfContent } from '@fairpenny/core/receipts';
 import type { ReceiptKind } from '@fairpenny/core/tables';
+import { runIsolated } from '../isolation/isolated';
+import { takeTurns } from '../isolation/turns';
 import { cleanImage } from './cleanImage';
-import { runIsolated } from './isolation/isolated';
-import { takeTurns } from './isolation/turns';
 
 export interface CleanReceipt {
   kind: ReceiptKind;

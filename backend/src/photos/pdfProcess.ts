@@ -1,5 +1,5 @@
 // The entry of the process that cleans one PDF and ends.
+import { serveIsolated } from '../isolation/isolated';
 import { cleanPdf } from './cleanPdf';
-import { serveIsolated } from './isolation/isolated';
 
 serveIsolated(cleanPdf);

@@ -4,10 +4,10 @@ import { AppError } from '@fairpenny/core/errors';
 import { LIMITS } from '@fairpenny/core/limits';
 import { receiptTooLarge, STORED_FORMATS } from '@fairpenny/core/receipts';
 import { z } from 'zod';
+import { uploadedFile } from '../http/uploadedFile';
 import type { Routes } from '../services';
 import { openReceipt } from './download';
 import { storeFile, uploadReceipt } from './upload';
-import { uploadedFile } from './uploadedFile';
 
 /** Uploads are held in memory. A device sends one at a time. */
 const OPEN_UPLOADS_PER_USER = 10;

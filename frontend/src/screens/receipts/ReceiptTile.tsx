@@ -60,7 +60,7 @@ export function ReceiptTile({ receipt, number, onOpen, onRemove }: ReceiptTilePr
             style={[
               StyleSheet.absoluteFill,
               styles.overlay,
-              state === 'uploading' && { backgroundColor: backdrop },
+              state === 'uploading' && [styles.moving, { backgroundColor: backdrop }],
             ]}
           >
             {state === 'uploading' && <Bar fraction={progress ?? 0} />}
@@ -86,7 +86,8 @@ export function ReceiptTile({ receipt, number, onOpen, onRemove }: ReceiptTilePr
 const styles = StyleSheet.create({
   tile: { borderRadius: radius.md },
   pressed: { opacity: 0.6 },
-  overlay: { justifyContent: 'flex-end', padding: space.xs },
+  overlay: { padding: space.xs },
+  moving: { justifyContent: 'center', padding: space.sm },
   badge: {
     width: 24,
     height: 24,

@@ -49,7 +49,7 @@ export function Thumbnail({ receipt, children }: { receipt: Receipt; children?: 
     return (
       <Image
         source={{ uri: data.uri }}
-        alt=""
+        accessibilityLabel=""
         contentPosition="top"
         cachePolicy="memory"
         style={StyleSheet.absoluteFill}

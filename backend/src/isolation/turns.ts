@@ -7,7 +7,7 @@ export interface TurnLimits {
   queueLength: number;
 }
 
-export type InTurn = <R>(task: () => Promise<R>) => Promise<R>;
+type InTurn = <R>(task: () => Promise<R>) => Promise<R>;
 
 /** Bounds how much heavy work one process takes on. */
 export function takeTurns({ concurrency, queueLength }: TurnLimits): InTurn {

@@ -33,9 +33,9 @@ export function termsOf({
   currency,
   categoryId,
   isTransfer,
-  paidBy,
+  payerId,
 }: Terms): Terms {
-  return { description, amountMinor, currency, categoryId, isTransfer, paidBy };
+  return { description, amountMinor, currency, categoryId, isTransfer, payerId };
 }
 
 /** Each series' rules in the order in which they take over from one another. */

@@ -10,6 +10,19 @@ import { convertAll, type RateFinder } from './conversion';
 
 export type RouteStep = Content<'shareRoutes'>['routeSteps'][number];
 
+export const SHARED_FIELDS = [
+  'id',
+  'scopeId',
+  'deleted',
+  'createdAt',
+  'date',
+  'description',
+  'categoryId',
+  'groupCurrency',
+  'shares',
+] as const;
+export type SharedExpense = Pick<Row<'expenses'>, (typeof SHARED_FIELDS)[number]>;
+
 /** A user's place in a group, and all that decides where its shares count. */
 export interface Sharer {
   userId: string;
@@ -18,15 +31,15 @@ export interface Sharer {
   routeSteps: readonly RouteStep[];
   /** The households that the user is in and that are not deleted. */
   householdIds: ReadonlySet<string>;
-  /** The expenses whose share stayed with a household that the user has left. */
-  leftBehind: ReadonlySet<string>;
+  /** This group's shares that stayed with households which the user has left. */
+  leftBehind: readonly Content<'sharesLeftBehind'>[];
 }
 
 export interface ShareTarget {
   budgetId: string;
   currency: string;
   /** The user's place in the household. */
-  paidBy: string | null;
+  payerId: string | null;
 }
 
 /** The route with another choice from a day on. Earlier days keep theirs. */
@@ -49,12 +62,13 @@ export const shareIdOf = (groupId: string, expenseId: string, memberId: string):
 
 /** The transactions that these expenses give in one budget. */
 export function sharesIn(
-  { budgetId, currency, paidBy }: ShareTarget,
+  { budgetId, currency, payerId }: ShareTarget,
   sharer: Sharer,
-  expenses: readonly Row<'expenses'>[],
+  expenses: readonly SharedExpense[],
   findRates: RateFinder,
 ): Promise<Row<'transactions'>[]> {
-  const { userId, memberId, groupName, leftBehind } = sharer;
+  const { userId, memberId, groupName } = sharer;
+  const leftBehind = new Set(sharer.leftBehind.flatMap((row) => row.expenseIds));
   const shares = expenses.flatMap((expense) => {
     const part = expense.shares.find((share) => share.memberId === memberId);
     if (expense.deleted || !part?.amountMinor || leftBehind.has(expense.id)) return [];
@@ -76,7 +90,7 @@ export function sharesIn(
       currency: expense.groupCurrency,
       categoryId: STARTING_IDS[expense.categoryId],
       isTransfer: false,
-      paidBy,
+      payerId,
       source: 'group' as const,
       sourceRef: id,
       share: { groupId: expense.scopeId, groupName, expenseId: expense.id, memberId },
@@ -91,5 +105,5 @@ export const fixedCopyOf = (share: Row<'transactions'>, userId: string): Row<'tr
   ...share,
   id: computedId('copy', share.id),
   scopeId: userId,
-  paidBy: null,
+  payerId: null,
 });

@@ -40,7 +40,7 @@ const terms = z.object({
   /** Between one's own accounts, and so neither income nor spending. */
   isTransfer: z.boolean(),
   /** The household's member who paid or received it. Null for the joint account, and in a personal budget. */
-  paidBy: field.id.nullable(),
+  payerId: field.id.nullable(),
 });
 export type Terms = z.infer<typeof terms>;
 
@@ -135,7 +135,7 @@ export const budgetTables = {
       }),
     writer: 'member',
     fixedFields: ['seriesId'],
-    references: ({ paidBy }) => ({ members: [paidBy] }),
+    references: ({ payerId }) => ({ members: [payerId] }),
     history: { headline: ['description', 'amountMinor', 'currency', 'seriesId'] },
   }),
 
@@ -152,7 +152,7 @@ export const budgetTables = {
     }),
     writer: 'member',
     generated: true,
-    references: ({ paidBy }) => ({ members: [paidBy] }),
+    references: ({ payerId }) => ({ members: [payerId] }),
     history: { headline: ['description', 'occurrenceDate', 'seriesId'], arrivesQuietly: isUntouched },
   }),
 
@@ -162,7 +162,7 @@ export const budgetTables = {
     writer: 'member',
     generated: true,
     isDerived: ({ source, share }) => source === 'group' || share !== null,
-    references: ({ paidBy }) => ({ members: [paidBy] }),
+    references: ({ payerId }) => ({ members: [payerId] }),
     history: {
       headline: ['description', 'amountMinor', 'currency'],
       arrivesQuietly: ({ source }) => source === 'import' || source === 'bank',

@@ -5,9 +5,10 @@ import {
   type Valuation,
 } from '@fairpenny/core/budgeting';
 import { AppError } from '@fairpenny/core/errors';
-import { byPosition, type Member } from '@fairpenny/core/members';
+import type { Member } from '@fairpenny/core/members';
 import type { Row } from '@fairpenny/core/tables';
 import type { Db } from '../../shared/database/open';
+import { readPlaces } from '../people/places';
 
 /** The user's own budget or a household's. Its id is that of its scope. */
 export interface Budget extends Valuation {
@@ -22,13 +23,13 @@ export interface Budget extends Valuation {
   categories: Map<string, Category>;
 }
 
-/** Also gives a deleted household's. */
+/** Null for a household that is deleted, or that the user has left. */
 export async function readBudget(db: Db, userId: string, id: string): Promise<Budget | null> {
   const [root, members, categories, rates] = await Promise.all([
     id === userId
       ? db.selectFrom('profiles').selectAll().executeTakeFirst()
       : db.selectFrom('households').selectAll().where('scopeId', '=', id).executeTakeFirst(),
-    db.selectFrom('members').selectAll().where('scopeId', '=', id).execute(),
+    readPlaces(db, id),
     db
       .selectFrom('categories')
       .selectAll()
@@ -38,14 +39,15 @@ export async function readBudget(db: Db, userId: string, id: string): Promise<Bu
       .execute(),
     db.selectFrom('budgetRates').selectAll().where('scopeId', '=', id).where('deleted', '=', false).execute(),
   ]);
-  if (!root) return null;
+  const myMemberId = members.find((member) => member.userId === userId)?.id ?? null;
+  if (!root || root.deleted || (id !== userId && !myMemberId)) return null;
   return {
     ...valuationOf(root.baseCurrency, rates),
     id,
     monthStartDay: root.monthStartDay,
     household: 'name' in root ? root : null,
-    members: members.sort(byPosition),
-    myMemberId: members.find((member) => member.userId === userId)?.id ?? null,
+    members,
+    myMemberId,
     categories: withStartingCategories(id, categories),
   };
 }

@@ -44,6 +44,21 @@ export async function ensureCategories(
   return { ids, created: await edit.saveAll('categories', drafts) };
 }
 
+/** Without `seen` it makes a new one. Gives the id. */
+export async function saveCategory(
+  edit: Edit,
+  budgetId: string,
+  details: Pick<Category, 'name' | 'kind' | 'symbol'>,
+  seen?: Category,
+): Promise<string> {
+  if (!seen)
+    return (await edit.save('categories', { ...details, scopeId: budgetId, starter: null, movedTo: null }))
+      .id;
+  if (details.name !== seen.name || details.symbol !== seen.symbol)
+    await saveChangeTo(edit, 'categories', seen, details);
+  return seen.id;
+}
+
 /** Its transactions count under `movedTo` until it is restored. */
 export async function deleteCategory(
   edit: Edit,
@@ -87,4 +102,13 @@ export async function setLimit(
     'categoryLimits',
     limits.filter((limit) => limit.month > month),
   );
+}
+
+/** Files a share under another category than its expense's. */
+export async function refileShare(
+  edit: Edit,
+  { scopeId, id, sourceRef }: Row<'transactions'>,
+  categoryId: string,
+): Promise<void> {
+  await edit.save('shareFilings', { scopeId, id: sourceRef ?? id, categoryId });
 }

@@ -28,10 +28,19 @@ export async function readPlan(db: Db, budgetId: string): Promise<Plan> {
   return { rules, overrides, entries };
 }
 
-/** Posts the occurrences that have come due, and takes back postings that the rules no longer give. */
-export async function postDue(edit: Edit, budgetId: string, day: Day = today()): Promise<void> {
-  const { post, retract } = postingsFor(await readPlan(edit.db, budgetId), day);
-  if (retract.length > 0) await edit.retract('transactions', retract);
+/**
+ * Posts the occurrences that have come due, and corrects or takes back postings that the rules no longer give.
+ * `onlyMissing` is for a device that may hold just a part of the budget, and so must not judge what is there.
+ */
+export async function postDue(
+  edit: Edit,
+  budgetId: string,
+  day: Day = today(),
+  onlyMissing = false,
+): Promise<void> {
+  const { post: wanted, retract } = postingsFor(await readPlan(edit.db, budgetId), day);
+  const post = wanted.filter(({ state }) => !onlyMissing || state === 'due');
+  if (!onlyMissing) await edit.retract('transactions', retract);
   if (post.length === 0) return;
 
   const postings = post.map((item) => ({

@@ -3,10 +3,5 @@ import { readBudget, readBudgets, type Budget } from './budgets';
 
 export const useBudgets = (): Loading<Budget[]> => useRead(['budgets'], readBudgets);
 
-/** Null for a household that is deleted or out of reach. */
-export function useBudget(budgetId: string): Loading<Budget | null> {
-  return useRead(['budget', budgetId], async (db, userId) => {
-    const budget = await readBudget(db, userId, budgetId);
-    return budget?.household?.deleted ? null : budget;
-  });
-}
+export const useBudget = (budgetId: string): Loading<Budget | null> =>
+  useRead(['budget', budgetId], (db, userId) => readBudget(db, userId, budgetId));

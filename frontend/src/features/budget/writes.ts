@@ -5,6 +5,8 @@ import {
   recogniseCharges,
   resolveCategory,
   UNRECOGNISED,
+  type Amount,
+  type Category,
   type Charge,
   type Conversion,
 } from '@fairpenny/core/budgeting';
@@ -23,7 +25,7 @@ export type Transaction = Row<'transactions'>;
 export type NewTransaction = Pick<Transaction, 'date' | 'amountMinor'> &
   Partial<Charge & Pick<Transaction, 'note' | 'sourceRef'>> & {
     source?: 'manual' | 'import' | 'bank';
-    /** Into the budget's currency, in place of the day's rate. */
+    /** Into the budget's currency, in place of the day's rate. Null goes back to the day's. */
     typedRate?: string | null;
   };
 
@@ -49,7 +51,7 @@ async function draftsFor(
     note: entry.note ?? '',
     categoryId: entry.categoryId ?? null,
     isTransfer: entry.isTransfer ?? false,
-    paidBy: entry.paidBy === undefined ? budget.myMemberId : entry.paidBy,
+    payerId: entry.payerId === undefined ? budget.myMemberId : entry.payerId,
     source: entry.source ?? 'manual',
     sourceRef: entry.sourceRef ?? null,
     share: null,
@@ -104,29 +106,38 @@ export async function restoreTransactions(edit: Edit, rows: readonly Transaction
   await followOccurrences(edit, rows);
 }
 
+/** Only a new date or currency, or the person's own say, replaces the rate that a row was stored with. */
+export function keptConversion(row: Transaction, entry: Amount & NewTransaction): Conversion | undefined {
+  const { rate, rateKind } = row;
+  const stays =
+    rate !== null &&
+    entry.typedRate === undefined &&
+    entry.date === row.date &&
+    entry.currency === row.currency;
+  return stays ? conversionOf(entry, row.convertedCurrency, { rate, rateKind }) : undefined;
+}
+
 /** `row` is the version that the person was looking at. */
 export async function updateTransaction(
   edit: Edit,
   row: Transaction,
-  entry: Charge & NewTransaction,
+  changes: Partial<NewTransaction>,
 ): Promise<Transaction> {
-  const budget = await requireBudget(edit, row.scopeId);
-  const [fresh] = await draftsFor(edit, budget, [entry], row.id);
-  const { id, version, source, sourceRef, seriesId, occurrenceId, risenFromMinor, rate, rateKind } = row;
-  const same = (...names: (keyof Charge)[]): boolean => names.every((name) => entry[name] === row[name]);
-
-  // Only a new date or currency looks up a new rate, and a match that was undone stays undone.
-  const keepsRate = rate !== null && entry.typedRate === undefined && same('date', 'currency');
+  const entry = { ...row, source: undefined, ...changes };
+  const [fresh] = await draftsFor(edit, await requireBudget(edit, row.scopeId), [entry], row.id);
+  const { source, seriesId, occurrenceId, risenFromMinor } = row;
+  // Renaming a charge keeps its match, and a match that was undone stays undone.
+  const isSameCharge = (['date', 'amountMinor', 'currency', 'isTransfer'] as const).every(
+    (name) => entry[name] === row[name],
+  );
   const keepsMatch =
-    source === 'recurring' ||
-    same('date', 'description', 'amountMinor', 'currency', 'isTransfer') ||
-    (seriesId && !fresh?.seriesId && same('date', 'amountMinor', 'isTransfer'));
+    source === 'recurring' || (isSameCharge && (seriesId !== null || entry.description === row.description));
   const saved = await edit.save('transactions', {
     ...row,
     ...fresh,
-    ...(keepsRate && conversionOf(entry, row.convertedCurrency, { rate, rateKind })),
-    ...(keepsMatch ? { seriesId, occurrenceId, risenFromMinor } : {}),
-    ...{ id, version, source, sourceRef },
+    ...keptConversion(row, entry),
+    ...(keepsMatch && { seriesId, occurrenceId, risenFromMinor }),
+    source,
   });
   await followOccurrences(edit, [row, saved]);
   return saved;
@@ -139,33 +150,38 @@ export async function undoMatch(edit: Edit, row: Transaction): Promise<Transacti
   return saved;
 }
 
+function twinOf(category: Category | null, budget: Budget): string | null {
+  if (!category) return null;
+  const isTwin = ({ id, name, kind }: Category): boolean =>
+    id === category.id || (name !== '' && name === category.name && kind === category.kind);
+  return liveCategories(budget).find(isTwin)?.id ?? FALLBACK_IDS[category.kind];
+}
+
 /** The row keeps its id, so that moving it on two devices leaves one. The server takes both halves or neither. */
 export async function moveTransaction(
   edit: Edit,
   row: Transaction,
   toBudgetId: string,
+  changes: Partial<NewTransaction> = {},
 ): Promise<Transaction> {
   const [from, to] = [await requireBudget(edit, row.scopeId), await requireBudget(edit, toBudgetId)];
-  const category = resolveCategory(from.categories, row.categoryId);
-  const twin =
-    category &&
-    (liveCategories(to).find(
-      ({ id, name, kind }) =>
-        id === category.id || (name !== '' && name === category.name && kind === category.kind),
-    )?.id ??
-      FALLBACK_IDS[category.kind]);
-  const source = row.source === 'import' || row.source === 'bank' ? row.source : 'manual';
-  const [draft] = await draftsFor(edit, to, [{ ...row, source, categoryId: twin, paidBy: to.myMemberId }]);
-  const { rate, rateKind } = row;
+  if ((await edit.get('transactions', row.scopeId, row.id))?.deleted) throw new AppError('row_deleted');
+  const entry = { ...row, ...changes };
+  const moved = {
+    ...entry,
+    source: row.source === 'import' || row.source === 'bank' ? row.source : ('manual' as const),
+    categoryId: twinOf(resolveCategory(from.categories, entry.categoryId), to),
+    payerId: to.myMemberId,
+    typedRate: from.currency === to.currency ? changes.typedRate : null,
+  };
+  const [draft] = await draftsFor(edit, to, [moved]);
 
   await removeTransactions(edit, [row]);
-  const moved = await saveOver(edit, 'transactions', {
+  const saved = await saveOver(edit, 'transactions', {
     ...(draft as Draft<'transactions'>),
-    ...(rate !== null &&
-      row.convertedCurrency === to.currency &&
-      conversionOf(row, to.currency, { rate, rateKind })),
+    ...(row.convertedCurrency === to.currency && keptConversion(row, moved)),
     id: row.source === 'recurring' ? computedId('moved', row.id) : row.id,
   });
-  await followOccurrences(edit, [moved]);
-  return moved;
+  await followOccurrences(edit, [saved]);
+  return saved;
 }

@@ -1,5 +1,3 @@
-import type { ReactNode } from 'react';
+import { budgetRoute } from './routes';
 
-export default function BudgetScreen(): ReactNode {
-  return null;
-}
+export default budgetRoute('budget', 'BudgetTab').Screen;

@@ -1,5 +1,68 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useProfile } from '../../features/account/profile';
+import type { Budget } from '../../features/budget/budgets';
+import { changeCurrency, setMonthStartDay } from '../../features/budget/settings';
+import { CurrencyRow } from '../../shared/forms';
+import { useSession } from '../../shared/session/session';
+import { Card, ChoiceRow, useAction } from '../../shared/ui';
+import { RateSheet } from './RateSheet';
 
-export function BudgetSettings(): ReactNode {
-  return null;
+const START_DAYS = Array.from({ length: 28 }, (_, index) => index + 1);
+
+export function StartDayRow(props: { value: number; onChange(day: number): void }): ReactElement {
+  const { t } = useTranslation();
+  const choices = START_DAYS.map((day) => ({ value: day, label: t('budget.settings.day', { day }) }));
+  return (
+    <ChoiceRow
+      icon="calendar-start-outline"
+      title={t('budget.settings.startDay')}
+      choices={choices}
+      {...props}
+    />
+  );
+}
+
+export function BudgetSettingsCard({
+  budget,
+  children,
+}: {
+  budget: Pick<Budget, 'id' | 'currency' | 'monthStartDay'>;
+  children?: ReactNode;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { store } = useSession();
+  const [wanted, setWanted] = useState<string>();
+  const setStartDay = useAction((day: number) =>
+    store.edit((edit) => setMonthStartDay(edit, budget.id, day)),
+  );
+  return (
+    <>
+      <Card>
+        {children}
+        <StartDayRow value={budget.monthStartDay} onChange={setStartDay.run} />
+        <CurrencyRow
+          title={t('budget.settings.currency')}
+          value={budget.currency}
+          onChange={(currency) => setWanted(currency === budget.currency ? undefined : currency)}
+        />
+      </Card>
+      {wanted ? (
+        <RateSheet
+          title={t('budget.settings.convertTitle', { currency: wanted })}
+          text={t('budget.settings.convertText')}
+          submitLabel={t('budget.settings.convert')}
+          from={budget.currency}
+          to={wanted}
+          onSave={(rate) => store.edit((edit) => changeCurrency(edit, budget.id, wanted, rate))}
+          onClose={() => setWanted(undefined)}
+        />
+      ) : null}
+    </>
+  );
+}
+
+export function BudgetSettings(): ReactElement {
+  const { id, baseCurrency, monthStartDay } = useProfile();
+  return <BudgetSettingsCard budget={{ id, currency: baseCurrency, monthStartDay }} />;
 }

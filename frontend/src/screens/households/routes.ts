@@ -1,5 +1,7 @@
-import { route } from '../../shared/navigation/route';
+import { budgetRoute } from '../budget/routes';
 
 export const householdRoutes = {
-  Households: route('settings/households', () => import('./HouseholdsScreen')),
+  Households: budgetRoute('settings/households', 'HouseholdsScreen'),
+  NewHousehold: budgetRoute('settings/households/new', 'NewHouseholdScreen'),
+  Household: budgetRoute('settings/households/:householdId', 'HouseholdScreen'),
 };

@@ -6,7 +6,7 @@ export interface BudgetTables {
 }
 
 const TERMS =
-  'description text not null, currency text not null, categoryId text, isTransfer boolean not null, paidBy text';
+  'description text not null, currency text not null, categoryId text, isTransfer boolean not null, payerId text';
 
 export const budgets = [
   syncedTable(

@@ -1,0 +1,91 @@
+// Keeps each share in exactly one budget while people join and leave, and households are deleted and restored.
+import { fixedCopyOf, reroute } from '@fairpenny/core/budgeting';
+import { groupBy } from '@fairpenny/core/collections';
+import { dayOf, plusDays } from '@fairpenny/core/dates';
+import { computedId } from '@fairpenny/core/ids';
+import type { Member } from '@fairpenny/core/members';
+import type { Row } from '@fairpenny/core/tables';
+import type { Work } from '../sync/work';
+import { readSharer } from './sharers';
+import { leaveFixedCopies, ofPlace, sendShares, storedShares, storeShares, withdrawShares } from './shares';
+
+/** `place` is as the user has left it. */
+export async function afterLeavingGroup(work: Work, place: Member, userId: string): Promise<void> {
+  const groupId = place.scopeId;
+  const sharer = await readSharer(work, groupId, userId, place.id);
+  if (!sharer) return;
+  const wasWrongClaim = place.formerUserId === null;
+  await sendShares(work, groupId, wasWrongClaim ? { ...sharer, householdIds: new Set() } : sharer);
+  if (!wasWrongClaim) await leaveFixedCopies(work, groupId, sharer);
+}
+
+export async function afterJoiningGroup(
+  work: Work,
+  { id, scopeId: groupId }: Member,
+  userId: string,
+): Promise<void> {
+  await withdrawShares(work, userId, (await storedShares(work, userId, userId)).filter(ofPlace(groupId, id)));
+  const sharer = await readSharer(work, groupId, userId);
+  if (sharer) await sendShares(work, groupId, sharer);
+}
+
+async function resendTo(work: Work, householdId: string, userId: string): Promise<void> {
+  for (const route of await work.list('shareRoutes', userId)) {
+    const sharer = await readSharer(work, route.id, userId);
+    if (sharer) await sendShares(work, route.id, sharer, { alsoHouseholdIds: [householdId] });
+  }
+}
+
+/** Without this, coming back would show the household all that was spent in between. */
+async function endRoutesTo(work: Work, householdId: string, userId: string): Promise<void> {
+  const tomorrow = plusDays(dayOf(work.now), 1);
+  for (const route of await work.list('shareRoutes', userId)) {
+    const last = route.routeSteps.at(-1);
+    if (last?.budgetId !== householdId) continue;
+    const from = last.from > tomorrow ? last.from : tomorrow;
+    await work.put('shareRoutes', {
+      ...route,
+      routeSteps: reroute(route.routeSteps, { from, budgetId: userId }),
+    });
+  }
+}
+
+/** The household keeps its history. The user is told which shares that is, so that they do not count again. */
+export async function afterLeavingHousehold(
+  work: Work,
+  { scopeId: householdId }: Member,
+  userId: string,
+): Promise<void> {
+  const kept = (await storedShares(work, householdId, userId)).flatMap((row) => row.share ?? []);
+  for (const [groupId, shares] of groupBy(kept, (share) => share.groupId)) {
+    const expenseIds = shares.map((share) => share.expenseId);
+    work.create(
+      'sharesLeftBehind',
+      { scopeId: userId, id: computedId(householdId, groupId), householdId, groupId, expenseIds },
+      userId,
+    );
+  }
+  await endRoutesTo(work, householdId, userId);
+}
+
+export async function afterJoiningHousehold(
+  work: Work,
+  { scopeId: householdId }: Member,
+  userId: string,
+): Promise<void> {
+  for (const row of await work.list('sharesLeftBehind', userId, { householdId, deleted: false }))
+    await work.put('sharesLeftBehind', { ...row, deleted: true, expenseIds: [] });
+  await resendTo(work, householdId, userId);
+}
+
+/** A deleted household hands its shares back to their people, and takes them again when it is restored. */
+export async function afterHouseholdChange(work: Work, household: Row<'households'>): Promise<void> {
+  for (const userId of (await work.scope(household.id))?.userIds ?? []) {
+    await resendTo(work, household.id, userId);
+    // What a deleted household still holds comes from groups that the user has left, and so needs copies.
+    const copies = (await storedShares(work, household.id, userId)).map((share) =>
+      fixedCopyOf(share, userId),
+    );
+    await (household.deleted ? storeShares(work, copies) : withdrawShares(work, userId, copies));
+  }
+}

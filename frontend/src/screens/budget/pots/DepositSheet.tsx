@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import type { Budget } from '../../../features/budget/budgets';
+import { addDeposit, type Pot } from '../../../features/budget/pots';
+import { AmountField, readAmount, requireAmount, useForm } from '../../../shared/forms';
+import { useFormat } from '../../../shared/i18n/format';
+import { useSession } from '../../../shared/session/session';
+import { Notice, notifyWithUndo, Segments } from '../../../shared/ui';
+import { FormSheet } from '../FormSheet';
+
+const DIRECTIONS = ['add', 'take'] as const;
+
+export function DepositSheet({
+  budget,
+  pot,
+  onClose,
+}: {
+  budget: Budget;
+  pot: Pot;
+  onClose(): void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { store } = useSession();
+  const { currency } = budget;
+  const initialValues = { amount: '', direction: 'add' as (typeof DIRECTIONS)[number] };
+  const overdraws = ({ amount, direction }: typeof initialValues): boolean =>
+    direction === 'take' && (readAmount(amount, currency) ?? 0) > pot.savedMinor;
+  const form = useForm({
+    initialValues,
+    schema: z
+      .object({ amount: z.string(), direction: z.enum(DIRECTIONS) })
+      .refine((values) => !overdraws(values), { path: ['direction'] })
+      .transform(({ amount }, context) => requireAmount(context, 'amount', amount, currency)),
+    async onSubmit(sizeMinor, { direction }) {
+      const deposit = await store.edit((edit) =>
+        addDeposit(edit, budget, pot.row.id, direction === 'add' ? sizeMinor : -sizeMinor),
+      );
+      onClose();
+      notifyWithUndo(t(`budget.pots.${direction}Done`, { amount: format.money(sizeMinor, currency) }), () =>
+        store.edit((edit) => edit.remove('potDeposits', [deposit])),
+      );
+    },
+  });
+  return (
+    <FormSheet title={pot.name} form={form} onClose={onClose}>
+      <Segments
+        label={t('budget.kind')}
+        options={DIRECTIONS.map((value) => ({ value, label: t(`budget.pots.${value}`) }))}
+        value={form.values.direction}
+        onChange={(direction) => form.set({ direction })}
+      />
+      <AmountField
+        label={t('common.amount')}
+        currency={currency}
+        autoFocus
+        onSubmitEditing={form.submit}
+        {...form.field('amount')}
+      />
+      {overdraws(form.values) && (
+        <Notice
+          kind="error"
+          text={t('budget.pots.holdsOnly', { amount: format.money(pot.savedMinor, currency) })}
+        />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,148 @@
+import { placeOf } from '@fairpenny/core/members';
+import { field } from '@fairpenny/core/tables';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import type { Budget } from '../../../features/budget/budgets';
+import { budgetName } from '../../../features/budget/names';
+import { savePot, type Pot } from '../../../features/budget/pots';
+import { useBudget } from '../../../features/budget/queries';
+import { usePot } from '../../../features/budget/views';
+import {
+  amountText,
+  DayRow,
+  FieldMessage,
+  readAmount,
+  requireAmount,
+  SubmitButton,
+  TextField,
+  useForm,
+  useLeaveGuard,
+} from '../../../shared/forms';
+import { useFormat } from '../../../shared/i18n/format';
+import { useNavigator } from '../../../shared/navigation/useNavigator';
+import { useSession } from '../../../shared/session/session';
+import { removeWithUndo } from '../../../shared/store/removeWithUndo';
+import {
+  Card,
+  Column,
+  IconButton,
+  ListRow,
+  LoadedScreen,
+  Money,
+  Notice,
+  Screen,
+  Section,
+  useAction,
+} from '../../../shared/ui';
+import { suggestionText } from './suggestionText';
+
+const readSaved = (text: string, currency: string): number | null =>
+  text.trim() ? readAmount(text, currency) : 0;
+
+const schemaFor = (currency: string) =>
+  z
+    .object({ name: field.name, target: z.string(), saved: z.string(), dueDate: field.day.nullable() })
+    .transform(({ target, saved, ...details }, context) => {
+      const savedMinor = readSaved(saved, currency);
+      if (savedMinor === null) context.addIssue({ code: 'custom', path: ['saved'], message: 'amount' });
+      return {
+        ...details,
+        savedMinor: savedMinor ?? 0,
+        targetMinor: requireAmount(context, 'target', target, currency),
+      };
+    });
+
+function PotEditor({ budget, pot }: { budget: Budget; pot?: Pot }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigator = useNavigator();
+  const { store } = useSession();
+  // What was typed is in the currency, and on top of the amount, that the form opened with.
+  const [opened] = useState({ budget, pot });
+  const { currency } = opened.budget;
+  const form = useForm({
+    initialValues: {
+      name: pot?.name ?? '',
+      target: pot ? amountText(pot.targetMinor, currency) : '',
+      saved: pot ? amountText(pot.savedMinor, currency) : '',
+      dueDate: pot?.dueDate ?? null,
+    },
+    schema: schemaFor(currency),
+    onSubmit: (details) =>
+      store.edit((edit) => savePot(edit, opened.budget, details, opened.pot)).then(navigator.goBack),
+  });
+  const remove = useAction(({ row }: Pot) =>
+    removeWithUndo(store, 'pots', row, t('budget.pots.deleted')).then(navigator.goBack),
+  );
+  useLeaveGuard(form.dirty && !form.submitting && !remove.busy);
+
+  const { dueDate } = form.values;
+  const targetMinor = readAmount(form.values.target, currency) ?? 0;
+  const savedMinor = readSaved(form.values.saved, currency) ?? 0;
+  const suggestion =
+    targetMinor > 0 && suggestionText({ targetMinor, savedMinor, dueDate }, opened.budget, format);
+
+  return (
+    <Screen
+      title={pot?.name ?? t('budget.pots.new')}
+      subtitle={budgetName(budget)}
+      actions={
+        pot && (
+          <IconButton icon="trash-can-outline" label={t('common.delete')} onPress={() => remove.run(pot)} />
+        )
+      }
+      footer={<SubmitButton form={form} />}
+    >
+      <TextField label={t('common.name')} autoFocus={!pot} {...form.field('name')} />
+      <TextField
+        label={t('budget.pots.targetIn', { currency })}
+        inputMode="decimal"
+        {...form.field('target')}
+      />
+      <TextField
+        label={t('budget.pots.savedIn', { currency })}
+        inputMode="decimal"
+        {...form.field('saved')}
+      />
+      <Column gap="xs">
+        <Card>
+          <DayRow
+            title={t('budget.pots.dueDate')}
+            value={dueDate}
+            onChange={(day) => form.set({ dueDate: day })}
+            onClear={() => form.set({ dueDate: null })}
+          />
+        </Card>
+        <FieldMessage error={form.errorOf('dueDate')} hint={dueDate ? undefined : t('budget.pots.dueHint')} />
+      </Column>
+      {suggestion ? <Notice kind="good" icon="piggy-bank-outline" text={suggestion} /> : null}
+      {pot && pot.deposits.length > 0 && (
+        <Section title={t('budget.pots.history')}>
+          <Card>
+            {pot.deposits.map((deposit) => (
+              <ListRow
+                key={deposit.id}
+                title={format.relativeDay(deposit.date)}
+                subtitle={placeOf(deposit.createdBy, budget.members)?.name}
+                right={<Money signed amountMinor={deposit.amountMinor} currency={deposit.currency} />}
+              />
+            ))}
+          </Card>
+        </Section>
+      )}
+    </Screen>
+  );
+}
+
+export function NewPotScreen({ budgetId }: { budgetId: string }): ReactElement {
+  return <LoadedScreen read={useBudget(budgetId)}>{(budget) => <PotEditor budget={budget} />}</LoadedScreen>;
+}
+
+export function PotScreen({ budgetId, potId }: { budgetId: string; potId: string }): ReactElement {
+  return (
+    <LoadedScreen read={usePot(budgetId, potId)}>
+      {(view) => <PotEditor key={view.pot.row.id} {...view} />}
+    </LoadedScreen>
+  );
+}

@@ -1,0 +1,15 @@
+export { HouseholdScreen } from '../households/HouseholdScreen';
+export { HouseholdsScreen } from '../households/HouseholdsScreen';
+export { NewHouseholdScreen } from '../households/NewHouseholdScreen';
+export { CategoriesScreen } from './categories/CategoriesScreen';
+export { BudgetTab } from './month/BudgetTab';
+export { NewPotScreen, PotScreen } from './pots/PotScreen';
+export { PotsScreen } from './pots/PotsScreen';
+export { NewRuleScreen } from './repeating/NewRuleScreen';
+export { OccurrenceScreen } from './repeating/OccurrenceScreen';
+export { RepeatingScreen } from './repeating/RepeatingScreen';
+export { SeriesScreen } from './repeating/SeriesScreen';
+export { NewTransactionScreen } from './transactions/NewTransactionScreen';
+export { TransactionScreen } from './transactions/TransactionScreen';
+export { TransactionsScreen } from './transactions/TransactionsScreen';
+export { TrendsScreen } from './TrendsScreen';

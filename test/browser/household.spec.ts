@@ -1,0 +1,91 @@
+import { readFile } from 'node:fs/promises';
+import { STARTING_IDS } from '@fairpenny/core/budgeting';
+import { plusDays, startOf, today } from '@fairpenny/core/dates';
+import { expenseDraft } from '../../dev/drafts';
+import { savePot } from '../../frontend/src/features/budget/pots';
+import { budgetOn, couple } from '../support/budgets';
+import { addTransaction, choose } from './budgetSteps';
+import { button, expect, goOffline, goOnline, input, shown, test } from './fixtures';
+
+test('A couple edits their household offline, and both see the same afterwards', async ({ server, open }) => {
+  const { ana, ben, home } = await couple(server);
+  const rentDay = plusDays(today(), 2);
+  const budget = await budgetOn(ana, home).read();
+  await budgetOn(ana, home).addRule({ date: rentDay });
+  await ana.store.edit((edit) =>
+    savePot(edit, budget, { name: 'Sofa', targetMinor: 60_000, savedMinor: 0, dueDate: null }),
+  );
+  await ana.sync();
+
+  const pages = [];
+  for (const [user, amount] of [
+    [ana, '30'],
+    [ben, '45'],
+  ]) {
+    const page = await open(user, '/budget');
+    pages.push(page);
+    await expect(button(page, 'Our home')).toBeVisible();
+    await goOffline(page);
+    await page.clock.setSystemTime(startOf(rentDay).setHours(12));
+    await page.reload();
+    await addTransaction(page, '500', `${user.displayName}'s secret`);
+    await button(page, 'Our home').click();
+    await expect(button(page, /Spent €900.00/)).toBeVisible();
+    await addTransaction(page, amount, 'Market');
+    await button(page, 'Pots').click();
+    await button(page, 'Add money to Sofa').click();
+    await input(page, 'Amount').fill(amount);
+    await button(page, 'Save').click();
+  }
+
+  for (const page of pages) await goOnline(page);
+  for (const page of pages) {
+    await expect(button(page, /^Sofa €75.00/)).toBeVisible();
+    await button(page, 'Back').click();
+    await expect(button(page, /Spent €975.00/)).toBeVisible();
+    await expect(button(page, /^Rent .*-€900.00$/)).toHaveCount(1);
+  }
+  for (const { transport, displayName } of [ana, ben]) {
+    const secrets = JSON.stringify(await transport.pull({})).match(/\w+'s secret/g);
+    expect(new Set(secrets)).toEqual(new Set([`${displayName}'s secret`]));
+  }
+});
+
+test('A household is made, gets shares and a moved transaction, and is exported, deleted and restored', async ({
+  server,
+  open,
+}) => {
+  const ana = await server.signUp('Ana');
+  const group = await server.groupOf([ana, 'Chi']);
+  await ana.store.edit((edit) => edit.save('expenses', expenseDraft(group, 3000)));
+  await budgetOn(ana).add({ description: '=Lamp', amountMinor: -2000, categoryId: STARTING_IDS.household });
+  await ana.sync();
+  const page = await open(ana, '/budget');
+  await button(page, 'New household').click();
+  await input(page, 'Name').fill('Nest');
+  await button(page, 'Create household').click();
+  await choose(page, 'Lisbon My budget', 'Nest');
+  await button(page, 'Save').click();
+  await button(page, 'Open the budget').click();
+  await expect(button(page, /Spent €15.00/)).toBeVisible();
+
+  await button(page, 'My budget').click();
+  await button(page, /^=Lamp/).click();
+  await choose(page, /^Counts in/, 'Nest');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Add a transaction or import')).toBeVisible();
+  await button(page, 'Nest').click();
+  await expect(button(page, 'You €35.00 100% of spending')).toBeVisible();
+
+  const download = page.waitForEvent('download');
+  await button(page, 'Export as CSV').click();
+  expect(await readFile(await (await download).path(), 'utf8')).toContain(
+    `${today()},'=Lamp,Home,-20.00,EUR,,,,Ana,Ana`,
+  );
+
+  await button(page, 'Household settings').click();
+  await button(page, /^Delete household/).click();
+  await expect(button(page, /Spent €15.00/)).toBeVisible();
+  await button(page, 'Undo').click();
+  await expect(button(page, /Spent €35.00/)).toBeVisible();
+});

@@ -1,14 +1,21 @@
-import { describe, expect, it } from 'vitest';
+import { randomUUID } from 'node:crypto';
+import { newMember } from '@fairpenny/core/members';
+import { describe, expect, it, vi } from 'vitest';
 import { admit } from '../../backend/src/groups/admit';
 import { vacate } from '../../backend/src/groups/vacate';
 import { expenseDraft } from '../../dev/drafts';
 import { openNodeSqlite } from '../../dev/nodeSqlite';
+import { addTransactions } from '../../frontend/src/features/budget/writes';
+import { postComment } from '../../frontend/src/features/comments/writes';
 import { readTotals } from '../../frontend/src/features/settling/memberTotals';
 import { turnOnTwoFactor } from '../support/accounts';
 import { rowsOf } from '../support/people';
 import { serverForTests } from '../support/server';
 
-const server = await serverForTests();
+const revokeConsent = vi.fn(async () => undefined);
+const server = await serverForTests({
+  adapters: { banks: new Map([['bank', { client: { revokeConsent } }]]) },
+});
 const IBAN = 'DE89370400440532013000';
 
 const save = (device, table, draft) => device.store.edit((edit) => edit.save(table, draft));
@@ -57,13 +64,19 @@ const NONE = { server: [], device: [] };
 async function lively(first, second) {
   const group = await server.groupOf([first, second, 'Chi']);
   const expense = await save(second, 'expenses', expenseDraft(group, 3000, { paidBy: group.memberIds[1] }));
-  await save(second, 'comments', {
-    scopeId: group.id,
-    expenseId: expense.id,
-    text: `A remark by ${second.displayName}`,
-  });
+  await postComment(second.store, expense, `A remark by ${second.displayName}`);
   await syncAll(second, first);
   return { ...group, expense };
+}
+
+async function householdOf(...owners) {
+  const id = randomUUID();
+  await owners[0].store.edit(async (edit) => {
+    await edit.save('households', { id, scopeId: id, name: 'Home', baseCurrency: 'EUR', monthStartDay: 1 });
+    for (const [position, { displayName, userId }] of owners.entries())
+      await edit.save('members', { ...newMember(displayName, position, userId), scopeId: id });
+  });
+  return id;
 }
 
 describe('deleting an account', () => {
@@ -85,11 +98,28 @@ describe('deleting an account', () => {
     const group = await lively(ben, zelda);
     const about = { scopeId: group.id, expenseId: group.expense.id };
     await save(ben, 'members', { ...(await placeOf(ben, group.memberIds[1])), name: 'Zizi' });
-    await save(ben, 'comments', { ...about, text: 'Thanks' });
-    await save(zelda, 'comments', { ...about, text: 'The xylophone was mine' });
+    await postComment(ben.store, group.expense, 'Thanks @Zizi');
+    await postComment(zelda.store, group.expense, 'The xylophone was mine');
     await save(zelda, 'photos', { ...about, kind: 'image', storageKey: null });
     await save(zelda, 'profiles', { ...(await rowsOf(zelda, 'profiles'))[0], iban: IBAN });
     await server.groupOf([zelda, 'Chi'], { name: 'Xylophone lessons' });
+    const bought = { date: '2026-03-01', amountMinor: -9900, description: 'Xylophone' };
+    await zelda.store.edit((edit) => addTransactions(edit, zelda.userId, [bought]));
+    const householdId = await householdOf(zelda, ben);
+    const post = ({ api }, url, data) => api.call({ method: 'POST', url, data });
+    await post(zelda, '/notifications', {
+      userId: ben.userId,
+      title: 'Zelda reminds you',
+      body: '',
+      path: '/',
+    });
+    await post(zelda, '/invites', { scopeId: group.id });
+    await post(ben, '/invites/mail', { scopeId: group.id, email: zelda.email });
+    const consent = { bankId: 'bank', consentId: 'quill', stage: 'linked', tokenHash: '', returnUrl: '' };
+    await server.services.db
+      .insertInto('bankConsents')
+      .values({ ...consent, userId: zelda.userId })
+      .execute();
     await turnOnTwoFactor(zelda);
     await syncAll(ben, zelda);
     const pattern = new RegExp(`zelda|quill|zizi|xylophone|${IBAN}`, 'i');
@@ -99,6 +129,7 @@ describe('deleting an account', () => {
     await erase(zelda);
     await ben.sync();
     expect(await traces(pattern, ben)).toEqual(NONE);
+    expect(revokeConsent).toHaveBeenCalledWith('quill');
     expect(await placeOf(ben, group.memberIds[1])).toMatchObject({
       name: 'Former member',
       userId: null,
@@ -107,11 +138,11 @@ describe('deleting an account', () => {
     expect(await readTotals(ben.store.db, group.id)).toEqual(totals);
     expect(await rowsOf(ben, 'photos')).toMatchObject([{ deleted: false }]);
     expect((await rowsOf(ben, 'comments')).filter(({ deleted }) => !deleted)).toMatchObject([
-      { text: 'Thanks' },
+      { text: 'Thanks @' },
     ]);
-    // Her id lives on only as the author of rows in the group, where it no longer leads to anyone.
+    // Her id lives on only as the author of shared rows, where it no longer leads to anyone.
     const byId = (await traces(new RegExp(zelda.userId), ben)).server;
-    expect(byId.filter((row) => !row.data || row.scope_id !== group.id)).toEqual([]);
+    expect(byId.filter((row) => !row.data || ![group.id, householdId].includes(row.scope_id))).toEqual([]);
   });
 
   it('reaches groups that the user has left, and places that are no longer theirs', async () => {

@@ -1,5 +1,6 @@
 import { unique } from '@fairpenny/core/collections';
 import { definitionOf } from '@fairpenny/core/tables';
+import { revokeConsentsOf } from '../../banks/consents';
 import type { Services } from '../../services';
 import { scopesOf } from '../../sync/queries';
 import type { Work } from '../../sync/work';
@@ -35,6 +36,7 @@ async function eraseFromScope(work: Work, scopeId: string, person: Person): Prom
  * changes on their devices too. The server's other tables follow the user's row by cascade.
  */
 export async function eraseAccount(services: Services, { id, language }: User): Promise<void> {
+  await revokeConsentsOf(services, id);
   await services.transact(async (work) => {
     await lockScopesOf(work, id);
     const profile = await work.get('profiles', id, id);

@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import { STARTING_IDS } from '@fairpenny/core/budgeting';
 import { unique } from '@fairpenny/core/collections';
 import { ROOT_TABLES, TABLE_NAMES, type RootRow } from '@fairpenny/core/tables';
 import JSZip from 'jszip';
@@ -19,7 +20,7 @@ import { pagesOf, selectRows, type Selection } from './pages';
 const NAMED_TABLES = TABLE_NAMES.filter((table) => columnsOf(table).includes('name'));
 
 async function namesIn(db: Database, selections: readonly Selection[]): Promise<Map<string, string>> {
-  const names = new Map<string, string>();
+  const names = new Map(Object.entries(STARTING_IDS).map(([category, id]) => [id, category]));
   for (const { table, scopeId } of selections.filter(({ table }) => NAMED_TABLES.includes(table))) {
     for (const row of await listRows(db, table, scopeId)) {
       if (!('name' in row) || !row.name) continue;

@@ -52,7 +52,7 @@ function cellOf(row: Fields, column: string, legend: Legend): CsvCell {
     if (column.endsWith('At')) return value > 0 ? new Date(value).toJSON() : null;
     return { decimal: String(value) };
   }
-  if (typeof value !== 'string') return JSON.stringify(value);
+  if (typeof value !== 'string') return JSON.stringify(value, (_, inner) => legend.names.get(inner) ?? inner);
   if (column === 'storageKey') return `${legend.serverUrl}/photos/${value}`;
   return /(Id|By)$/.test(column) ? (legend.names.get(value) ?? value) : value;
 }

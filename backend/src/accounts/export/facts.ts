@@ -9,5 +9,25 @@ export async function accountFacts(db: Database, { id, email, language, createdA
     language,
     createdAt,
     sessions: await db.selectFrom('sessions').select('expiresAt').where('userId', '=', id).execute(),
+    bankLinks: await db
+      .selectFrom('bankConsents')
+      .select(['bankId', 'stage', 'createdAt', 'validUntil'])
+      .where('userId', '=', id)
+      .execute(),
+    invites: await db
+      .selectFrom('invites')
+      .select(['scopeId', 'memberId', 'expiresAt'])
+      .where('createdBy', '=', id)
+      .execute(),
+    uploadedReceipts: await db
+      .selectFrom('storedPhotos')
+      .select(['key', 'scopeId', 'kind', 'byteCount', 'deleted'])
+      .where('uploaderId', '=', id)
+      .execute(),
+    sentReminders: await db
+      .selectFrom('sentNotices')
+      .select(['recipientId', 'sentAt'])
+      .where('senderId', '=', id)
+      .execute(),
   };
 }

@@ -1,3 +1,4 @@
+import { tokenIn } from '@fairpenny/core/api/invites';
 import { useLinkingURL } from 'expo-linking';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,13 +16,12 @@ import { useTyped } from './useTyped';
 
 const FORMS = { signIn: SignInForm, signUp: SignUpForm };
 const MODES = ['signIn', 'signUp'] as const;
-const INVITE_LINK = /\/join\/[\w-]+/;
 
 export default function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
   const { tokens, defaultServerUrl } = useAdapters();
   const serverUrl = useAccount((state) => state.serverUrl) ?? defaultServerUrl;
-  const invited = INVITE_LINK.test(useLinkingURL() ?? '');
+  const invited = tokenIn(useLinkingURL() ?? '') !== undefined;
   const [mode = invited ? 'signUp' : 'signIn', setMode] = useState<(typeof MODES)[number]>();
   const [typed, type] = useTyped({});
   const Form = FORMS[mode];

@@ -72,6 +72,24 @@ export function GroupEditor({
           error={form.errorOf('newcomers')}
         />
       </Section>
+      <Column gap="xs">
+        <Card>
+          <CurrencyRow
+            value={currency}
+            // An expense may arrive while another currency is chosen here, and the user must be able to go back.
+            disabled={currencyFixed && currency === group.currency}
+            onChange={(code) => form.set({ currency: code })}
+          />
+          <SwitchRow
+            icon="progress-check"
+            title={t('groups.openUntilRepaid')}
+            subtitle={t('groups.openUntilRepaidHint')}
+            checked={openUntilRepaid}
+            onChange={(checked) => form.set({ openUntilRepaid: checked })}
+          />
+        </Card>
+        <FieldMessage hint={t(currencyFixed ? 'errors.currency_fixed' : 'groups.currencyHint')} />
+      </Column>
       {type === 'trip' && (
         <Column gap="xs">
           <Card>
@@ -95,24 +113,6 @@ export function GroupEditor({
           <FieldMessage error={form.errorOf('endDate')} hint={t('groups.datesHint')} />
         </Column>
       )}
-      <Column gap="xs">
-        <Card>
-          <SwitchRow
-            icon="progress-check"
-            title={t('groups.openUntilRepaid')}
-            subtitle={t('groups.openUntilRepaidHint')}
-            checked={openUntilRepaid}
-            onChange={(checked) => form.set({ openUntilRepaid: checked })}
-          />
-          <CurrencyRow
-            value={currency}
-            // An expense may arrive while another currency is chosen here, and the user must be able to go back.
-            disabled={currencyFixed && currency === group.currency}
-            onChange={(code) => form.set({ currency: code })}
-          />
-        </Card>
-        <FieldMessage hint={t(currencyFixed ? 'errors.currency_fixed' : 'groups.currencyHint')} />
-      </Column>
     </Screen>
   );
 }

@@ -1,52 +1,55 @@
+import { groupBy } from '@fairpenny/core/collections';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUnreadByGroup } from '../../features/comments/unread';
 import type { ListedGroup } from '../../features/groups/overview';
-import { Card, Icon, ListRow, type IconName } from '../../shared/ui';
+import { Card, Chip, Line } from '../../shared/ui';
 import { GroupRow } from './GroupRow';
 
 /** Groups that stay out of the way until they are asked for. */
-function Drawer({ title, icon, rows }: { title: string; icon: IconName; rows: ReactElement[] }): ReactNode {
-  const { t } = useTranslation();
-  const [open, setOpen] = useState(false);
-  if (rows.length === 0) return null;
-  return (
-    <Card>
-      <ListRow
-        icon={icon}
-        title={title}
-        value={String(rows.length)}
-        right={
-          <Icon
-            name={open ? 'chevron-up' : 'chevron-down'}
-            size={20}
-            label={t(open ? 'groups.hide' : 'groups.show')}
-          />
-        }
-        onPress={() => setOpen(!open)}
-      />
-      {open && rows}
-    </Card>
-  );
+const DRAWERS = [
+  { name: 'archived', icon: 'archive-outline' },
+  { name: 'deleted', icon: 'trash-can-outline' },
+] as const;
+
+type Shelf = 'current' | (typeof DRAWERS)[number]['name'];
+
+function shelfOf({ archived, deleted }: ListedGroup): Shelf {
+  if (deleted) return 'deleted';
+  return archived ? 'archived' : 'current';
 }
 
 export function GroupList({ groups }: { groups: readonly ListedGroup[] }): ReactElement {
   const { t } = useTranslation();
   const unread = useUnreadByGroup();
-  const rowsOf = (belongs: (group: ListedGroup) => boolean): ReactElement[] =>
-    groups
-      .filter(belongs)
-      .map((group) => <GroupRow key={group.id} group={group} unread={unread[group.id]} />);
-  const current = rowsOf(({ archived, deleted }) => !archived && !deleted);
+  const [opened, setOpened] = useState<Shelf>();
+  const shelves = groupBy(groups, shelfOf);
+  const drawers = DRAWERS.filter(({ name }) => shelves.has(name));
+
+  function cardOf(shelf: Shelf): ReactNode {
+    const rows = shelves
+      .get(shelf)
+      ?.map((group) => <GroupRow key={group.id} group={group} unread={unread[group.id]} />);
+    return rows && <Card>{rows}</Card>;
+  }
+
   return (
     <>
-      {current.length > 0 && <Card>{current}</Card>}
-      <Drawer
-        icon="archive-outline"
-        title={t('groups.archived')}
-        rows={rowsOf(({ archived, deleted }) => archived && !deleted)}
-      />
-      <Drawer icon="trash-can-outline" title={t('groups.deleted')} rows={rowsOf(({ deleted }) => deleted)} />
+      {cardOf('current')}
+      {drawers.length > 0 && (
+        <Line gap="sm" justify="center" wrap>
+          {drawers.map(({ name, icon }) => (
+            <Chip
+              key={name}
+              icon={icon}
+              label={t(`groups.${name}`, { number: shelves.get(name)?.length })}
+              selected={name === opened}
+              onPress={() => setOpened(name === opened ? undefined : name)}
+            />
+          ))}
+        </Line>
+      )}
+      {opened && cardOf(opened)}
     </>
   );
 }

@@ -56,7 +56,7 @@ export default function GroupsScreen(): ReactElement {
         </EmptyState>
       )}
       {kept.length > 0 && <OverallPosition groups={kept} />}
-      <TripReminders groups={kept.filter((group) => !group.archived)} />
+      <TripReminders groups={kept} />
       <Loaded read={overview}>{(groups) => <GroupList groups={groups} />}</Loaded>
       {kept.length > 0 && otherWaysIn}
       {pasting && <PasteInviteSheet onClose={() => setPasting(false)} />}

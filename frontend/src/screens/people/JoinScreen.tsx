@@ -35,7 +35,6 @@ function Invitation({ token, preview, onOutdated }: InvitationProps): ReactEleme
   }
   const join = useMutation({
     mutationFn: () => acceptInvite(session, { token, memberId: place?.id ?? null }),
-    onSuccess: enter,
     onError: (error) => hasCode(error, 'place_taken') && onOutdated(),
   });
 
@@ -48,7 +47,7 @@ function Invitation({ token, preview, onOutdated }: InvitationProps): ReactEleme
         label={place ? t('people.join.as', { name: place.name }) : t('people.join.action')}
         disabled={asks && !place && choice !== null}
         busy={join.isPending}
-        onPress={join.mutate}
+        onPress={() => join.mutate(undefined, { onSuccess: enter })}
       />
     </>
   );

@@ -6,7 +6,7 @@ import { changeMember, deletePlaceholder } from '../../features/people/writes';
 import { useSession } from '../../shared/session/session';
 import { Card, ListRow, notifyWithUndo, Sheet, useAction, type MenuItem } from '../../shared/ui';
 import { InviteSheet } from './InviteSheet';
-import { RenameSheet } from './RenameSheet';
+import { RenameForm } from './RenameForm';
 import { useDeparture } from './useDeparture';
 
 interface PersonSheetProps {
@@ -82,26 +82,29 @@ export function PersonSheet({ roster, person, onClose }: PersonSheetProps): Reac
 
   return (
     <Sheet title={name} onClose={onClose}>
-      <Card>
-        {items.map(
-          (item) =>
-            item && (
-              <ListRow
-                key={item.label}
-                icon={item.icon}
-                title={item.label}
-                subtitle={item.detail}
-                danger={item.danger}
-                right={null}
-                onPress={item.onPress}
-              />
-            ),
-        )}
-      </Card>
+      {inner === 'rename' ? (
+        <RenameForm roster={roster} person={person} onDone={onClose} />
+      ) : (
+        <Card>
+          {items.map(
+            (item) =>
+              item && (
+                <ListRow
+                  key={item.label}
+                  icon={item.icon}
+                  title={item.label}
+                  subtitle={item.detail}
+                  danger={item.danger}
+                  right={null}
+                  onPress={item.onPress}
+                />
+              ),
+          )}
+        </Card>
+      )}
       {inner === 'invite' && (
         <InviteSheet kind={roster.kind} root={roster.root} place={person} onClose={onClose} />
       )}
-      {inner === 'rename' && <RenameSheet roster={roster} person={person} onClose={onClose} />}
     </Sheet>
   );
 }

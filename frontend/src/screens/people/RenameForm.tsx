@@ -5,27 +5,26 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import type { Roster } from '../../features/people/roster';
 import { changeMember } from '../../features/people/writes';
-import { TextField, useForm } from '../../shared/forms';
+import { SubmitButton, TextField, useForm } from '../../shared/forms';
 import { useSession } from '../../shared/session/session';
-import { FormSheet } from './FormSheet';
 
-interface RenameSheetProps {
+interface RenameFormProps {
   roster: Roster;
   person: Member;
-  onClose(): void;
+  onDone(): void;
 }
 
-export function RenameSheet({ roster, person, onClose }: RenameSheetProps): ReactElement {
+export function RenameForm({ roster, person, onDone }: RenameFormProps): ReactElement {
   const { t } = useTranslation();
   const { store } = useSession();
   const taken = roster.people.filter(({ id }) => id !== person.id).map(({ name }) => name);
   const form = useForm({
     initialValues: { name: person.name },
     schema: z.object({ name: field.name.refine((name) => !isNameTaken(name, taken), 'nameTaken') }),
-    onSubmit: (changes) => changeMember(store, person, changes).then(onClose),
+    onSubmit: (changes) => changeMember(store, person, changes).then(onDone),
   });
   return (
-    <FormSheet title={t('people.rename')} form={form} onClose={onClose}>
+    <>
       <TextField
         label={t('common.name')}
         hint={t('people.renameHint', { scope: roster.root.name })}
@@ -35,6 +34,7 @@ export function RenameSheet({ roster, person, onClose }: RenameSheetProps): Reac
         onSubmitEditing={form.submit}
         {...form.field('name')}
       />
-    </FormSheet>
+      <SubmitButton form={form} />
+    </>
   );
 }

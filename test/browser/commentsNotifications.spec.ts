@@ -4,7 +4,14 @@ import { button, expect, shown, tab, test } from './fixtures';
 
 /** Keeps hold of the browser's real notifications, which a test can neither see nor tap. */
 async function watchNotifications(page) {
-  await page.evaluate(async () => {
+  // The app fetches its other screens once it has begun to listen for news.
+  const fetched = () =>
+    performance
+      .getEntriesByType('resource')
+      .map(({ name }) => name)
+      .join();
+  await expect.poll(() => page.evaluate(fetched)).toContain('NotificationsScreen');
+  await page.evaluate(() => {
     const raised = (window.raised = []);
     window.Notification = class extends Notification {
       constructor(title, options) {
@@ -12,8 +19,6 @@ async function watchNotifications(page) {
         raised.push(this);
       }
     };
-    // The worker is the last thing that the app starts.
-    await navigator.serviceWorker.ready;
   });
   return {
     bodies: () => page.evaluate(() => window.raised.map(({ body }) => body)),
@@ -29,13 +34,15 @@ test('a mention notifies, the tap opens the thread, and the marks clear on anoth
   open,
 }) => {
   const { ana, chi, say } = await dinnerForTwo(server);
-  const [phone, tablet] = await Promise.all([open(chi, '/', ALLOWED), open(chi)]);
+  const phone = await open(chi, '/', ALLOWED);
+  await expect(button(phone, /Lisbon/)).toBeVisible();
+  const notifications = await watchNotifications(phone);
   await say(ana, 'Between Ben and me');
   await expect(unreadIn(tab(phone, 'Activity'))).toHaveText('1');
-  const notifications = await watchNotifications(phone);
   await say(ana, '@Chi were you there?');
   await expect.poll(notifications.bodies).toEqual(['Ana mentioned you: @Chi Nguyễn were you there?']);
 
+  const tablet = await open(chi);
   await expect(unreadIn(tab(tablet, 'Activity'))).toHaveText('2');
   await expect(unreadIn(button(tablet, /Lisbon/))).toHaveText('2');
   await button(tablet, /Lisbon/).click();

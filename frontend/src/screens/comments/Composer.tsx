@@ -20,7 +20,7 @@ function Countdown({ left }: { left: number }): ReactElement {
   );
 }
 
-export function Composer(props: ComposerProps): ReactElement {
+export function Composer({ onFocus, ...props }: ComposerProps & { onFocus(): void }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const { typed, charactersLeft, maySend, suggestionsAt, change, send, cancel } = useComposing(props);
@@ -68,6 +68,7 @@ export function Composer(props: ComposerProps): ReactElement {
         <Column grow>
           <CommentInput
             ref={input}
+            onFocus={onFocus}
             value={typed.text}
             selection={isForced ? { start: caret, end: caret } : undefined}
             onSelectionChange={({ nativeEvent }) =>

@@ -28,6 +28,7 @@ function ExpensePage({
       key={editing?.id}
       {...subject}
       editing={editing}
+      onFocus={() => scroll.isAtEnd && scroll.anchorTo('end')}
       onDone={() => (editing ? setEditingId(undefined) : reading.showEnd())}
     />
   );

@@ -29,13 +29,12 @@ function draftOf(rule: Rule, { id, date }: Pick<Occurrence, 'id' | 'date'>): Occ
   return { ...template, id, date, imported: false, rateKind: keepsItsRate ? rule.rateKind : 'estimated' };
 }
 
-const activeMember = (members: readonly Member[], memberId: string): Member | undefined =>
-  members.find(({ id, active, deleted }) => id === memberId && active && !deleted);
+const isActive = (member: Member | undefined): boolean => Boolean(member?.active && !member.deleted);
 
 /** The rule without those who have moved out. Null when one of them pays, or nobody is left to share it. */
 export function amongActive(rule: Rule, members: readonly Member[]): Rule | null {
-  const isActive = (memberId: string): boolean => Boolean(activeMember(members, memberId));
-  const split = rule.payers.every(({ memberId }) => isActive(memberId)) && splitAmong(rule, isActive);
+  const isPresent = (memberId: string): boolean => isActive(members.find(({ id }) => id === memberId));
+  const split = rule.payers.every(({ memberId }) => isPresent(memberId)) && splitAmong(rule, isPresent);
   return split ? repriced(rule, rule, split) : null;
 }
 
@@ -46,9 +45,13 @@ function correction(
   posted: Posted,
 ): OccurrenceDraft | null {
   const split = splitAmong(rule, (memberId) => {
-    if (joining.includes(memberId) || posted.shares.some((share) => share.memberId === memberId)) return true;
-    const member = activeMember(members, memberId);
-    return member !== undefined && member.updatedAt <= Math.max(posted.createdAt, member.createdAt);
+    const member = members.find(({ id }) => id === memberId);
+    // A member's row tells how things stood only if it has not changed since. Otherwise the expense does.
+    if (member && member.updatedAt < posted.createdAt) return isActive(member);
+    const neverLeft = isActive(member) && member?.updatedAt === member?.createdAt;
+    return (
+      neverLeft || joining.includes(memberId) || posted.shares.some((share) => share.memberId === memberId)
+    );
   });
   if (!split) return null;
   const draft = draftOf(rule, occurrence);

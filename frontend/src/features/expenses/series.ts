@@ -1,5 +1,6 @@
 import { plusDays, plusMonths, type Day } from '@fairpenny/core/dates';
 import type { DatedExpense } from '@fairpenny/core/expenses';
+import { computedId } from '@fairpenny/core/ids';
 import { nextOccurrence, splitSchedule, type Schedule } from '@fairpenny/core/repeating';
 import type { Row } from '@fairpenny/core/tables';
 import type { Draft, Edit } from '../../shared/store/edit';
@@ -98,7 +99,9 @@ export async function saveWithFuture(
   if (rule && before && !kept) await endSeries(edit, rule, before.date, today);
   if (!repeat) return edit.save('expenses', draft);
 
-  const schedule = kept ?? startingOn(date, edit.newId(), repeat);
+  // Two people who each make the same expense repeat must end up with one series.
+  const newSeriesId = before && !before.seriesId ? computedId(before.id, 'series') : edit.newId();
+  const schedule = kept ?? startingOn(date, newSeriesId, repeat);
   const id = draft.id ?? firstIdOf(schedule);
   const expense = await edit.save('expenses', { ...draft, id, seriesId: schedule.seriesId });
   const joining = expense.shares

@@ -49,7 +49,8 @@ export function ExpenseEditor({
   const problem = problemText(form, 'split') ?? problemText(form, 'payers');
   const readingRate = reading.rateMode === 'day' && !reading.pricing;
   const blocked = Boolean(problem ?? receipts?.busy) || readingRate;
-  const backlog = options.initialValues.frequency === values.frequency ? 0 : backlogOf(values);
+  const inRunningSeries = options.original && options.initialValues.frequency === values.frequency;
+  const backlog = inRunningSeries ? 0 : backlogOf(values);
 
   return (
     <Screen

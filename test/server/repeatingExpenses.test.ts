@@ -1,0 +1,189 @@
+import { describe, expect, it } from 'vitest';
+import { expenseDraft } from '../../dev/drafts';
+import { postRepeatingExpenses } from '../../frontend/src/features/expenses/posting';
+import { endSeries, saveUpcoming, saveWithFuture } from '../../frontend/src/features/expenses/series';
+import { rowsOf } from '../support/people';
+import { serverForTests } from '../support/server';
+
+const server = await serverForTests({
+  env: { RATES_SOURCES: 'file' },
+  adapters: { readRatesSource: async () => Buffer.from('2026-02-27,USD,EUR,0.8\n2026-03-31,USD,EUR,0.7') },
+});
+const MONTHLY = { frequency: 'monthly', endDate: null };
+
+const post = (device, day, options?) => postRepeatingExpenses(device.store, `2026-${day}`, options);
+const ruleOf = async (device) => (await rowsOf(device, 'repeatingExpenses'))[0];
+const expensesOf = ({ store }) =>
+  store.db.selectFrom('expenses').selectAll().where('deleted', '=', false).orderBy('date').execute();
+const listed = async (device) =>
+  (await expensesOf(device))
+    .map(({ date, amountMinor }) => `${date.slice(5)} ${amountMinor / 100}`)
+    .join(', ');
+const sharesOf = async (device) =>
+  (await expensesOf(device)).map(({ shares }) => shares.map((share) => share.amountMinor / 100));
+
+/** Ana, Ben and a placeholder, with a monthly rent of 900 since 31 January 2026. */
+async function flat(details = () => ({})) {
+  const [ana, ben] = [await server.signUp('Ana'), await server.signUp('Ben')];
+  const group = await server.groupOf([ana, ben, 'Chi']);
+  const rent = (euros, day, more?) =>
+    expenseDraft(group, euros * 100, { date: `2026-${day}`, ...details(group.memberIds), ...more });
+  const withFuture = (draft, day, repeat = MONTHLY, device = ana) =>
+    device.store.edit((edit) => saveWithFuture(edit, draft, repeat, `2026-${day}`));
+
+  /** Both open the app on that day. */
+  async function meet(day) {
+    for (const device of [ben, ana, ben]) {
+      await device.sync();
+      await post(device, day);
+      await device.sync();
+    }
+    await ana.sync();
+    expect(await expensesOf(ana)).toEqual(await expensesOf(ben));
+    return listed(ben);
+  }
+  const setActive = (index, active) =>
+    ana.store.edit(async (edit) =>
+      edit.save('members', { ...(await edit.get('members', group.id, group.memberIds[index])), active }),
+    );
+
+  await withFuture(rent(900, '01-31'), '01-31');
+  await meet('01-31');
+  return { ana, ben, group, rent, withFuture, meet, setActive };
+}
+
+describe('posting', () => {
+  it('adds each month once, though two devices post it offline', async () => {
+    const { ana, ben, meet } = await flat();
+    await post(ana, '04-30');
+    await post(ben, '05-30');
+    expect(await meet('05-30')).toBe('01-31 900, 02-28 900, 03-31 900, 04-30 900');
+    expect((await rowsOf(ana, 'activities')).filter(({ refTable }) => refTable === 'expenses')).toHaveLength(
+      4,
+    );
+  });
+
+  it('makes one series of an expense that two people each set to repeat', async () => {
+    const { ana, ben, rent, withFuture, meet } = await flat();
+    const internet = await withFuture(rent(40, '01-05'), '01-31', null);
+    await meet('01-31');
+    for (const device of [ana, ben]) await withFuture(internet, '02-05', MONTHLY, device);
+    expect(await meet('02-05')).toBe('01-05 40, 01-31 900, 02-05 40');
+  });
+
+  it('leaves what a phone further east has posted already', async () => {
+    const { ana, meet } = await flat();
+    await post(ana, '02-28');
+    expect(await meet('02-27')).toBe('01-31 900, 02-28 900');
+  });
+
+  it("converts each one at its own day's rate", async () => {
+    const { ana, meet } = await flat(() => ({ currency: 'USD', rate: '0.9', rateKind: 'charged' }));
+    await ana.api.call({ url: '/rates' });
+    await meet('03-31');
+    expect((await expensesOf(ana)).map(({ rate }) => rate)).toEqual(['0.9', '0.8', '0.7']);
+  });
+
+  it('does not write again what has been undone', async () => {
+    const { ana } = await flat();
+    const tried = new Set();
+    await post(ana, '02-28', { tried });
+    const [, february] = await expensesOf(ana);
+    await ana.store.transact((transaction) => transaction.discard('expenses', [february]));
+    await post(ana, '02-28', { tried });
+    expect(await listed(ana)).toBe('01-31 900');
+  });
+});
+
+describe('changing a series', () => {
+  it('leaves alone the past, one that was changed on its own, and one that was deleted', async () => {
+    const { ana, rent, withFuture, meet } = await flat();
+    await meet('06-30');
+    const [, , march, april, may] = await expensesOf(ana);
+    await ana.store.edit(async (edit) => {
+      await edit.save('expenses', { ...april, ...rent(500, '04-30'), seriesId: april.seriesId });
+      await edit.remove('expenses', [may]);
+    });
+    await withFuture({ ...march, ...rent(950, '03-31') }, '06-30');
+    expect(await meet('07-31')).toBe('01-31 900, 02-28 900, 03-31 950, 04-30 500, 06-30 950, 07-31 950');
+  });
+
+  it.each([
+    ['a short month', '02-28', MONTHLY, '02-28 950, 03-31 950'],
+    ['another day', '02-03', MONTHLY, '02-03 950, 03-03 950, 04-03 950'],
+    ['a day in another month', '03-01', MONTHLY, '03-01 950, 04-01 950'],
+    [
+      'weekly, with an end',
+      '02-28',
+      { frequency: 'weekly', endDate: '2026-03-14' },
+      '02-28 950, 03-07 950, 03-14 950',
+    ],
+    ['never again', '02-28', null, '02-28 950'],
+  ])('neither doubles nor drops one: %s', async (_, day, repeat, expected) => {
+    const { ana, rent, withFuture, meet } = await flat();
+    await meet('04-05');
+    await withFuture({ ...(await expensesOf(ana))[1], ...rent(950, day) }, '04-05', repeat);
+    expect(await meet('04-05')).toBe(`01-31 900, ${expected}`);
+  });
+
+  it('puts right what another device posted before it heard of the change', async () => {
+    const { ana, ben, rent, meet } = await flat();
+    const rule = await ruleOf(ana);
+    await ana.store.edit((edit) => saveUpcoming(edit, rent(950, '02-28'), MONTHLY, '2026-02-20', rule));
+    await post(ben, '03-31');
+    expect(await meet('03-31')).toBe('01-31 900, 02-28 950, 03-31 950');
+  });
+
+  it('takes back what another device posted before it heard of the stop', async () => {
+    const { ana, ben, meet } = await flat();
+    const rule = await ruleOf(ana);
+    await ana.store.edit((edit) => endSeries(edit, rule, '2026-03-10', '2026-03-10'));
+    await post(ben, '04-30');
+    expect(await meet('04-30')).toBe('01-31 900, 02-28 900');
+  });
+});
+
+describe('moving out', () => {
+  it('leaves the others to share in proportion, and changes no past month', async () => {
+    const { ana, rent, withFuture, meet, setActive } = await flat((ids) => ({
+      splitMode: 'exact',
+      shares: ['400', '200', '300'].map((value, index) => ({ memberId: ids[index], value })),
+    }));
+    await meet('02-28');
+    await setActive(2, false);
+    await ana.sync();
+    await meet('03-31');
+    await setActive(2, true);
+    await ana.sync();
+    await meet('04-30');
+    await withFuture({ ...(await expensesOf(ana))[0], ...rent(900, '01-31'), description: 'Rent' }, '04-30');
+    expect(await sharesOf(ana)).toEqual([
+      [400, 200, 300],
+      [400, 200, 300],
+      [600, 300],
+      [400, 200, 300],
+    ]);
+  });
+
+  it('skips the months in which the payer is away, for good', async () => {
+    const { ana, meet, setActive } = await flat((ids) => ({ paidBy: ids[2] }));
+    await setActive(2, false);
+    await ana.sync();
+    await meet('03-31');
+    await setActive(2, true);
+    await ana.sync();
+    expect(await meet('04-30')).toBe('01-31 900, 04-30 900');
+  });
+
+  it('counts from its day, though a device that had not heard of it posted the month', async () => {
+    const { ana, ben, meet, setActive } = await flat();
+    await setActive(2, false);
+    await ana.sync();
+    await post(ben, '02-28');
+    await meet('02-28');
+    expect(await sharesOf(ana)).toEqual([
+      [300, 300, 300],
+      [450, 450],
+    ]);
+  });
+});

@@ -107,12 +107,17 @@ test('address, name, country and password are changed, and the download shows it
 }) => {
   const ana = await server.signUp('Ana');
   const page = await open(ana, '/settings/account');
+  const moved = { ...ana, email: `new.${ana.email}` };
+  await button(page, `E-mail ${ana.email}`).click();
+  await input(page, 'E-mail').fill(moved.email);
+  await input(page, 'Password').fill(ana.password);
+  await button(page, 'Save').click();
+  await mailedCode(server, moved, /Confirm/);
   await button(page, 'Confirm address').click();
-  await mailedCode(server, ana, /Confirm/);
   await button(page, 'Send a new code').click();
-  await input(page, '6-digit code').fill(await mailedCode(server, ana, /Confirm/));
+  await input(page, '6-digit code').fill(await mailedCode(server, moved, /Confirm/));
   await button(page, 'Confirm').click();
-  await expect(page.getByRole('img', { name: 'Address confirmed' })).toBeVisible();
+  await expect(button(page, `E-mail (confirmed) ${moved.email}`)).toBeVisible();
 
   await button(page, 'Name Ana').click();
   await input(page, 'Your name').fill('Ana Silva');
@@ -126,7 +131,7 @@ test('address, name, country and password are changed, and the download shows it
   await input(page, 'New password').fill('another long password');
   await button(page, 'Save').click();
   await expect(shown(page, 'Password changed')).toBeVisible();
-  await expect(server.signIn(ana)).rejects.toMatchObject({ code: 'wrong_credentials' });
+  await expect(server.signIn(moved)).rejects.toMatchObject({ code: 'wrong_credentials' });
 
   const zip = await JSZip.loadAsync(await buffer(await downloadBy(page, /^Download all my data/)));
   expect(JSON.parse(await zip.file('personal/json/profiles.json').async('text'))).toMatchObject([

@@ -215,6 +215,29 @@ describe('a mailed code', () => {
     expect(server.mail.filter(({ to }) => to === nobody.email)).toEqual([]);
   });
 
+  it('is not replaced behind the back of someone who is reading it', async () => {
+    const ana = await newUser();
+    const code = await mailedCode(server, ana, /Confirm/);
+    await call('/account/email/code', { unlessSent: true }, { token: ana.accessToken });
+    expect((await call('/account/email/confirm', { code }, { token: ana.accessToken })).status).toBe(204);
+  });
+
+  it('opens nothing once the account has moved to another address', async () => {
+    const [ana, ben] = [await newUser(), await newUser()];
+    const moved = { ...ana, email: `new.${ana.email}` };
+    const change = (request) => call('/account/email', request, { token: ana.accessToken });
+    const code = await askForCode(ana);
+    expect((await change({ ...moved, password: 'not it' })).code).toBe('wrong_password');
+    expect((await change(ben)).code).toBe('email_taken');
+
+    await change(moved);
+    expect(countOf([await reset(ana, code), await reset(moved, code)], 'wrong_code')).toBe(2);
+    expect([(await call('/auth/login', ana)).status, (await call('/auth/login', moved)).status]).toEqual([
+      401, 200,
+    ]);
+    expect((await takeMail(server, ana, /new address/)).text).not.toContain(moved.email);
+  });
+
   it("comes in the user's language", async () => {
     const ana = await newUser({ language: 'de' });
     expect((await takeMail(server, ana, /Bestätige/)).html).toContain('lang="de"');

@@ -1,11 +1,13 @@
 import {
+  changeEmailRequest,
   changePasswordRequest,
+  confirmationCodeRequest,
   confirmEmailRequest,
   deleteAccountRequest,
   languageRequest,
 } from '@fairpenny/core/api/account';
 import type { Routes } from '../services';
-import { confirmEmail, mailConfirmationCode } from './confirmEmail';
+import { changeEmail, confirmEmail, mailConfirmationCode } from './email';
 import { eraseAccount } from './erasure/eraseAccount';
 import { exportAccount } from './export/archive';
 import { changePassword, checkPassword } from './passwords';
@@ -23,10 +25,19 @@ export const accountRoutes: Routes = (app, services) => {
   );
 
   app.post(
+    '/account/email',
+    { schema: { summary: 'Change the address', body: changeEmailRequest } },
+    async ({ userId, body }, reply) => {
+      await changeEmail(services, await checkPassword(services, userId, body.password), body.email);
+      return reply.code(204).send();
+    },
+  );
+
+  app.post(
     '/account/email/code',
-    { schema: { summary: 'Mail a code that confirms the address' } },
-    async ({ userId, ip }, reply) => {
-      await mailConfirmationCode(services, userId, ip);
+    { schema: { summary: 'Mail a code that confirms the address', body: confirmationCodeRequest } },
+    async ({ userId, body, ip }, reply) => {
+      await mailConfirmationCode(services, userId, body, ip);
       return reply.code(204).send();
     },
   );

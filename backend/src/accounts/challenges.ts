@@ -30,8 +30,9 @@ export async function admitOrChallenge(
 ): Promise<Session | ChallengeResponse> {
   const userId = user.id;
   const outcome = await services.transact<Session | ChallengeResponse>(async (work) => {
-    // A password that was replaced while it was being checked opens nothing.
-    if ((await readUser(work.db, userId)).passwordHash !== user.passwordHash) throw expired();
+    // A password or an address that was replaced while it was being checked opens nothing.
+    const { email, passwordHash } = await readUser(work.db, userId);
+    if (email !== user.email || passwordHash !== user.passwordHash) throw expired();
     if (!(await findAuthenticator(work.db, userId))?.confirmed) return admit(work, userId, newPasswordHash);
 
     const challenge = newToken();

@@ -6,7 +6,7 @@ import type { User } from './users';
 
 export type Recipient = Pick<User, 'id' | 'email' | 'language'>;
 
-type Warning = 'passwordChanged' | 'twoFactorOn' | 'twoFactorOff';
+type Warning = 'emailChanged' | 'passwordChanged' | 'twoFactorOn' | 'twoFactorOff';
 type Wording = Pick<Letter, 'subject' | 'intro' | 'footnote'>;
 
 const CONFIRM_HOURS = CODE_MINUTES.confirm / 60;
@@ -22,6 +22,11 @@ const WORDINGS: Record<Language, Record<CodePurpose | Warning, Wording>> = {
       subject: 'Your Fairpenny sign-in code',
       intro: 'Enter this code in Fairpenny to sign in and choose a new password:',
       footnote: `The code works once, for ${CODE_MINUTES.reset} minutes. Give it to nobody. If you did not ask for it, ignore this e-mail: your password stays as it is.`,
+    },
+    emailChanged: {
+      subject: 'Your Fairpenny account has a new address',
+      intro: 'The Fairpenny account that used this e-mail address now uses another one.',
+      footnote: 'If it is your account and that was not you, tell whoever runs your Fairpenny server now.',
     },
     passwordChanged: {
       subject: 'Your Fairpenny password was changed',
@@ -49,6 +54,12 @@ const WORDINGS: Record<Language, Record<CodePurpose | Warning, Wording>> = {
       subject: 'Dein Anmeldecode für Fairpenny',
       intro: 'Gib diesen Code in Fairpenny ein, um dich anzumelden und ein neues Passwort zu wählen:',
       footnote: `Der Code gilt einmal und ${CODE_MINUTES.reset} Minuten lang. Gib ihn niemandem. Wenn du ihn nicht angefordert hast, ignoriere diese E-Mail: Dein Passwort bleibt, wie es ist.`,
+    },
+    emailChanged: {
+      subject: 'Dein Fairpenny-Konto hat eine neue Adresse',
+      intro: 'Das Fairpenny-Konto mit dieser E-Mail-Adresse nutzt jetzt eine andere.',
+      footnote:
+        'Wenn es dein Konto ist und du das nicht warst, wende dich jetzt an die Person, die deinen Fairpenny-Server betreibt.',
     },
     passwordChanged: {
       subject: 'Dein Fairpenny-Passwort wurde geändert',

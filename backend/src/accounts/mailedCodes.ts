@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 import { CODE_DIGITS, CODE_MINUTES, type CodePurpose } from '@fairpenny/core/api/auth';
 import { AppError } from '@fairpenny/core/errors';
 import { sql } from 'kysely';
+import type { Database } from '../database/tables';
 import { sendLetter } from '../mail/send';
 import type { Services } from '../services';
 import { limitFailures, spendAttempt, type Allowance } from './attempts';
@@ -34,7 +35,25 @@ export async function mailCode(services: Services, user: Recipient, purpose: Cod
     .values({ userId: user.id, purpose, ...fresh })
     .onConflict((conflict) => conflict.columns(['userId', 'purpose']).doUpdateSet(fresh))
     .execute();
-  await sendLetter(services, { ...letterFor(user, purpose), action: { code } });
+  await sendLetter(services, { ...letterFor(user, purpose), action: { code } }).catch(
+    async (error: unknown) => {
+      await services.db
+        .deleteFrom('mailedCodes')
+        .where('userId', '=', user.id)
+        .where('codeHash', '=', fresh.codeHash)
+        .execute();
+      throw error;
+    },
+  );
+}
+
+export async function hasWorkingCode(db: Database, userId: string, purpose: CodePurpose): Promise<boolean> {
+  const code = await db
+    .selectFrom('mailedCodes')
+    .selectAll()
+    .where((where) => where.and({ userId, purpose }))
+    .executeTakeFirst();
+  return code !== undefined && code.triesLeft > 0 && code.expiresAt > new Date();
 }
 
 /** Uses up a right code and gives its user's id. An address without an account answers like a wrong code. */

@@ -63,5 +63,9 @@ export async function resetPassword(
   const userId = await limitFailures(services, FAILURES_PER_ADDRESS, address, () =>
     redeemCode(services, email, 'reset', code),
   );
-  return admitOrChallenge(services, await readUser(services.db, userId), await hash(newPassword));
+  return admitOrChallenge(
+    services,
+    { ...(await readUser(services.db, userId)), email },
+    await hash(newPassword),
+  );
 }

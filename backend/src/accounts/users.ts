@@ -25,7 +25,7 @@ export function readUser(db: Database, userId: string): Promise<User> {
 export async function markProfile(
   work: Work,
   userId: string,
-  marks: Partial<Pick<Content<'profiles'>, 'emailConfirmed' | 'totpEnabled'>>,
+  marks: Partial<Pick<Content<'profiles'>, 'email' | 'emailConfirmed' | 'totpEnabled'>>,
 ): Promise<void> {
   const profile = await work.get('profiles', userId, userId);
   if (profile) await work.put('profiles', { ...profile, ...marks });

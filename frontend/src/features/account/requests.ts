@@ -1,18 +1,26 @@
 // The changes to an account that only the server can make, and that therefore need a connection.
-import type { ChangePasswordRequest, DeleteAccountRequest } from '@fairpenny/core/api/account';
+import type {
+  ChangeEmailRequest,
+  ChangePasswordRequest,
+  ConfirmationCodeRequest,
+  DeleteAccountRequest,
+} from '@fairpenny/core/api/account';
 import { usePreferences, type Preferences } from '../../shared/device/preferences';
 import { currentLanguage, switchLanguage } from '../../shared/i18n/language';
 import type { Adapters } from '../../shared/session/dependencies';
 import type { Session } from '../../shared/session/session';
 import { signOut } from '../auth/signOut';
 
-export const mailConfirmationCode = ({ api }: Session): Promise<void> =>
-  api.call({ method: 'POST', url: '/account/email/code', data: {} });
+export const mailConfirmationCode = ({ api }: Session, data: ConfirmationCodeRequest = {}): Promise<void> =>
+  api.call({ method: 'POST', url: '/account/email/code', data });
 
 export async function confirmEmail({ api, sync }: Session, code: string): Promise<void> {
   await api.call({ method: 'POST', url: '/account/email/confirm', data: { code } });
   await sync.syncNow();
 }
+
+export const changeEmail = ({ api }: Session, data: ChangeEmailRequest): Promise<void> =>
+  api.call({ method: 'POST', url: '/account/email', data });
 
 export const changePassword = ({ api }: Session, data: ChangePasswordRequest): Promise<void> =>
   api.call({ method: 'POST', url: '/account/password', data });

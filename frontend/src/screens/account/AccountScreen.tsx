@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../features/account/profile';
 import { FieldMessage } from '../../shared/forms';
 import { useNavigator } from '../../shared/navigation/useNavigator';
-import { Card, Icon, ListRow, Screen, Section } from '../../shared/ui';
+import { Card, ListRow, Screen, Section } from '../../shared/ui';
 import { ConfirmEmailNotice } from './ConfirmEmailNotice';
 import { CountryRow } from './CountryRow';
 import { NameRow } from './NameRow';
@@ -25,14 +25,10 @@ export default function AccountScreen(): ReactElement {
       <Section title={t('account.sections.signIn')}>
         <Card>
           <ListRow
-            icon="email-outline"
-            title={t('auth.email')}
+            icon={emailConfirmed ? 'email-check-outline' : 'email-outline'}
+            title={t(emailConfirmed ? 'account.email.confirmedRow' : 'auth.email')}
             subtitle={email}
-            right={
-              emailConfirmed && (
-                <Icon name="check-decagram-outline" tone="positive" label={t('account.email.confirmed')} />
-              )
-            }
+            onPress={() => navigator.navigate('ChangeEmail')}
           />
           <ListRow
             icon="key-outline"

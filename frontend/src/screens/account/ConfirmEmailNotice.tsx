@@ -1,5 +1,4 @@
 import { confirmEmailRequest } from '@fairpenny/core/api/account';
-import { CODE_MINUTES } from '@fairpenny/core/api/auth';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../features/account/profile';
@@ -44,16 +43,10 @@ function CodeSheet({ onClose }: { onClose(): void }): ReactElement {
 export function ConfirmEmailNotice(): ReactNode {
   const { t } = useTranslation();
   const session = useSession();
-  const { emailConfirmed, createdAt } = useProfile();
+  const { emailConfirmed } = useProfile();
   const [open, setOpen] = useState(false);
-  // Signing up mailed the first code. A second one would spoil it while the user may be reading it.
-  const [mailedAt, setMailedAt] = useState(createdAt);
   const begin = useAction(async () => {
-    const now = session.store.now();
-    if (now - mailedAt > CODE_MINUTES.confirm * 60_000) {
-      await mailConfirmationCode(session);
-      setMailedAt(now);
-    }
+    await mailConfirmationCode(session, { unlessSent: true });
     setOpen(true);
   });
   if (emailConfirmed) return null;

@@ -1,7 +1,7 @@
 import { tokenIn } from '@fairpenny/core/api/invites';
 import jsQR from 'jsqr';
 import sharp from 'sharp';
-import { dinnerFor } from '../server/membership';
+import { dinnerFor, householdOf, invite, placesIn } from '../server/membership';
 import { newLogin } from '../support/people';
 import { button, expect, goOffline, goOnline, input, shown, test } from './fixtures';
 
@@ -83,4 +83,22 @@ test('a mailed invite is pasted, its wrong claim is undone, and the link is with
   await expect(button(host, 'Chi Not joined yet')).toBeVisible();
   await guest.goto(`/join/${tokenIn(text)}`);
   await expect(shown(guest, 'This invite has expired or was withdrawn')).toBeVisible();
+});
+
+test('a co-owner joins a household by link, adds someone they know, and leaves', async ({ server, open }) => {
+  const { ana, ben, eve } = await dinnerFor(server);
+  const household = await householdOf(eve);
+  const page = await open(ana, `/join/${await invite(eve, household.id)}`);
+  await button(page, 'Join').click();
+  await button(page, /^Home/).click();
+  await button(page, 'Add people').click();
+  await button(page, 'Ben Lisbon').click();
+  await button(page, 'Add').click();
+  await button(page, 'Leave household').click();
+  await button(page, 'Leave').click();
+  await expect(page).toHaveURL('/settings/households');
+  await expect(button(page, /^Home/)).toHaveCount(0);
+  await expect
+    .poll(() => eve.sync().then(() => placesIn(eve, household)))
+    .toMatchObject([{ userId: eve.userId }, { userId: null }, { userId: ben.userId }]);
 });

@@ -35,6 +35,7 @@ const requestAnyway = (device, { scopeId, id, userId, joinedAt }, wrongClaim = f
       userId,
       joinedAt,
       wrongClaim,
+      mayErase: false,
     }),
   );
 
@@ -179,6 +180,16 @@ describe('leaving', () => {
       formerUserId: null,
       claimed: false,
     });
+  });
+
+  it('is refused to someone who became the last user without knowing it', async () => {
+    const { ana, ben, group } = await dinnerFor(server);
+    await endStay(ana, group, 0);
+    await endStay(ben, group, 1);
+    await syncAll(ana, ben);
+    expect(await refusalsOf(ben)).toEqual(['last_member']);
+    expect((await placesIn(ben, group))[1].userId).toBe(ben.userId);
+    expect(await balancesIn(ben, group)).toEqual([2000, -1000, -1000]);
   });
 
   it('erases the group and its links with the last user, even a deleted group', async () => {

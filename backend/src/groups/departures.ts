@@ -19,7 +19,7 @@ export const departures: Guard<'departures'> = async ({ work, row, previous, act
     : undefined;
   const place = circle?.places.find((candidate) => endsStayAt(row, candidate));
   if (circle && place) {
-    assertMayDepart(circle, place, actorId, row.wrongClaim);
+    assertMayDepart(circle, place, actorId, row);
     await vacate(work, place, actorId, traceOf(row));
   }
   return { ...row, joinedAt: row.joinedAt ?? place?.joinedAt ?? NO_STAY };

@@ -26,14 +26,18 @@ export const traceOf = ({ wrongClaim, userId }: Departure): Pick<Member, 'former
   formerUserId: wrongClaim ? null : userId,
 });
 
+export const usersBeside = (place: Member, places: readonly Member[]): Member[] =>
+  places.filter(({ id, userId }) => userId && id !== place.id);
+
 /** Anyone may leave, and only the person in charge removes others. */
 export function assertMayDepart(
   { root, places }: Circle,
   place: Member,
   actorId: string,
-  wrongClaim: boolean,
+  { wrongClaim, mayErase }: Departure,
 ): void {
   if (place.userId !== actorId && ownerOf(root, places) !== actorId) throw new AppError('owner_only');
   // Undoing takes the user's past shares out of their budget, which is right only if the place was another's.
   if (wrongClaim && !place.claimed) throw new AppError('forbidden');
+  if (!mayErase && usersBeside(place, places).length === 0) throw new AppError('last_member');
 }

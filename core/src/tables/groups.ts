@@ -81,9 +81,11 @@ export const groupTables = {
       /** Tells this stay from a later one. The server fills it in for a device that had yet to hear it. */
       joinedAt: field.moment.nullable(),
       wrongClaim: z.boolean(),
+      /** Whether the user knew that they were the last, and so agreed to everything being erased. */
+      mayErase: z.boolean(),
     }),
     writer: 'member',
-    fixedFields: ['fromScopeId', 'memberId', 'userId', 'joinedAt', 'wrongClaim'],
+    fixedFields: ['fromScopeId', 'memberId', 'userId', 'joinedAt', 'wrongClaim', 'mayErase'],
   }),
 
   /** One user's own settings for a group. The row's id is the group's. */

@@ -4,6 +4,7 @@ import {
   hasHistory,
   mentions,
   TABLES_WITH_REFERENCES,
+  usersBeside,
   type Member,
 } from '@fairpenny/core/members';
 import type { Edit } from '../../shared/store/edit';
@@ -59,14 +60,9 @@ export async function depart(store: Store, place: Member, { wrongClaim = false }
     const { scopeId: fromScopeId, id: memberId, userId, joinedAt } = place;
     const circle = await readCircle(edit.db, edit.userId, fromScopeId);
     if (!circle || !userId) throw new AppError('no_access');
-    assertMayDepart(circle, place, edit.userId, wrongClaim);
-    await edit.save('departures', {
-      scopeId: edit.userId,
-      fromScopeId,
-      memberId,
-      userId,
-      joinedAt,
-      wrongClaim,
-    });
+    const mayErase = usersBeside(place, circle.places).length === 0;
+    const request = { fromScopeId, memberId, userId, joinedAt, wrongClaim, mayErase };
+    assertMayDepart(circle, place, edit.userId, request);
+    await edit.save('departures', { ...request, scopeId: edit.userId });
   });
 }

@@ -11,6 +11,7 @@ import {
   useForm,
   useLeaveGuard,
 } from '../../shared/forms';
+import { useFormat } from '../../shared/i18n/format';
 import { useSession } from '../../shared/session/session';
 import { Card, Column, notifyError, Screen, Section, SwitchRow, Text } from '../../shared/ui';
 import { newcomersBeside, NOBODY } from '../people/newcomers';
@@ -35,6 +36,7 @@ export function GroupEditor({
   onSave,
 }: GroupEditorProps): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const { notifications } = useSession();
   const form = useForm({
     initialValues: { ...group, newcomers: NOBODY },
@@ -65,6 +67,7 @@ export function GroupEditor({
           </Text>
         }
       >
+        {present.length > 1 && <FieldMessage hint={format.list(present.map(({ name }) => name))} />}
         <NewcomersField
           present={present}
           value={newcomers}

@@ -1,8 +1,9 @@
 import { isClaimable, type Member } from '@fairpenny/core/members';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useRoster, type ListedPerson, type Roster } from '../../features/people/roster';
-import { Avatar, Button, Card, layoutStyles, Line, ListRow, Loaded, Section } from '../../shared/ui';
+import { Avatar, Button, Card, Line, ListRow, Loaded, Section } from '../../shared/ui';
 import { AddPeopleSheet } from './AddPeopleSheet';
 import { InviteSheet } from './InviteSheet';
 import { PersonSheet } from './PersonSheet';
@@ -41,13 +42,13 @@ function People({ roster }: { roster: Roster }): ReactElement {
   return (
     <Section title={t(roster.kind === 'group' ? 'people.title' : 'people.coOwners')}>
       {editable && (
-        <Line gap="sm">
+        <Line gap="sm" wrap>
           <Button
             kind="soft"
             icon="link-variant"
             label={t('people.invite.action')}
             onPress={() => setSheet('invite')}
-            style={layoutStyles.grow}
+            style={styles.action}
           />
           <Button
             kind="soft"
@@ -55,7 +56,7 @@ function People({ roster }: { roster: Roster }): ReactElement {
             label={t('common.add')}
             fullLabel={t('people.add')}
             onPress={() => setSheet('add')}
-            style={layoutStyles.grow}
+            style={styles.action}
           />
         </Line>
       )}
@@ -81,3 +82,5 @@ function People({ roster }: { roster: Roster }): ReactElement {
 export function PeopleSection({ scopeId }: { scopeId: string }): ReactElement {
   return <Loaded read={useRoster(scopeId)}>{(roster) => roster && <People roster={roster} />}</Loaded>;
 }
+
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

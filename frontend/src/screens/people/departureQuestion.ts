@@ -1,4 +1,4 @@
-import { ownerOf, type Member } from '@fairpenny/core/members';
+import { ownerOf, usersBeside, type Member } from '@fairpenny/core/members';
 import { t } from 'i18next';
 import type { Roster } from '../../features/people/roster';
 import { currentFormat } from '../../shared/i18n/format';
@@ -19,7 +19,7 @@ export function departureQuestion(roster: Roster, place: Member, wrongClaim: boo
   const { root, kind, me, ownerId } = roster;
   const isMe = place.id === me.id;
   const values = { context: isMe ? 'me' : undefined, name: place.name, scope: root.name };
-  const staying = roster.places.filter(({ id, userId }) => userId && id !== place.id);
+  const staying = usersBeside(place, roster.places);
   const successor = staying.find(({ userId }) => userId === ownerOf(root, staying));
   if (!successor) {
     return {

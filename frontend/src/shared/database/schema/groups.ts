@@ -26,7 +26,7 @@ export const groups = [
   syncedTable(
     'departures',
     `fromScopeId text not null, memberId text not null, userId text not null, joinedAt integer,
-     wrongClaim boolean not null`,
+     wrongClaim boolean not null, mayErase boolean not null`,
   ),
   syncedTable('groupPreferences', 'archived boolean not null, muted boolean not null'),
   `create table memberTotals (

@@ -168,6 +168,15 @@ describe('a charge', () => {
     expect(Boolean(recognise({}, charge)[0]?.occurrenceId)).toBe(expected);
   });
 
+  it('needs the exact amount where only some of the words agree', () => {
+    const [rule, description] = [
+      { description: 'Tunely Premium', amountMinor: -999 },
+      'TUNELY P1234 STOCKHOLM',
+    ];
+    expect(recognise(rule, { description })[0]?.occurrenceId).not.toBeNull();
+    expect(recognise(rule, { description, amountMinor: -1000 })[0]?.occurrenceId).toBeNull();
+  });
+
   it('reaches three days for a weekly item', () => {
     const once = { frequency: 'weekly', endDate: '2027-01-15' } as const;
     expect(recognise(once, { date: '2027-01-18' })[0]?.occurrenceId).not.toBeNull();

@@ -6,6 +6,7 @@ import {
   type Content,
   type Row,
   type StartingCategory,
+  type Terms,
 } from '../tables';
 
 export type Category = Content<'categories'> & {
@@ -67,4 +68,10 @@ export function limitsIn<Limit extends Pick<Row<'categoryLimits'>, 'categoryId' 
 ): Map<string, Limit> {
   const begun = limits.filter((limit) => limit.month <= month).sort((a, b) => compareText(a.month, b.month));
   return new Map(begun.map((limit) => [limit.categoryId, limit]));
+}
+
+/** A charge that nobody has filed goes where the occurrence that it replaces would have gone. */
+export function filedLike(rule: Terms, { categoryId }: Terms): Pick<Terms, 'categoryId'> {
+  const isFiled = categoryId !== null && !Object.values(FALLBACK_IDS).includes(categoryId);
+  return { categoryId: isFiled ? categoryId : rule.categoryId };
 }

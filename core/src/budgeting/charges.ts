@@ -11,8 +11,10 @@ export const UNRECOGNISED: Recognition = { seriesId: null, occurrenceId: null, r
 
 /** How far apart two amounts may be when the descriptions only overlap, so that "Bike rent" is not the rent. */
 const LIKE_AMOUNT_FACTOR = 2;
+const TELLING_WORD_LENGTH = 4;
 
-const reachInDays = ({ frequency }: Rule): number => (frequency === 'weekly' ? 3 : 7);
+/** How far from an occurrence a charge may lie and still take its place. */
+export const reachInDays = ({ frequency }: Rule): number => (frequency === 'weekly' ? 3 : 7);
 
 interface Worded<T> {
   terms: T;
@@ -28,15 +30,25 @@ function worded<T extends Terms>(terms: T): Worded<T> {
   return { terms, words: plain.split(/[\s!-/:-@[-`{-~\u2010-\u2027]+/).filter(Boolean) };
 }
 
+/** The less the words agree, the more the amounts must. */
 function isLike(a: Worded<Terms>, b: Worded<Terms>): boolean {
-  const [fewer, more] = a.words.length < b.words.length ? [a.words, b.words] : [b.words, a.words];
-  if (fewer.length === 0 || !fewer.every((word) => more.includes(word))) return false;
   if (a.terms.isTransfer !== b.terms.isTransfer || a.terms.amountMinor > 0 !== b.terms.amountMinor > 0)
     return false;
+  const [fewer, more] = a.words.length < b.words.length ? [a.words, b.words] : [b.words, a.words];
+  const common = fewer.filter((word) => more.includes(word));
+  if (common.length === 0) return false;
+
+  const sameCurrency = a.terms.currency === b.terms.currency;
+  if (common.length < fewer.length)
+    return (
+      sameCurrency &&
+      a.terms.amountMinor === b.terms.amountMinor &&
+      common.some((word) => word.length >= TELLING_WORD_LENGTH)
+    );
   const sizes = [Math.abs(a.terms.amountMinor), Math.abs(b.terms.amountMinor)];
   return (
     fewer.length === more.length ||
-    a.terms.currency !== b.terms.currency ||
+    !sameCurrency ||
     Math.max(...sizes) <= Math.min(...sizes) * LIKE_AMOUNT_FACTOR
   );
 }
@@ -44,7 +56,8 @@ function isLike(a: Worded<Terms>, b: Worded<Terms>): boolean {
 /** A subscription's last real charge. What the rule posted by itself says nothing about the price. */
 export function lastChargeOf({ entries }: Plan, seriesId: string): Row<'transactions'> | undefined {
   return entries
-    .filter((entry) => entry.seriesId === seriesId && !entry.deleted && entry.source !== 'recurring')
+    .filter((entry) => entry.seriesId === seriesId && !entry.deleted)
+    .filter((entry) => entry.source !== 'recurring' || entry.risenFromMinor !== null)
     .sort((a, b) => compareText(a.date, b.date) || a.createdAt - b.createdAt || b.amountMinor - a.amountMinor)
     .at(-1);
 }

@@ -2,7 +2,7 @@
 import { resolveCategory, valueOf, type Category, type Flow } from '@fairpenny/core/budgeting';
 import type { Day } from '@fairpenny/core/dates';
 import type { Row } from '@fairpenny/core/tables';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { anyOf } from '../../shared/database/bulk';
 import type { Db } from '../../shared/database/open';
 import type { Budget } from './budgets';
@@ -25,7 +25,6 @@ export interface EntryFilter {
 }
 
 const FILED_UNDER = sql<string | null>`coalesce(filing.categoryId, entry.categoryId)`;
-const TEXT = sql`entry.description || ' ' || entry.note || ' ' || coalesce(entry.share ->> 'groupName', '')`;
 
 /** SQLite's `like` knows the cases of ASCII letters only. */
 function anyCaseGlob(word: string): string {
@@ -33,6 +32,12 @@ function anyCaseGlob(word: string): string {
     sign === '^' || sign === ']' ? sign : `[${sign.toLowerCase()}${sign.toUpperCase()}]`,
   );
   return `*${classes.join('')}*`;
+}
+
+function hasWord(word: string): RawBuilder<boolean> {
+  const pattern = anyCaseGlob(word);
+  return sql`(entry.description glob ${pattern} or (entry.note != '' and entry.note glob ${pattern})
+    or (entry.share is not null and entry.share ->> 'groupName' glob ${pattern}))`;
 }
 
 function idsCountingAs({ categories }: Budget, wanted: readonly string[]): string[] {
@@ -64,11 +69,14 @@ function selectEntries(db: Db, budget: Budget, { id, from, to, categoryId, payer
     query = query.where(sql`coalesce(${FILED_UNDER}, '')`, 'not in', anyOf(budget.categories.keys()));
   if (categoryId !== undefined) query = query.where('entry.isTransfer', '=', false);
   if (!search) return query;
+  const { words, amountMinor, categoryIds } = search;
   return query.where(({ eb, and, or }) =>
     or([
-      and(search.words.map((word) => sql<boolean>`${TEXT} glob ${anyCaseGlob(word)}`)),
-      sql<boolean>`${search.amountMinor} in (abs(entry.amountMinor), abs(entry.convertedMinor))`,
-      eb(FILED_UNDER, 'in', anyOf(idsCountingAs(budget, search.categoryIds))),
+      and(words.map(hasWord)),
+      ...(amountMinor
+        ? [sql<boolean>`${amountMinor} in (abs(entry.amountMinor), abs(entry.convertedMinor))`]
+        : []),
+      ...(categoryIds.length > 0 ? [eb(FILED_UNDER, 'in', anyOf(idsCountingAs(budget, categoryIds)))] : []),
     ]),
   );
 }

@@ -1,6 +1,9 @@
 import {
+  filedLike,
   FIRST_DAY,
   plannedBetween,
+  reachInDays,
+  recogniseCharges,
   termsOf,
   type Charge,
   type PlannedItem,
@@ -18,6 +21,25 @@ import { saveChangeTo } from './rowWrites';
 /** `date` is that of the first occurrence. */
 export type RuleDetails = Charge & Pick<Rule, 'frequency' | 'endDate' | 'isSubscription'>;
 
+/** Someone who imports a statement and then sets up the rent has still paid it only once. */
+async function matchStoredCharges(edit: Edit, rule: Rule): Promise<void> {
+  const charges = await edit.db
+    .selectFrom('transactions')
+    .selectAll()
+    .where((where) => where.and({ scopeId: rule.scopeId, deleted: false }))
+    .where('date', '>=', plusDays(rule.startDate, -reachInDays(rule)))
+    .where('seriesId', 'is', null)
+    .where('source', '!=', 'group')
+    .execute();
+  const found = recogniseCharges({ rules: [rule], overrides: [], entries: [] }, charges);
+  await edit.saveAll(
+    'transactions',
+    charges.flatMap((charge, index) =>
+      found[index]?.occurrenceId ? { ...charge, ...found[index], ...filedLike(rule, charge) } : [],
+    ),
+  );
+}
+
 export async function addRule(
   edit: Edit,
   budgetId: string,
@@ -30,6 +52,7 @@ export async function addRule(
     startDate: date,
     dayOfMonth: null,
   });
+  await matchStoredCharges(edit, rule);
   await postDue(edit, budgetId);
   return rule;
 }
@@ -145,6 +168,8 @@ export async function adoptPrice(
   edit: Edit,
   { scopeId, seriesId, amountMinor, currency }: Row<'transactions'>,
 ): Promise<void> {
-  const next = (await readSeries(edit.db, scopeId, today())).find(({ id }) => id === seriesId)?.next;
-  if (next) await changeThisAndFuture(edit, next, { ...next.rule, date: next.date, amountMinor, currency });
+  const { next, endDate = null } =
+    (await readSeries(edit.db, scopeId, today())).find(({ id }) => id === seriesId) ?? {};
+  if (next)
+    await changeThisAndFuture(edit, next, { ...next.rule, date: next.date, endDate, amountMinor, currency });
 }

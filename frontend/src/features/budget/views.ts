@@ -2,6 +2,7 @@
 // come from two different moments.
 import { monthOf, stepMonth, type BudgetMonth, type PlannedItem } from '@fairpenny/core/budgeting';
 import type { Day } from '@fairpenny/core/dates';
+import { useId } from 'react';
 import type { Db } from '../../shared/database/open';
 import { useToday } from '../../shared/device/useToday';
 import { useSession } from '../../shared/session/session';
@@ -36,6 +37,9 @@ function useView<T extends object>(
   );
 }
 
+/** Part of the key of whatever fills a form, which must not start from what an earlier visit left in the cache. */
+const useOpening = useId;
+
 /** The month with that key, or else the current one: the key may come from a link. */
 export function monthNamed({ monthStartDay }: Budget, key: string | undefined, today: Day): BudgetMonth {
   return monthOf(
@@ -54,14 +58,15 @@ export function useMonth(budgetId: string, monthKey?: string): View<MonthReport 
   });
 }
 
-/** Oldest first, up to the month named. */
+/** Up to the month named, from the first that has an entry: empty ones before it would only drag averages down. */
 export function useTrend(budgetId: string, monthKey?: string): View<{ months: Spending[]; last: Spending }> {
   return useView(budgetId, ['trend', monthKey], async (db, budget, today) => {
     const last = await readSpending(db, budget, monthNamed(budget, monthKey, today));
     const before = Array.from({ length: TREND_MONTHS - 1 }, (_, index) =>
       readSpending(db, budget, stepMonth(last.month, index + 1 - TREND_MONTHS)),
     );
-    return { months: [...(await Promise.all(before)), last], last };
+    const months = [...(await Promise.all(before)), last];
+    return { months: months.slice(months.findIndex(({ count }) => count > 0)), last };
   });
 }
 
@@ -77,7 +82,7 @@ export function useLimits(
 
 /** Also gives a deleted one, so that it can be restored. */
 export function useEntry(budgetId: string, id: string): View<{ entry: Entry }> {
-  return useView(budgetId, ['entry', id], async (db, budget) => {
+  return useView(budgetId, ['entry', id, useOpening()], async (db, budget) => {
     const [entry] = await readEntries(db, budget, { id });
     // Nothing is left of a share that was withdrawn.
     return entry && !(entry.deleted && entry.source === 'group') ? { entry } : null;
@@ -111,14 +116,14 @@ export const useSeries = (budgetId: string): View<{ series: Series[] }> =>
   useView(budgetId, ['series'], async (db, { id }, today) => ({ series: await readSeries(db, id, today) }));
 
 export function usePot(budgetId: string, potId: string): View<{ pot: Pot }> {
-  return useView(budgetId, ['pot', potId], async (db, budget) => {
+  return useView(budgetId, ['pot', potId, useOpening()], async (db, budget) => {
     const pot = (await readPots(db, budget)).find(({ row }) => row.id === potId);
     return pot ? { pot } : null;
   });
 }
 
 export function useOneSeries(budgetId: string, seriesId: string): View<{ series: Series }> {
-  return useView(budgetId, ['series', seriesId], async (db, _, today) => {
+  return useView(budgetId, ['series', seriesId, useOpening()], async (db, _, today) => {
     const series = (await readSeries(db, budgetId, today)).find(({ id }) => id === seriesId);
     return series ? { series } : null;
   });

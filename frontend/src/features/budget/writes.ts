@@ -2,8 +2,10 @@ import {
   conversionOf,
   convertAll,
   FALLBACK_IDS,
+  filedLike,
   recogniseCharges,
   resolveCategory,
+  seriesOf,
   UNRECOGNISED,
   type Amount,
   type Category,
@@ -62,11 +64,19 @@ async function draftsFor(
     charges,
   );
   const converted = await convertAll(charges, budget.currency, (needs) => findRates(edit.db, needs));
+  const rules = new Map(
+    seriesOf(plan.rules)
+      .flat()
+      .map((rule) => [rule.seriesId, rule]),
+  );
   return converted.map((charge, index) => {
     const typedRate = entries[index]?.typedRate;
+    const found = recognised[index] ?? UNRECOGNISED;
+    const rule = found.seriesId ? rules.get(found.seriesId) : undefined;
     return Object.assign(
       charge,
-      recognised[index] ?? UNRECOGNISED,
+      found,
+      rule && filedLike(rule, charge),
       typedRate ? typedConversion(charge, budget, typedRate) : {},
     );
   });
@@ -125,7 +135,9 @@ export async function updateTransaction(
 ): Promise<Transaction> {
   const entry = { ...row, source: undefined, ...changes };
   const [fresh] = await draftsFor(edit, await requireBudget(edit, row.scopeId), [entry], row.id);
-  const { source, seriesId, occurrenceId, risenFromMinor } = row;
+  const { source, seriesId, occurrenceId } = row;
+  const isRepriced = entry.amountMinor !== row.amountMinor && fresh?.seriesId === seriesId;
+  const { risenFromMinor } = isRepriced ? fresh : row;
   // Renaming a charge keeps its match, and a match that was undone stays undone.
   const isSameCharge = (['date', 'amountMinor', 'currency', 'isTransfer'] as const).every(
     (name) => entry[name] === row[name],

@@ -102,7 +102,7 @@ function Trends({
             onStep={(month) => navigator.setParams({ month })}
           />
           {trends.length > 0 ? (
-            <Column pad="sm">{chartOf()}</Column>
+            <Column padY="sm">{chartOf()}</Column>
           ) : (
             <EmptyState
               scene="chart"
@@ -122,7 +122,7 @@ function Trends({
                 title={categoryName(category)}
                 subtitle={t('budget.trends.summary', {
                   amount: format.money(amounts.at(-1) ?? 0, currency),
-                  average: rounded(averageOf(amounts, months)),
+                  average: rounded(averageOf(amounts)),
                 })}
                 right={<Spark amounts={amounts} />}
                 onPress={() => setOpenId(id)}

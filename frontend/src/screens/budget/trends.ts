@@ -27,13 +27,5 @@ export function trendsOf(months: readonly Spending[]): Trend[] {
     .sort((a, b) => sumMinor(b.amounts) - sumMinor(a.amounts));
 }
 
-/** Months from before the budget's first entry would only drag the average down. */
-export function averageOf(amounts: readonly number[], months: readonly Spending[]): number {
-  const counted = amounts.slice(
-    Math.max(
-      0,
-      months.findIndex(({ count }) => count > 0),
-    ),
-  );
-  return Math.round(sumMinor(counted) / counted.length);
-}
+export const averageOf = (amounts: readonly number[]): number =>
+  Math.round(sumMinor(amounts) / amounts.length);

@@ -130,7 +130,7 @@ export function ShareRouteRow({ group, title }: { group: Group; title?: string }
       <ListRow
         icon="wallet-outline"
         title={title ?? t('households.route.row')}
-        value={routeSteps && stepOn(today()).label}
+        subtitle={routeSteps && stepOn(today()).label}
         onPress={() => setOpen(true)}
       />
       {open && routeSteps && (

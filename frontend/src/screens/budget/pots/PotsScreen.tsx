@@ -44,7 +44,8 @@ function PotCard({ budget, pot }: { budget: Budget; pot: Pot }): ReactElement {
         />
         <Line gap="sm" padX="lg" padY="sm">
           <Text variant="titleSmall" style={layoutStyles.grow}>
-            {suggestionText(pot, budget, format)}
+            {suggestionText(pot, budget, format) ??
+              t('budget.pots.toGo', { amount: format.money(targetMinor - savedMinor, budget.currency) })}
           </Text>
           <Button
             kind="soft"

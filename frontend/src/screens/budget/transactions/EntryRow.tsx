@@ -52,6 +52,11 @@ function peopleOf(budget: Budget, { payerId, createdBy }: Entry): string[] {
   ];
 }
 
+const whoseShare = (budget: Budget, { payerId }: Entry): string =>
+  payerId === budget.myMemberId
+    ? t('budget.share.mine')
+    : t('budget.share.theirs', { name: payerName(budget, payerId) });
+
 export function EntryRow({
   budget,
   entry,
@@ -67,8 +72,9 @@ export function EntryRow({
   const filedAs = isTransfer ? t('budget.kinds.transfer') : categoryName(entry.category);
   const details = [
     dated && format.relativeDay(entry.date),
-    share ? t('budget.share.of', { group: share.groupName }) : description && filedAs,
-    ...peopleOf(budget, entry),
+    ...(share
+      ? [whoseShare(budget, entry), share.groupName]
+      : [description && filedAs, ...peopleOf(budget, entry)]),
   ];
   return (
     <ListRow
@@ -77,7 +83,7 @@ export function EntryRow({
       subtitle={
         <Line gap="xs">
           {entry.seriesId ? <Icon name="repeat" size={14} label={t('budget.repeating.title')} /> : null}
-          {share && <Icon name="account-group-outline" size={14} />}
+
           <Text variant="bodySmall" tone="muted" numberOfLines={2} style={layoutStyles.shrink}>
             {details.filter(Boolean).join(' · ')}
           </Text>

@@ -82,7 +82,8 @@ function Transactions({ budget, focus, ...params }: Params & { budget: Budget })
     setText('');
     navigator.setParams({ month: undefined, category: undefined, person: undefined });
   }
-  const empty = Object.values(filter).some((value) => value !== undefined) ? (
+  const isFiltered = Object.values(filter).some((value) => value !== undefined);
+  const empty = isFiltered ? (
     <EmptyState scene="search" title={t('budget.noMatch')}>
       <Button kind="soft" label={t('budget.showAll')} onPress={showAll} />
     </EmptyState>
@@ -120,7 +121,9 @@ function Transactions({ budget, focus, ...params }: Params & { budget: Budget })
         {(items) => (
           <LongList
             items={items}
-            header={items.length > 0 ? <Summary budgetId={budget.id} filter={filter} /> : undefined}
+            header={
+              isFiltered && items.length > 0 ? <Summary budgetId={budget.id} filter={filter} /> : undefined
+            }
             empty={empty}
             headingOf={({ date }) => format.relativeDay(date)}
             renderItem={(entry) => <EntryRow budget={budget} entry={entry} />}

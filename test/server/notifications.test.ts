@@ -1,6 +1,5 @@
 import i18next from 'i18next';
 import { describe, expect, it } from 'vitest';
-import { vacate } from '../../backend/src/groups/vacate';
 import { clearOldNotices } from '../../backend/src/notifications/clear';
 import { sendThrough } from '../../frontend/adapters/deviceNotifications/send';
 import { markRead } from '../../frontend/src/features/comments/markRead';
@@ -153,13 +152,15 @@ describe('a notice', () => {
     expect(await noticesAfter(15)).toMatchObject(CLEARED);
   });
 
-  it("is cleared when its sender's account is erased", async () => {
-    const { ana, ben, group } = await dinnerForTwo(server);
+  it('is cleared when its sender deletes their account', async () => {
+    const { ana, ben } = await dinnerForTwo(server);
     await sendThrough(ana.api)(ben.userId, REMINDER);
     await ben.sync();
-    await server.services.transact(async (work) =>
-      vacate(work, await work.get('members', group.id, group.memberIds[0]), ana.userId, { erased: true }),
-    );
+    await ana.api.call({
+      method: 'DELETE',
+      url: '/account',
+      data: { confirmation: 'DELETE', password: ana.password },
+    });
     await ben.sync();
     expect(await rowsOf(ben, 'notices')).toMatchObject(CLEARED);
   });

@@ -170,7 +170,7 @@ test('a stranger and a removed member are refused a receipt, and an unsent one c
   server,
   open,
 }) => {
-  const { ana, ben, group, path, addReceipt } = await dinner(server);
+  const { ana, ben, path, addReceipt } = await dinner(server);
   const { storageKey } = await addReceipt(images.photo());
   const page = await open(ben, path);
   await expect(button(page, 'Receipt 1')).toBeVisible();

@@ -5,7 +5,7 @@ import { DERIVERS } from '../frontend/src/application/derivers';
 import { Api } from '../frontend/src/shared/api/api';
 import { callServer } from '../frontend/src/shared/api/http';
 import type { SqlConnection } from '../frontend/src/shared/database/connection';
-import { Store } from '../frontend/src/shared/store/store';
+import { Store, type StoreOptions } from '../frontend/src/shared/store/store';
 import { syncOnce } from '../frontend/src/shared/sync/engine';
 import type { SyncTransport } from '../frontend/src/shared/sync/transport';
 import { openNodeSqlite } from './nodeSqlite';
@@ -26,16 +26,13 @@ export interface Device extends Login {
   sync(): Promise<void>;
 }
 
-interface Hardware {
-  sqlite?: SqlConnection;
-  clock?: () => number;
-}
+type Hardware = Partial<Omit<StoreOptions, 'userId'>> & { sqlite?: SqlConnection };
 
 export async function openDevice(
   serverUrl: string,
   how: 'signup' | 'login',
   login: Login,
-  { sqlite = openNodeSqlite(), clock = Date.now }: Hardware = {},
+  { sqlite = openNodeSqlite(), ...options }: Hardware = {},
 ): Promise<Device> {
   const { displayName, email, password, country } = login;
   const data = { displayName, email, password, country };
@@ -49,7 +46,13 @@ export async function openDevice(
   });
   await api.adopt(session);
 
-  const store = await Store.open(sqlite, { userId, derivers: DERIVERS, newId: randomUUID, clock });
+  const store = await Store.open(sqlite, {
+    userId,
+    derivers: DERIVERS,
+    newId: randomUUID,
+    clock: Date.now,
+    ...options,
+  });
   const transport = createHttpSyncTransport(api);
   return { ...data, userId, api, store, transport, sync: () => syncOnce(store, transport) };
 }

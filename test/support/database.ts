@@ -11,6 +11,8 @@ export async function createTestDatabase({ template = 'template1' } = {}) {
     name,
     url,
     query: (statement) => runSql(url, statement),
+    disconnectAll: () =>
+      administer(`select pg_terminate_backend(pid) from pg_stat_activity where datname = '${name}'`),
     drop: () => administer(`drop database ${name} with (force)`),
   };
 }

@@ -41,7 +41,8 @@ export async function startReleaseServer(overrides = {}) {
   const ratesFile = join(environment.directory, 'rates.csv');
   await writeFile(ratesFile, madeUpRatesFile());
   const env = { ...environment.env, RATES_SOURCES: ratesFile, BANKS_FILE: bank.banksFile, ...overrides };
-  const { url, pid, stop } = await spawnRelease(env);
+  let running = await spawnRelease(env);
+  const { url, pid } = running;
   const db = connectDatabase(env.DATABASE_URL, () => undefined);
   const transact = createTransact(db, { publish() {} }, []);
 
@@ -54,8 +55,15 @@ export async function startReleaseServer(overrides = {}) {
     bank,
     mail: inbox.mail,
     groupOf: (people, content?) => groupOf(transact, people, content),
+    /** Kills the server, runs `whileDown` with nobody connected to the database, and starts it again. */
+    async restart(whileDown?) {
+      await running.stop('SIGKILL');
+      await environment.database.disconnectAll();
+      await whileDown?.();
+      running = await spawnRelease(env);
+    },
     async close() {
-      await stop();
+      await running.stop();
       await Promise.all([db.destroy(), inbox.close(), bank.close()]);
       await environment.remove();
     },

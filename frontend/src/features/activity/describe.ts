@@ -3,6 +3,7 @@ import type { TableName } from '@fairpenny/core/tables';
 import { t } from 'i18next';
 import { budgetWordings } from '../budget/wordings';
 import { repeatingExpenseWordings } from '../expenses/wordings';
+import { peopleWordings } from '../people/wordings';
 import { groupWordings } from './groupWordings';
 import type { Activity, Actor, Wording, WordingContext } from './wording';
 
@@ -20,7 +21,7 @@ export interface Description {
   differences: Difference[];
 }
 
-const WORDINGS = { ...groupWordings, ...repeatingExpenseWordings, ...budgetWordings };
+const WORDINGS = { ...groupWordings, ...peopleWordings, ...repeatingExpenseWordings, ...budgetWordings };
 
 export function wordingOf(table: TableName): Wording<TableName> {
   return (

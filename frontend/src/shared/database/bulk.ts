@@ -17,11 +17,11 @@ export async function upsertAll(
 ): Promise<void> {
   const names = columns.get(table) ?? [];
   const targets = sql.raw(names.map((name) => `"${name}"`).join());
-  const values = sql.raw(names.map((_, index) => `value ->> ${index}`).join());
+  const values = sql.raw(names.map((_, index) => `value ->> '$[${index}]'`).join());
   for (const part of chunk(rows as Record<string, unknown>[], ROWS_PER_STATEMENT)) {
     const json = JSON.stringify(part.map((row) => names.map((name) => row[name])));
-    await sql`insert or replace into ${sql.table(table)} (${targets}) select ${values} from json_each(${json})`.execute(
-      db,
-    );
+    await sql`
+      with parsed as materialized (select jsonb(value) as value from json_each(${json}))
+      insert or replace into ${sql.table(table)} (${targets}) select ${values} from parsed`.execute(db);
   }
 }

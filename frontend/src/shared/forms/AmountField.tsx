@@ -17,7 +17,9 @@ const OPERATORS = [
   ['÷', 'dividedBy'],
 ] as const;
 const IS_SUM = /\d\s*[-+−*×/÷]/;
-const LONG_TEXT = 10;
+const LONG_TEXT = 8;
+/** Too many zeros to count without separators. */
+const IS_LARGE = /\d{6}/;
 
 interface AmountFieldProps extends FieldProps {
   label: string;
@@ -43,7 +45,8 @@ export function AmountField({
   const field = useRef<TextInput>(null);
   const [focused, setFocused] = useState(false);
   const [choosing, setChoosing] = useState(false);
-  const result = IS_SUM.test(input.value) ? readAmount(input.value, currency) : null;
+  const result =
+    IS_SUM.test(input.value) || IS_LARGE.test(input.value) ? readAmount(input.value, currency) : null;
   const shownError = focused && /[-+−*×/÷.,]$/.test(input.value) ? undefined : error;
   const restingBorder = focused ? colors.primary : colors.outlineVariant;
 
@@ -116,7 +119,7 @@ export function AmountField({
           <Column grow padX="sm">
             {result !== null && (
               <Text variant="titleSmall" tone="muted" align="right" figures>
-                = {format.money(result, currency)}
+                {`=\u00a0${format.money(result, currency)}`}
               </Text>
             )}
           </Column>

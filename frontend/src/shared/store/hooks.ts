@@ -1,6 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery, useQuery, type QueryKey } from '@tanstack/react-query';
-import { use, useCallback, useMemo, useSyncExternalStore } from 'react';
+import { use, useCallback, useMemo, useState, useSyncExternalStore } from 'react';
 import type { Db } from '../database/open';
 import { useSession } from '../session/session';
 
@@ -39,8 +39,9 @@ export function useRead<T extends NonNullable<unknown> | null>(
   read: (db: Db, userId: string) => Promise<T>,
   { enabled, keepPrevious }: ReadOptions = {},
 ): Loading<T> {
-  const { reads, userId } = useSession();
-  const { data, error, refetch } = useQuery<T>({
+  const { reads, userId, queryClient } = useSession();
+  const [outdatedAtFirst] = useState(() => queryClient.getQueryState(queryKey)?.isInvalidated);
+  const query = useQuery<T>({
     queryKey,
     queryFn: () => reads.run(queryKey, (db) => read(db, userId)),
     staleTime: Infinity,
@@ -48,7 +49,9 @@ export function useRead<T extends NonNullable<unknown> | null>(
     enabled,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });
-  return { data, error, refetch };
+  // A form starts from the first data that it gets, so that must never be a cached earlier state.
+  const withheld = outdatedAtFirst && !query.isFetchedAfterMount && query.isStale && !query.isPlaceholderData;
+  return { data: withheld ? undefined : query.data, error: query.error, refetch: query.refetch };
 }
 
 export const PAGE_SIZE = 40;

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { FAB, Button as PaperButton } from 'react-native-paper';
 import { radius, space, TOUCH_TARGET, useColors } from '../theme';
 import { Icon, type IconName } from './Icon';
@@ -39,10 +39,9 @@ export function Button({
   return (
     <PaperButton
       mode={MODES[kind]}
-      icon={icon}
+      icon={busy ? ({ color }) => <ActivityIndicator color={color} aria-hidden /> : icon}
       onPress={() => busy || onPress()}
       disabled={disabled}
-      loading={busy}
       accessibilityLabel={fullLabel ?? label}
       theme={danger ? { colors: { primary: colors.error, onPrimary: colors.onError } } : undefined}
       style={[styles.button, style]}

@@ -15,7 +15,12 @@ export function Chip({ label, icon, selected, onPress }: Action & { selected?: b
     ? { backgroundColor: colors.primaryContainer, borderColor: colors.primary }
     : { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
   return (
-    <Tappable onPress={() => onPress()} style={styles.target}>
+    <Tappable
+      aria-pressed={selected}
+      accessibilityState={{ selected }}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
       <Line gap="xs" padX="md" style={[styles.chip, look]}>
         {shown && <Icon name={shown} size={16} tone="accent" />}
         <Text variant="labelMedium" numberOfLines={1} style={styles.label}>

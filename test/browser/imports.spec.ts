@@ -1,8 +1,10 @@
+import { today } from '@fairpenny/core/dates';
 import { drawText, pdfOf, SMALL_STATEMENT } from '../../backend/src/statements/test/pdf';
 import { expenseDraft } from '../../dev/drafts';
 import { addTransactions } from '../../frontend/src/features/budget/writes';
 import { readBudget } from '../../frontend/src/features/budget/budgets';
 import { recordPayment } from '../../frontend/src/features/settling/writes';
+import { couple } from '../support/budgets';
 import { rowsOf } from '../support/people';
 import { button, expect, goOffline, goOnline, shown, test } from './fixtures';
 
@@ -58,6 +60,8 @@ test('a PDF statement is imported, after an unreadable one and a lost connection
   await button(page, 'Import 1 row').click();
   await expect(shown(page, '1 transaction imported')).toBeVisible();
   await expect.poll(() => importedBy(ana)).toEqual(['2025-03-13 Corner bakery -420 GBP dining']);
+  await button(page, 'Show the budget').click();
+  await expect(button(page, /Corner bakery.*Eating out/)).toBeVisible();
 });
 
 test("another app's export is imported offline, undone, and not imported twice", async ({ server, open }) => {
@@ -128,7 +132,7 @@ test('an unclear CSV is asked about, and its signs can be put right', async ({ s
   const ana = await server.signUp('Ana');
   const page = await open(ana, importPath(ana));
   await pickCsv(page, '01/02/2026;Sofa;1.200', '03/02/2026;Lamp returned;1.050');
-  await expect(button(page, 'Amount Column 3')).toBeVisible();
+  await expect(button(page, 'Amount Column 3: 1.200')).toBeVisible();
   await button(page, 'Continue').click();
   await button(page, /separates thousands/).click();
 
@@ -146,4 +150,22 @@ test('an unclear CSV is asked about, and its signs can be put right', async ({ s
   await expect
     .poll(() => importedBy(ana))
     .toEqual(['2026-01-02 Sofa -120000 EUR none', '2026-03-02 Lamp returned 105000 EUR none']);
+});
+
+test('rows go into a household, in a currency that the file does not name', async ({ server, open }) => {
+  const { ana, ben, home } = await couple(server);
+  const page = await open(ana, `${importPath(ana)}/preview`);
+  await button(page, 'Start an import').click();
+  await pickCsv(page, 'Date,Description,Amount', `${today()},Diner,-20.00`);
+  await button(page, /^Import into/).click();
+  await page.getByRole('radio', { checked: false }).click();
+  await button(page, 'Currency EUR').click();
+  await page.getByRole('dialog').locator('input').fill('USD');
+  await radio(page, /USD$/).click();
+  await expect(tickOf(page, 'Diner, -US$20.00')).toBeChecked();
+  await button(page, 'Import 1 row').click();
+  await expect.poll(() => importedBy(ben)).toEqual([`${today()} Diner -2000 USD none`]);
+  await expect
+    .poll(async () => (await ben.sync(), rowsOf(ben, 'transactions')))
+    .toMatchObject([{ scopeId: home, convertedCurrency: 'EUR' }]);
 });

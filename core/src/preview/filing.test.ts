@@ -51,3 +51,9 @@ test('a row without a category is filed as its description was before', () => {
     'none',
   ]);
 });
+
+test('paying off a card is a transfer', () => {
+  expect(names(filed([{ description: 'AUTOMATIC PAYMENT - THANK YOU', amountMinor: 100 }]))).toEqual([
+    'transfer',
+  ]);
+});

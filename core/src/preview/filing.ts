@@ -22,6 +22,9 @@ export interface Habit {
 /** Other apps decorate their category names. */
 const EMOJI = /[\u2190-\u2bff]|[\ud83c-\ud83e][\udc00-\udfff]|\u200d|\ufe0f/g;
 
+/** How a card statement words the money that pays it off, which is no income. */
+const CARD_PAID_OFF = /payment(received)?thankyou|ausgleichkreditkarte/;
+
 const nameKey = (name: string): string => keyOf(name.replace(EMOJI, '')) || name;
 
 /** Suggests a filing: by the category that the row came with, or else as its description was filed before. */
@@ -56,7 +59,7 @@ export function filingSuggester(
     if (category) return named(category);
     // Money from somewhere that has only ever been paid is a refund.
     const asBefore = (amountMinor > 0 && incoming.get(descriptionKey)) || outgoing.get(descriptionKey);
-    return asBefore ?? { kind: 'none' };
+    return asBefore ?? { kind: amountMinor > 0 && CARD_PAID_OFF.test(descriptionKey) ? 'transfer' : 'none' };
   };
 }
 

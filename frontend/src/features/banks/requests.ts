@@ -61,7 +61,7 @@ export async function linkBank(
 
 async function changeLink({ api, queryClient }: Session, request: AxiosRequestConfig): Promise<void> {
   await api.call(request);
-  await queryClient.invalidateQueries({ queryKey: BANK_LIST });
+  await queryClient.resetQueries({ queryKey: BANK_LIST });
 }
 
 export const confirmBank = (session: Session, code: string): Promise<void> =>

@@ -27,13 +27,15 @@ export function ColumnsSheet({ question, onAnswer, onClose }: ColumnsSheetProps)
     (suggested.moneyOut ?? suggested.moneyIn) === undefined ? 'signed' : 'apart',
   );
 
-  const columns = (headers ?? samples[0] ?? []).map((_, index): Choice<number | null> => ({
-    value: index,
-    label: headers?.[index] || t('imports.columns.numbered', { number: index + 1 }),
-    detail: unique(samples.flatMap((cells) => cells[index]?.slice(0, SAMPLE_LENGTH) || []))
-      .slice(0, SAMPLES_SHOWN)
-      .join('  ·  '),
-  }));
+  const columns = (headers ?? samples[0] ?? []).map((_, index): Choice<number | null> => {
+    const values = unique(samples.flatMap((cells) => cells[index]?.slice(0, SAMPLE_LENGTH) || []));
+    const numbered = t('imports.columns.numbered', { number: index + 1 });
+    return {
+      value: index,
+      label: headers?.[index] || [numbered, ...values.slice(0, 1)].join(': '),
+      detail: values.slice(0, SAMPLES_SHOWN).join(' · '),
+    };
+  });
   const rowFor = (role: Role): ReactElement => (
     <ChoiceRow
       key={role}

@@ -1,7 +1,10 @@
+import { monthOf } from '@fairpenny/core/budgeting';
+import { today } from '@fairpenny/core/dates';
 import { periodOf } from '@fairpenny/core/preview';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Budget } from '../../features/budget/budgets';
+import { openBudget } from '../../features/budget/chosen';
 import { budgetName } from '../../features/budget/names';
 import type { Imported } from '../../features/imports/writes';
 import { useFormat } from '../../shared/i18n/format';
@@ -34,16 +37,15 @@ export function ImportOutcome({ imported, budget, onUndo }: ImportOutcomeProps):
     ] as const
   ).filter(({ rows }) => rows.length > 0);
 
+  function show(): void {
+    openBudget(navigator, budget.id);
+    // The budget opens on this month, which would show nothing of an older statement.
+    if (to < monthOf(today(), budget.monthStartDay).from)
+      navigator.navigate('Transactions', { budgetId: budget.id });
+  }
+
   return (
-    <Screen
-      title={t('imports.title')}
-      footer={
-        <Button
-          label={t('imports.done.show')}
-          onPress={() => navigator.popTo('Home', { screen: 'Budget' })}
-        />
-      }
-    >
+    <Screen title={t('imports.title')} footer={<Button label={t('imports.done.show')} onPress={show} />}>
       <EmptyState
         scene="even"
         title={t('imports.done.title', counted(transactions.length))}

@@ -1,5 +1,5 @@
 import type { BudgetFileOptions, ImportQuestion } from '@fairpenny/core/imports';
-import { toTypedDecimal } from '@fairpenny/core/money';
+import { Decimal, toTypedDecimal } from '@fairpenny/core/money';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../shared/i18n/format';
@@ -37,7 +37,7 @@ export function QuestionSheet({ question, onAnswer, onClose }: QuestionSheetProp
           : question.choices.map(({ answer, reading }) => (
               <ListRow
                 key={answer}
-                title={toTypedDecimal(reading, format.locale)}
+                title={toTypedDecimal(Decimal(reading).toFixed(), format.locale)}
                 subtitle={t(value.includes(answer) ? 'imports.ask.decimals' : 'imports.ask.thousands')}
                 onPress={() => onAnswer({ decimalMark: answer })}
               />

@@ -20,6 +20,9 @@ import {
 import type { DraftProps } from './draft';
 import { counted, filingText, reasonText, titleOf } from './wording';
 
+/** About what the sheet's title holds on a small phone. */
+const TITLE_LENGTH = 40;
+
 interface RowSheetProps extends DraftProps {
   budget: Budget;
   budgets: Budget[];
@@ -80,6 +83,7 @@ export function RowSheet(props: RowSheetProps): ReactElement {
           {format.date(row.date, { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' })}
         </Text>
       </Column>
+      {row.description.length > TITLE_LENGTH && <Text align="center">{row.description}</Text>}
       {finding && (
         <Notice text={`${reasonText(finding, budget, budgets)}. ${t(`imports.why.${finding.kind}`)}`} />
       )}
@@ -100,7 +104,7 @@ export function RowSheet(props: RowSheetProps): ReactElement {
           value={keyOf(filing)}
           onChange={(key) => file([row], offered.get(key) ?? filing)}
         />
-        {row.descriptionKey !== '' && filedElsewhere.length > 0 && (
+        {filing.kind !== 'none' && row.descriptionKey !== '' && filedElsewhere.length > 0 && (
           <ListRow
             icon="tag-multiple-outline"
             title={t('imports.row.fileAlike', counted(filedElsewhere.length))}

@@ -66,7 +66,7 @@ export function EntryFrame({ entry, title, label, unsent, children, right }: Ent
           <Text variant="bodyLarge" numberOfLines={2} style={layoutStyles.shrink}>
             {title}
           </Text>
-          {label}
+          {label ? <Column>{label}</Column> : null}
           {unsent && <Icon name="cloud-upload-outline" size={15} label={t('ledger.marks.unsent')} />}
         </Line>
         <Line wrap style={styles.details}>
@@ -80,7 +80,7 @@ export function EntryFrame({ entry, title, label, unsent, children, right }: Ent
 
 export function Detail({ text }: { text: string }): ReactElement {
   return (
-    <Text variant="bodySmall" tone="muted" numberOfLines={3} style={layoutStyles.shrink}>
+    <Text variant="bodySmall" tone="muted" style={layoutStyles.shrink}>
       {text}
     </Text>
   );

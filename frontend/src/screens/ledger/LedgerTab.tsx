@@ -9,7 +9,13 @@ export function LedgerTab({ group }: { group: Group }): ReactElement {
   return (
     <EntryList
       group={group}
-      empty={<EmptyState scene="receipt" title={t('ledger.emptyTitle')} text={t('ledger.emptyText')} />}
+      empty={
+        <EmptyState
+          scene="receipt"
+          title={t('ledger.emptyTitle')}
+          text={group.deleted ? undefined : t('ledger.emptyText')}
+        />
+      }
     />
   );
 }

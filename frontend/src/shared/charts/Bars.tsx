@@ -9,8 +9,13 @@ const STEPS = 12;
 const STEP_HEIGHT = 10;
 const WIDEST_BAR = 44;
 const DIGIT_WIDTH = 6;
+const LETTER_WIDTH = 7;
+const WIDEST_LABEL = 60;
 /** The library draws this far below the top of its frame. */
 const HEADROOM = 10;
+
+const captionWidth = ({ label, valueText }: ChartPart): number =>
+  Math.max(valueText.length * DIGIT_WIDTH, Math.min(label.length * LETTER_WIDTH, WIDEST_LABEL));
 
 /** Where not all bars fit, the edge cuts one in half, which shows that there are more. */
 function slotWidthIn(width: number, count: number, narrowest: number): number {
@@ -44,8 +49,7 @@ export function Bars({ label, parts }: BarChartProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(0);
 
-  const longest = Math.max(0, ...parts.map((part) => part.valueText.length));
-  const labelWidth = longest * DIGIT_WIDTH * fontScale + space.sm;
+  const labelWidth = Math.max(0, ...parts.map(captionWidth)) * fontScale + space.sm;
   const slotWidth = Math.floor(slotWidthIn(width, parts.length, Math.max(labelWidth, TOUCH_TARGET)));
   const barWidth = Math.min(WIDEST_BAR, Math.round(slotWidth * 0.6));
 
@@ -68,13 +72,16 @@ export function Bars({ label, parts }: BarChartProps): ReactElement {
       {parts.map((part) => (
         <Slot key={part.key} part={part} width={slotWidth} top={height + space.sm} />
       ))}
-      <View aria-hidden style={[styles.drawing, { height: height + 1 }]}>
+      <View
+        aria-hidden
+        style={[styles.drawing, { height: height + 1, paddingLeft: (slotWidth - barWidth) / 2 }]}
+      >
         <BarChart
           data={parts.map((part) => ({ value: part.value / perStep, frontColor: part.color }))}
           width={slotWidth * parts.length}
           barWidth={barWidth}
           spacing={slotWidth - barWidth}
-          initialSpacing={(slotWidth - barWidth) / 2}
+          initialSpacing={0}
           endSpacing={0}
           maxValue={above}
           noOfSections={above}

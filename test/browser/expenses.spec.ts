@@ -19,7 +19,7 @@ test('Acceptance 2: percentages that do not total 100 disable Save', async ({ se
   await expect(button(page, 'Save')).toBeDisabled();
 
   await button(page, /^Split/).click();
-  await button(page, 'Fill in the rest').click();
+  await button(page, 'Share the rest').click();
   await button(page, 'Done').click();
   await saveNew(page);
   expect((await storedExpenses(ana, 1)).map(sharesOf)).toEqual([[1500, 1200, 300]]);
@@ -36,13 +36,15 @@ test('An expense with several payers is entered, edited, deleted and restored', 
   await pick(page, /^Paid by/, 'Several people');
   await input(page, 'Paid by Ana').fill('20');
   await expect(page.getByRole('dialog')).toContainText('€10.00 left');
-  await input(page, 'Paid by Ben').fill('10');
+  await input(page, 'Paid by Ben').click();
+  await button(page, 'Put the rest here').click();
+  await expect(input(page, 'Paid by Ben')).toHaveValue('10.00');
   await button(page, 'Done').click();
   await pick(page, /^Split/, 'Amounts');
   await input(page, 'Amount for Ana').fill('31');
   await expect(page.getByRole('dialog')).toContainText('€1.00 too much');
   await input(page, 'Amount for Ana').fill('4.99');
-  await button(page, 'Fill in the rest').click();
+  await button(page, 'Share the rest').click();
   await button(page, 'Done').click();
   await button(page, 'Back').click();
   await button(page, 'Keep editing').click();

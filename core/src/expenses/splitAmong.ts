@@ -1,9 +1,19 @@
-import { Decimal } from '../money';
+import { Decimal, type DecimalValue } from '../money';
 import type { SplitMode, SplitPart } from '../splitting';
 
 export interface SplitTerms {
   splitMode: SplitMode;
   shares: SplitPart[];
+}
+
+const commonDivisor = (a: DecimalValue, b: DecimalValue): DecimalValue =>
+  b.eq(0) ? a : commonDivisor(b, a.mod(b));
+
+/** 400 and 200 become 2 and 1. */
+function inLowestTerms(parts: SplitPart[]): SplitPart[] {
+  const divisor = parts.map(({ value }) => Decimal(value)).reduce(commonDivisor);
+  if (divisor.lte(1)) return parts;
+  return parts.map(({ memberId, value }) => ({ memberId, value: Decimal(value).div(divisor).toString() }));
 }
 
 /**
@@ -16,5 +26,6 @@ export function splitAmong(
 ): SplitTerms | null {
   if (shares.every(({ memberId }) => isPresent(memberId))) return { splitMode, shares };
   const left = shares.filter(({ memberId, value }) => isPresent(memberId) && Decimal(value).gt(0));
-  return left.length > 0 ? { splitMode: splitMode === 'equal' ? 'equal' : 'shares', shares: left } : null;
+  if (left.length === 0) return null;
+  return { splitMode: splitMode === 'equal' ? 'equal' : 'shares', shares: inLowestTerms(left) };
 }

@@ -6,7 +6,7 @@ export const repeatingExpenseWordings: Wordings = {
   repeatingExpenses: {
     subject: (rule) => t('expenses.feed.subject', { name: quoted(rule.description) }),
     amount: ({ amountMinor, currency, frequency }, { format }) =>
-      t(`expenses.feed.${frequency}`, { amount: format.money(amountMinor, currency) }),
+      t(`expenses.per.${frequency}`, { amount: format.money(amountMinor, currency) }),
     fields(rule, context) {
       const asExpense = { ...rule, date: rule.startDate, imported: false };
       const { [t('common.date')]: start = '', ...terms } =

@@ -97,7 +97,7 @@ function SeriesLink({ group, expense }: ExpenseInGroup): ReactNode {
       <ListRow
         icon="repeat"
         title={t(`common.frequencies.${next.rule.frequency}`)}
-        value={t('expenses.repeat.next', { day: format.day(next.date) })}
+        subtitle={t('expenses.repeat.next', { day: format.day(next.date) })}
         onPress={() => navigator.navigate('RepeatingExpenses', { groupId: group.id })}
       />
     </Card>

@@ -17,9 +17,9 @@ import {
   ListRow,
   Loaded,
   LoadedScreen,
-  Money,
   Notice,
   Screen,
+  Text,
   useAction,
 } from '../../shared/ui';
 import { stopWithUndo } from './stopWithUndo';
@@ -59,8 +59,16 @@ function SeriesCard(series: SeriesProps): ReactElement {
       <ListRow
         left={<IconTile name={CATEGORY_ICONS[rule.categoryId]} />}
         title={rule.description}
-        subtitle={`${t(`common.frequencies.${rule.frequency}`)} · ${role} ${payers}`}
-        right={<Money amountMinor={rule.amountMinor} currency={rule.currency} />}
+        subtitle={
+          <>
+            <Text variant="titleSmall" figures>
+              {t(`expenses.per.${rule.frequency}`, { amount: format.money(rule.amountMinor, rule.currency) })}
+            </Text>
+            <Text variant="bodySmall" tone="muted">
+              {role} {payers}
+            </Text>
+          </>
+        }
         onPress={() => navigator.navigate('EditRepeatingExpense', { groupId: group.id, seriesId: rule.id })}
       />
       {hindrance && <Column pad="sm">{hindrance}</Column>}

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FieldMessage, TextField } from '../../../shared/forms';
 import { useFormat } from '../../../shared/i18n/format';
-import { Button, Card, Column, ListRow, Segments, Sheet, Tag } from '../../../shared/ui';
+import { Button, Card, Column, Icon, Line, ListRow, Segments, Sheet, Tag } from '../../../shared/ui';
 import { rateOrigin, rateText } from '../wording';
 import { RateField } from './RateField';
 import type { ExpenseForm } from './useExpenseForm';
@@ -28,7 +28,12 @@ function Result({ form, onPress }: { form: ExpenseForm; onPress?(): void }): Rea
             ? `${rateText(pricing.rate, form.values.currency, currency)} · ${rateOrigin(pricing)}`
             : missing
         }
-        right={pricing?.rateKind === 'estimated' ? <Tag label={t('expenses.rate.estimated')} /> : undefined}
+        right={
+          <Line>
+            {pricing?.rateKind === 'estimated' && <Tag label={t('expenses.rate.estimated')} />}
+            {onPress && <Icon name="chevron-right" size={20} />}
+          </Line>
+        }
         onPress={onPress}
       />
     </Card>

@@ -1,10 +1,10 @@
 import { plusDays, today } from '@fairpenny/core/dates';
 import { occurrencesBetween } from '@fairpenny/core/repeating';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { AmountField, FieldMessage, SubmitButton, TextField, useLeaveGuard } from '../../../shared/forms';
-import { Column, Screen } from '../../../shared/ui';
+import { Column, Screen, useFeedback } from '../../../shared/ui';
 import type { EditorReceipts } from '../../receipts/useEditorReceipts';
 import { Conversion } from './Conversion';
 import { DescriptionField } from './DescriptionField';
@@ -45,6 +45,8 @@ export function ExpenseEditor({
   const { values, reading, group } = form;
   const description = useRef<TextInput>(null);
   useLeaveGuard((form.dirty || Boolean(receipts?.dirty)) && !form.submitting);
+  // The last expense's snackbar would lie across the form.
+  useEffect(() => useFeedback.setState({ snack: null }), []);
 
   const problem = problemText(form, 'split') ?? problemText(form, 'payers');
   const readingRate = reading.rateMode === 'day' && !reading.pricing;
@@ -65,7 +67,7 @@ export function ExpenseEditor({
       }
     >
       {notice}
-      <Column gap="sm">
+      <Column gap="md">
         <AmountField
           label={t('common.amount')}
           currency={values.currency}

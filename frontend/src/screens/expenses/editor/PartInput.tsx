@@ -2,22 +2,24 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { fonts, radius, space, TOUCH_TARGET, useColors } from '../../../shared/theme';
 import { Line, Text } from '../../../shared/ui';
-import type { PartsProblem } from './readParts';
-import type { Texts } from './values';
+import type { PartFields } from './usePartFields';
 
 interface PartInputProps {
   label: string;
   memberId: string;
-  texts: Texts;
-  onChange(texts: Texts): void;
-  problem: PartsProblem | null;
+  fields: PartFields;
   kind: keyof typeof WIDTHS;
 }
 
 const WIDTHS = { exact: 112, percent: 88, shares: 52 };
+const DIGIT_WIDTH = 11;
+const WIDEST = 132;
 
 /** One person's amount, percentage or shares, at the end of their row. */
-export function PartInput({ label, memberId, texts, onChange, problem, kind }: PartInputProps): ReactElement {
+export function PartInput({ label, memberId, fields, kind }: PartInputProps): ReactElement {
+  const { texts, problem } = fields;
+  const value = texts[memberId] ?? '';
+  const width = Math.min(Math.max(WIDTHS[kind], (value.length + 1) * DIGIT_WIDTH + space.sm), WIDEST);
   const colors = useColors();
   const [focused, setFocused] = useState(false);
   const unreadable = problem?.kind === 'unreadable' && problem.memberIds.includes(memberId);
@@ -27,14 +29,17 @@ export function PartInput({ label, memberId, texts, onChange, problem, kind }: P
       style={[
         styles.frame,
         focused && styles.focused,
-        { width: WIDTHS[kind], borderColor: unreadable ? colors.error : restingBorder },
+        { width, borderColor: unreadable ? colors.error : restingBorder },
       ]}
     >
       <TextInput
         aria-label={label}
-        value={texts[memberId] ?? ''}
-        onChangeText={(text) => onChange({ ...texts, [memberId]: text })}
-        onFocus={() => setFocused(true)}
+        value={value}
+        onChangeText={(text) => fields.setTexts({ ...texts, [memberId]: text })}
+        onFocus={() => {
+          setFocused(true);
+          fields.setFocusedId(memberId);
+        }}
         onBlur={() => setFocused(false)}
         inputMode="decimal"
         autoComplete="off"

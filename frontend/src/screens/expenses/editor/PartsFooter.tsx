@@ -5,27 +5,31 @@ import { ProblemLine } from './ProblemLine';
 import { problemText } from './problemText';
 import { withRestShared } from './readParts';
 import type { ExpenseForm } from './useExpenseForm';
-import type { Texts } from './values';
+import type { PartFields } from './usePartFields';
 
 interface PartsFooterProps {
   form: ExpenseForm;
-  of: 'split' | 'payers';
-  texts: Texts;
-  onChange(texts: Texts): void;
+  fields: PartFields;
   onClose(): void;
 }
 
-/** Under a sheet of amounts or percentages: how far they are off, and a way to fill in the rest. */
-export function PartsFooter({ form, of, texts, onChange, onClose }: PartsFooterProps): ReactElement {
+/** Says how far the fields are off. The rest goes into the empty field that was tapped, or else into all. */
+export function PartsFooter({ form, fields, onClose }: PartsFooterProps): ReactElement {
   const { t } = useTranslation();
-  const problem = problemText(form, of);
-  const completed = withRestShared(texts, form.reading[of].problem, form.values.currency, form.context);
+  const { texts, focusedId } = fields;
+  const problem = problemText(form, fields.of);
+  const only = focusedId && !texts[focusedId] ? { memberIds: [focusedId] } : undefined;
+  const completed = withRestShared(texts, fields.problem, form.values.currency, { ...form.context, ...only });
   return (
     <>
       {problem && <ProblemLine {...problem} />}
       <Line gap="sm">
         {completed && (
-          <Button kind="soft" label={t('expenses.split.shareRest')} onPress={() => onChange(completed)} />
+          <Button
+            kind="soft"
+            label={t(only ? 'expenses.split.restHere' : 'expenses.split.shareRest')}
+            onPress={() => fields.setTexts(completed)}
+          />
         )}
         <Button label={t('common.done')} onPress={onClose} style={layoutStyles.grow} />
       </Line>

@@ -5,7 +5,7 @@ import { Avatar, Card, Column, Icon, ListRow, Segments, Sheet } from '../../../s
 import { PartInput } from './PartInput';
 import { PartsFooter } from './PartsFooter';
 import type { ExpenseForm } from './useExpenseForm';
-import type { ExpenseValues } from './values';
+import { usePartFields } from './usePartFields';
 
 interface PayerSheetProps {
   title: string;
@@ -16,25 +16,19 @@ interface PayerSheetProps {
 export function PayerSheet({ title, form, onClose }: PayerSheetProps): ReactElement {
   const { t } = useTranslation();
   const { group, people, values, reading } = form;
-  const texts = typeof values.paidBy === 'string' ? null : values.paidBy;
-  const setPaidBy = (paidBy: ExpenseValues['paidBy']): void => form.set({ paidBy });
+  const fields = usePartFields(form, 'payers');
+  const several = typeof values.paidBy !== 'string';
+  const firstPayerId = reading.payers.parts[0]?.memberId ?? group.me.id;
 
   const rows = people.map((member) => {
     const person = { title: nameOf(group, member.id), left: <Avatar person={member} /> };
     const chosen = member.id === values.paidBy;
-    return texts ? (
+    return several ? (
       <ListRow
         key={member.id}
         {...person}
         right={
-          <PartInput
-            kind="exact"
-            label={`${title} ${member.name}`}
-            memberId={member.id}
-            texts={texts}
-            onChange={setPaidBy}
-            problem={reading.payers.problem}
-          />
+          <PartInput kind="exact" label={`${title} ${member.name}`} memberId={member.id} fields={fields} />
         }
       />
     ) : (
@@ -45,7 +39,7 @@ export function PayerSheet({ title, form, onClose }: PayerSheetProps): ReactElem
         aria-checked={chosen}
         right={chosen && <Icon name="check" tone="accent" />}
         onPress={() => {
-          setPaidBy(member.id);
+          form.set({ paidBy: member.id });
           onClose();
         }}
       />
@@ -56,9 +50,7 @@ export function PayerSheet({ title, form, onClose }: PayerSheetProps): ReactElem
     <Sheet
       title={title}
       onClose={onClose}
-      footer={
-        texts && <PartsFooter form={form} of="payers" texts={texts} onChange={setPaidBy} onClose={onClose} />
-      }
+      footer={several && <PartsFooter form={form} fields={fields} onClose={onClose} />}
     >
       <Segments
         label={t('expenses.payers.howMany')}
@@ -66,12 +58,10 @@ export function PayerSheet({ title, form, onClose }: PayerSheetProps): ReactElem
           value,
           label: t(`expenses.payers.${value}`),
         }))}
-        value={texts ? 'several' : 'one'}
-        onChange={(mode) =>
-          setPaidBy(mode === 'one' ? (reading.payers.parts[0]?.memberId ?? group.me.id) : (texts ?? {}))
-        }
+        value={several ? 'several' : 'one'}
+        onChange={(mode) => form.set({ paidBy: mode === 'one' ? firstPayerId : fields.texts })}
       />
-      <Column role={texts ? 'group' : 'radiogroup'} aria-label={title}>
+      <Column role={several ? 'group' : 'radiogroup'} aria-label={title}>
         <Card>{rows}</Card>
       </Column>
     </Sheet>

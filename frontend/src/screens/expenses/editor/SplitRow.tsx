@@ -9,25 +9,25 @@ import { space } from '../../../shared/theme';
 import { Avatar, CheckRow, IconButton, Line, ListRow, Money } from '../../../shared/ui';
 import { PartInput } from './PartInput';
 import type { ExpenseForm } from './useExpenseForm';
-import type { Texts } from './values';
+import type { PartFields } from './usePartFields';
 
 interface SplitRowProps {
   form: ExpenseForm;
   member: GroupMember;
   /** In the expense's currency. Missing while it cannot be told. */
   shareMinor: number | undefined;
-  texts: Texts;
-  onChange(texts: Texts): void;
+  fields: PartFields;
 }
 
-export function SplitRow({ form, member, shareMinor, texts, onChange }: SplitRowProps): ReactElement {
+export function SplitRow({ form, member, shareMinor, fields }: SplitRowProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { splitMode, currency } = form.values;
-  const { parts, problem } = form.reading.split;
+  const { parts } = form.reading.split;
+  const { texts } = fields;
   const { id, name } = member;
   const person = { title: nameOf(form.group, id), left: <Avatar person={member} size={32} /> };
-  const setText = (text: string): void => onChange({ ...texts, [id]: text });
+  const setText = (text: string): void => fields.setTexts({ ...texts, [id]: text });
 
   if (splitMode === 'equal') {
     return (
@@ -49,9 +49,7 @@ export function SplitRow({ form, member, shareMinor, texts, onChange }: SplitRow
       kind={splitMode}
       label={t(`expenses.split.inputs.${splitMode}`, { name })}
       memberId={id}
-      texts={texts}
-      onChange={onChange}
-      problem={problem}
+      fields={fields}
     />
   );
   const stepper = (

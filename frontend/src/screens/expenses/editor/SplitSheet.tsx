@@ -8,7 +8,8 @@ import { PartsFooter } from './PartsFooter';
 import type { Reading } from './readExpense';
 import { SplitRow } from './SplitRow';
 import type { ExpenseForm } from './useExpenseForm';
-import { oneEach, type Texts } from './values';
+import { usePartFields } from './usePartFields';
+import { oneEach } from './values';
 
 /** From this many people on, ticking all or none saves taps. */
 const MANY = 4;
@@ -27,14 +28,13 @@ function liveShares({ amountMinor, split: { parts, problem } }: Reading): Map<st
 export function SplitSheet({ form, onClose }: { form: ExpenseForm; onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const { values, reading, people, context } = form;
-  const texts = values.parts[values.splitMode] ?? {};
-  const onChange = (next: Texts): void => form.set({ parts: { ...values.parts, [values.splitMode]: next } });
+  const fields = usePartFields(form, 'split');
   const shares = liveShares(reading);
 
   function chooseMode(splitMode: SplitMode): void {
-    const taking = reading.split.parts.map((part) => part.memberId);
+    const { parts, problem } = reading.split;
     const counts = splitMode === 'equal' || splitMode === 'shares';
-    const start = counts ? oneEach(taking.length > 0 ? taking : context.memberIds) : {};
+    const start = counts ? oneEach(problem ? context.memberIds : parts.map((part) => part.memberId)) : {};
     form.set({ splitMode, parts: { [splitMode]: start, ...values.parts } });
   }
 
@@ -43,7 +43,7 @@ export function SplitSheet({ form, onClose }: { form: ExpenseForm; onClose(): vo
       tall
       title={t('expenses.split.title')}
       onClose={onClose}
-      footer={<PartsFooter form={form} of="split" texts={texts} onChange={onChange} onClose={onClose} />}
+      footer={<PartsFooter form={form} fields={fields} onClose={onClose} />}
     >
       <Segments
         label={t('expenses.split.how')}
@@ -56,7 +56,7 @@ export function SplitSheet({ form, onClose }: { form: ExpenseForm; onClose(): vo
           <CheckRow
             title={t('expenses.split.everyone')}
             checked={reading.split.parts.length === people.length}
-            onChange={(all) => onChange(oneEach(all ? context.memberIds : []))}
+            onChange={(all) => fields.setTexts(oneEach(all ? context.memberIds : []))}
           />
         )}
         {people.map((member) => (
@@ -65,8 +65,7 @@ export function SplitSheet({ form, onClose }: { form: ExpenseForm; onClose(): vo
             form={form}
             member={member}
             shareMinor={shares.get(member.id)}
-            texts={texts}
-            onChange={onChange}
+            fields={fields}
           />
         ))}
       </Card>

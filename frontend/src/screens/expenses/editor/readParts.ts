@@ -63,7 +63,11 @@ export function readSplit(
     const minor = readUnsigned(text, currency, locale);
     return minor === null ? null : toDecimalText(minor, currency);
   });
-  return { parts, problem: problem ?? findSplitProblem({ amountMinor, currency, splitMode, shares: parts }) };
+  // Fields that are all still empty lack the whole total, rather than a person.
+  const hasTotal = splitMode === 'exact' || splitMode === 'percent';
+  const shares =
+    hasTotal && parts.length === 0 ? memberIds.map((memberId) => ({ memberId, value: '0' })) : parts;
+  return { parts, problem: problem ?? findSplitProblem({ amountMinor, currency, splitMode, shares }) };
 }
 
 export function readPayers(

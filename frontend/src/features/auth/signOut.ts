@@ -27,10 +27,16 @@ export async function signOut({ databases, tokens }: Adapters, session: Session)
   // The link that last opened the app would otherwise open again for whoever signs in next.
   clearInitialURL();
   session.sync.stop();
-  await session.notifications.cancelAll();
-  await session.photoFiles.eraseAll();
-  await session.store.close();
-  await databases.erase(databaseNameOf(session.userId));
-  useAccount.setState({ account: null, untoldServerUrl: session.api.serverUrl });
-  await finishSignOut(tokens);
+  try {
+    // Closing comes first, so that no work under way schedules a reminder or stores a receipt afterwards.
+    await session.store.close();
+    await Promise.all([
+      databases.erase(databaseNameOf(session.userId)),
+      session.photoFiles.eraseAll(),
+      session.notifications.cancelAll(),
+    ]);
+  } finally {
+    useAccount.setState({ account: null, untoldServerUrl: session.api.serverUrl });
+    await finishSignOut(tokens);
+  }
 }

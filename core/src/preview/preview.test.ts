@@ -45,6 +45,10 @@ test('a fee is spending of its own, also on a transfer or a zero', () => {
   ]);
 });
 
+test('text that no row could store does not stop an import', () => {
+  expect(rowsOf(line(1, -100, 'Caf\0e \ud83c'))[0].description).toBe('Caf e');
+});
+
 test('flipping all signs spares fees and the rows that were flipped back', () => {
   const rows = rowsOf(line(3, 100, 'A', { feeMinor: 5 }), line(2, 200, 'B'), line(1, 300, 'C'));
   const flipped = withSigns(rows, flipOne({ ...SIGNS_AS_READ, allFlipped: true }, rows[2].id));

@@ -38,9 +38,10 @@ export function toPreviewRows(
 
   function add(id: string, source: SourceRow, amountMinor: number, isFee: boolean): void {
     const { date, currency, category = null, transfer = false } = source;
-    const description = isFee
-      ? tidyText(describeFee(source.description), LIMITS.descriptionLength)
-      : source.description;
+    const description = tidyText(
+      isFee ? describeFee(source.description) : source.description,
+      LIMITS.descriptionLength,
+    );
     rows.push({
       id,
       date,

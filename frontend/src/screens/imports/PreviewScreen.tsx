@@ -7,11 +7,22 @@ import { importRows, undoImport, type Imported } from '../../features/imports/wr
 import { useLeaveGuard } from '../../shared/forms';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { useSession } from '../../shared/session/session';
-import { Bar, Button, Column, EmptyState, LoadedScreen, Screen, Text, useAction } from '../../shared/ui';
+import {
+  Bar,
+  Button,
+  Column,
+  EmptyState,
+  LoadedScreen,
+  notifyWithUndo,
+  Screen,
+  Text,
+  useAction,
+} from '../../shared/ui';
 import { hasRowDecisions, NO_DECISIONS, type ImportDraft } from './draft';
 import { useHandedSource } from './handOver';
 import { ImportOutcome } from './ImportOutcome';
 import { Preview } from './Preview';
+import { counted } from './wording';
 
 type Task = 'importing' | 'undoing';
 
@@ -36,13 +47,21 @@ interface ImportFlowProps {
 }
 
 function ImportFlow({ source, budgetId, budgets }: ImportFlowProps): ReactElement {
+  const { t } = useTranslation();
   const { store } = useSession();
+  const navigator = useNavigator();
   const [draft, setDraft] = useState<ImportDraft>({ source, budgetId, ...NO_DECISIONS });
   const [imported, setImported] = useState<Imported | null>(null);
   const [fraction, setFraction] = useState(0);
   const work = useAction(async (task: () => Promise<Imported | void>) => {
     setFraction(0);
-    setImported((await task()) ?? null);
+    const outcome = (await task()) ?? null;
+    setImported(outcome);
+    // The user may have left while a long import was being stored.
+    if (outcome && !navigator.isFocused())
+      notifyWithUndo(t('imports.done.title', counted(outcome.transactions.length)), () =>
+        undoImport(store, outcome),
+      );
   });
   useLeaveGuard(!imported && !work.busy && hasRowDecisions(draft));
   // The user's own budget is always there, and stands in for a household that is deleted meanwhile.

@@ -17,7 +17,7 @@ test('Acceptance 8: with start day 25, the 26th lies in a month that runs to the
   open,
 }) => {
   const page = await open(await person(server), '/settings');
-  await page.clock.setFixedTime(new Date(new Date().getFullYear(), 2, 26, 12));
+  await page.clock.setSystemTime(new Date(new Date().getFullYear(), 2, 26, 12));
   await choose(page, /^Month starts on/, 'Day 25');
   await tab(page, 'Budget').click();
   await expect(page.getByRole('heading', { name: '25 Mar – 24 Apr' })).toBeVisible();

@@ -117,7 +117,7 @@ export async function restoreTransactions(edit: Edit, rows: readonly Transaction
 }
 
 /** Only a new date or currency, or the person's own say, replaces the rate that a row was stored with. */
-export function keptConversion(row: Transaction, entry: Amount & NewTransaction): Conversion | undefined {
+function keptConversion(row: Transaction, entry: Amount & NewTransaction): Conversion | undefined {
   const { rate, rateKind } = row;
   const stays =
     rate !== null &&
@@ -149,6 +149,7 @@ export async function updateTransaction(
     ...fresh,
     ...keptConversion(row, entry),
     ...(keepsMatch && { seriesId, occurrenceId, risenFromMinor }),
+    categoryId: entry.categoryId,
     source,
   });
   await followOccurrences(edit, [row, saved]);

@@ -5,23 +5,9 @@ import type { Budget } from '../../features/budget/budgets';
 import { changeCurrency, setMonthStartDay } from '../../features/budget/settings';
 import { CurrencyRow } from '../../shared/forms';
 import { useSession } from '../../shared/session/session';
-import { Card, ChoiceRow, useAction } from '../../shared/ui';
+import { Card, useAction } from '../../shared/ui';
 import { RateSheet } from './RateSheet';
-
-const START_DAYS = Array.from({ length: 28 }, (_, index) => index + 1);
-
-export function StartDayRow(props: { value: number; onChange(day: number): void }): ReactElement {
-  const { t } = useTranslation();
-  const choices = START_DAYS.map((day) => ({ value: day, label: t('budget.settings.day', { day }) }));
-  return (
-    <ChoiceRow
-      icon="calendar-start-outline"
-      title={t('budget.settings.startDay')}
-      choices={choices}
-      {...props}
-    />
-  );
-}
+import { StartDayRow } from './StartDayRow';
 
 export function BudgetSettingsCard({
   budget,

@@ -8,7 +8,7 @@ import { useToday } from '../../shared/device/useToday';
 import { TextField, useForm } from '../../shared/forms';
 import { useFormat } from '../../shared/i18n/format';
 import { Text } from '../../shared/ui';
-import { FormSheet } from './FormSheet';
+import { FormSheet } from '../people/FormSheet';
 import { rateText, readRate } from './rateText';
 
 interface RateSheetProps {

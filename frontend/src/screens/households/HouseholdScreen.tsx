@@ -12,7 +12,7 @@ import { useSession } from '../../shared/session/session';
 import { removeWithUndo } from '../../shared/store/removeWithUndo';
 import { Button, Card, ListRow, LoadedScreen, Screen, Section, useAction } from '../../shared/ui';
 import { BudgetSettingsCard } from '../budget/BudgetSettings';
-import { FormSheet } from '../budget/FormSheet';
+import { FormSheet } from '../people/FormSheet';
 import { useExport } from '../budget/useExport';
 import { PeopleSection } from '../people/PeopleSection';
 import { ShareRouteRow } from './ShareRouteRow';

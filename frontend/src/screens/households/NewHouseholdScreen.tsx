@@ -8,7 +8,7 @@ import { CurrencyRow, SubmitButton, TextField, useForm, useLeaveGuard } from '..
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { useSession } from '../../shared/session/session';
 import { Card, Notice, Screen } from '../../shared/ui';
-import { StartDayRow } from '../budget/BudgetSettings';
+import { StartDayRow } from '../budget/StartDayRow';
 
 export function NewHouseholdScreen(): ReactElement {
   const { t } = useTranslation();

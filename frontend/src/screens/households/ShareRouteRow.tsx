@@ -13,7 +13,7 @@ import { useFormat } from '../../shared/i18n/format';
 import { useSession } from '../../shared/session/session';
 import { Card, Column, Icon, ListRow, Notice, Section, SwitchRow, type Choice } from '../../shared/ui';
 import { budgetChoices } from '../budget/choices';
-import { FormSheet } from '../budget/FormSheet';
+import { FormSheet } from '../people/FormSheet';
 
 type Destination = Choice<string | null>;
 

@@ -19,7 +19,7 @@ import {
   useAction,
 } from '../../../shared/ui';
 import { categoryChoices } from '../choices';
-import { FormSheet } from '../FormSheet';
+import { FormSheet } from '../../people/FormSheet';
 import { offerNotifications } from '../offerNotifications';
 
 const KINDS = ['spend', 'income'] as const;

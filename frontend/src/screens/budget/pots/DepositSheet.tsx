@@ -7,7 +7,7 @@ import { AmountField, readAmount, requireAmount, useForm } from '../../../shared
 import { useFormat } from '../../../shared/i18n/format';
 import { useSession } from '../../../shared/session/session';
 import { Notice, notifyWithUndo, Segments } from '../../../shared/ui';
-import { FormSheet } from '../FormSheet';
+import { FormSheet } from '../../people/FormSheet';
 
 const DIRECTIONS = ['add', 'take'] as const;
 

@@ -7,7 +7,7 @@ import { Card, ListRow, Screen, Section } from '../../shared/ui';
 import { ConfirmEmailNotice } from './ConfirmEmailNotice';
 import { CountryRow } from './CountryRow';
 import { NameRow } from './NameRow';
-import { DeleteAccountRow, DownloadRow, TwoFactorRow } from './rows';
+import { DataSection, TwoFactorRow } from './rows';
 
 export default function AccountScreen(): ReactElement {
   const { t } = useTranslation();
@@ -39,12 +39,7 @@ export default function AccountScreen(): ReactElement {
         </Card>
         <ConfirmEmailNotice />
       </Section>
-      <Section title={t('account.sections.data')}>
-        <Card>
-          <DownloadRow />
-          <DeleteAccountRow />
-        </Card>
-      </Section>
+      <DataSection />
     </Screen>
   );
 }

@@ -48,15 +48,20 @@ export function DownloadRow(): ReactElement {
   );
 }
 
-export function DeleteAccountRow(): ReactElement {
+export function DataSection(): ReactElement {
   const { t } = useTranslation();
   const navigator = useNavigator();
   return (
-    <ListRow
-      danger
-      icon="account-remove-outline"
-      title={t('account.deletion.title')}
-      onPress={() => navigator.navigate('DeleteAccount')}
-    />
+    <Section title={t('account.sections.data')}>
+      <Card>
+        <DownloadRow />
+        <ListRow
+          danger
+          icon="account-remove-outline"
+          title={t('account.deletion.title')}
+          onPress={() => navigator.navigate('DeleteAccount')}
+        />
+      </Card>
+    </Section>
   );
 }

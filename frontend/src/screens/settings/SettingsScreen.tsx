@@ -5,7 +5,7 @@ import { useSyncSummary } from '../../features/sync/summary';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { Avatar, Card, Column, ListRow, Screen, Section } from '../../shared/ui';
 import { ConfirmEmailNotice } from '../account/ConfirmEmailNotice';
-import { DeleteAccountRow, DownloadRow, TwoFactorRow } from '../account/rows';
+import { DataSection, TwoFactorRow } from '../account/rows';
 import { BudgetSettings } from '../budget/BudgetSettings';
 import { SignInAgain } from '../sync/SignInAgain';
 import { SYNC_ICONS, SyncIndicator } from '../sync/SyncIndicator';
@@ -74,12 +74,7 @@ export default function SettingsScreen(): ReactElement {
           />
         </Card>
       </Section>
-      <Section title={t('account.sections.data')}>
-        <Card>
-          <DownloadRow />
-          <DeleteAccountRow />
-        </Card>
-      </Section>
+      <DataSection />
       <SignOutButton />
     </Screen>
   );

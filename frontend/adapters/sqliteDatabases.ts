@@ -6,7 +6,8 @@ const CACHED_STATEMENTS = 200;
 
 const JOURNAL = Platform.select({
   // The browser's build has no write-ahead log. One tab owns the file, so it can keep its lock and its cache.
-  web: 'pragma locking_mode = exclusive; pragma journal_mode = truncate;',
+  // Each page costs a write of its own there, so pages are large.
+  web: 'pragma page_size = 32768; pragma locking_mode = exclusive; pragma journal_mode = truncate;',
   default: 'pragma journal_mode = wal;',
 });
 

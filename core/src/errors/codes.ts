@@ -43,7 +43,7 @@ export const ERRORS = {
   member_in_use: [409, 'A member with an account or a history cannot be deleted.'],
   invite_invalid: [404, 'The invite has expired or was withdrawn.'],
   place_taken: [409, 'Someone has already taken this place.'],
-  last_member: [409, 'The last person cannot leave. Delete it instead.'],
+  last_member: [409, 'Everyone else has left in the meantime, so leaving would erase it.'],
 
   too_many_receipts: [409, 'An expense has at most {{limit}} receipts.'],
   receipt_too_large: [413, 'A receipt is at most {{limit}} MB.'],

@@ -72,6 +72,7 @@ const payments: Wording<'payments'> = {
 function membershipEvent({ createdBy, before, after }: Activity<'members'>) {
   if (!before) return after.userId && after.userId === createdBy ? 'joined' : undefined;
   if (after.userId && !before.userId) return 'tookOver';
+  if (after.erased && !before.erased) return 'erased';
   if (before.userId && !after.userId) return before.userId === createdBy ? 'left' : 'removed';
   if (before.active !== after.active) return after.active ? 'returned' : 'movedOut';
   return before.name === after.name ? undefined : 'renamed';

@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useDayRate } from '../../features/rates/useDayRate';
 import { useToday } from '../../shared/device/useToday';
-import { TextField, useForm } from '../../shared/forms';
+import { FormSheet, TextField, useForm } from '../../shared/forms';
 import { useFormat } from '../../shared/i18n/format';
 import { Text } from '../../shared/ui';
-import { FormSheet } from '../people/FormSheet';
 import { rateText, readRate } from './rateText';
 
 interface RateSheetProps {

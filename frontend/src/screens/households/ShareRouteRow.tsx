@@ -8,12 +8,11 @@ import { useBudgets } from '../../features/budget/queries';
 import type { Group } from '../../features/groups/queries';
 import { useRouteSteps } from '../../features/households/queries';
 import { routeShares } from '../../features/households/writes';
-import { DayRow, useForm } from '../../shared/forms';
+import { DayRow, FormSheet, useForm } from '../../shared/forms';
 import { useFormat } from '../../shared/i18n/format';
 import { useSession } from '../../shared/session/session';
 import { Card, Column, Icon, ListRow, Notice, Section, SwitchRow, type Choice } from '../../shared/ui';
 import { budgetChoices } from '../budget/choices';
-import { FormSheet } from '../people/FormSheet';
 
 type Destination = Choice<string | null>;
 

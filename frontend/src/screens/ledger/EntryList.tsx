@@ -48,6 +48,7 @@ export function EntryList({ group, filter, header, empty }: EntryListProps): Rea
     <Loaded read={read}>
       {(entries) => (
         <LongList
+          topKey={JSON.stringify(filter?.terms)}
           items={entries}
           header={header}
           empty={empty}

@@ -5,10 +5,9 @@ import { z } from 'zod';
 import { addPeople } from '../../features/groups/writes';
 import { useAcquaintances, type Acquaintance } from '../../features/people/acquaintances';
 import type { Roster } from '../../features/people/roster';
-import { useForm } from '../../shared/forms';
+import { FormSheet, useForm } from '../../shared/forms';
 import { useSession } from '../../shared/session/session';
 import { Avatar, Card, confirm, Icon, ListRow, Sheet, Text, useAction } from '../../shared/ui';
-import { FormSheet } from './FormSheet';
 import { newcomersBeside, NOBODY } from './newcomers';
 import { NewcomersField } from './NewcomersField';
 

@@ -2,10 +2,9 @@ import { mailInviteRequest, type InviteRequest } from '@fairpenny/core/api/invit
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { mailInvite } from '../../features/people/invites';
-import { TextField, useForm } from '../../shared/forms';
+import { FormSheet, TextField, useForm } from '../../shared/forms';
 import { useSession } from '../../shared/session/session';
 import { notify } from '../../shared/ui';
-import { FormSheet } from './FormSheet';
 
 export function MailInviteSheet({
   request,

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ListedPerson, Roster } from '../../features/people/roster';
 import { changeMember, deletePlaceholder } from '../../features/people/writes';
 import { useSession } from '../../shared/session/session';
-import { Card, ListRow, notifyWithUndo, Sheet, useAction, type MenuItem } from '../../shared/ui';
+import { Menu, notifyWithUndo, Sheet, useAction, type MenuItem } from '../../shared/ui';
 import { InviteSheet } from './InviteSheet';
 import { RenameForm } from './RenameForm';
 import { useDeparture } from './useDeparture';
@@ -85,22 +85,7 @@ export function PersonSheet({ roster, person, onClose }: PersonSheetProps): Reac
       {inner === 'rename' ? (
         <RenameForm roster={roster} person={person} onDone={onClose} />
       ) : (
-        <Card>
-          {items.map(
-            (item) =>
-              item && (
-                <ListRow
-                  key={item.label}
-                  icon={item.icon}
-                  title={item.label}
-                  subtitle={item.detail}
-                  danger={item.danger}
-                  right={null}
-                  onPress={item.onPress}
-                />
-              ),
-          )}
-        </Card>
+        <Menu items={items} />
       )}
       {inner === 'invite' && (
         <InviteSheet kind={roster.kind} root={roster.root} place={person} onClose={onClose} />

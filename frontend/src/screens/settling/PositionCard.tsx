@@ -29,4 +29,4 @@ export function PositionCard({ group }: { group: Group }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ sentence: { flex: 1, paddingLeft: space.sm, fontSize: 18 } });
+const styles = StyleSheet.create({ sentence: { flex: 1, minWidth: 0, paddingLeft: space.sm, fontSize: 18 } });

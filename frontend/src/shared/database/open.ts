@@ -10,6 +10,8 @@ export interface Database {
   db: Db;
   /** Each table's column names. */
   columns: Map<string, string[]>;
+  /** Takes the connection for good. Background work still under way then halts at its next query, without an error. */
+  close(): Promise<void>;
 }
 
 interface Column {
@@ -48,11 +50,13 @@ export async function openDatabase(sqlite: SqlConnection): Promise<Database> {
     columns.flatMap(({ name, type }) => (DECODERS[type] ? [[name, DECODERS[type]]] : [])),
   );
   const byTable = groupBy(columns, (column) => column.tableName);
+  const driver = new ExclusiveDriver(sqlite, decoders);
   return {
+    close: () => driver.destroy(),
     columns: new Map([...byTable].map(([table, list]) => [table, list.map((column) => column.name)])),
     db: new Kysely({
       dialect: {
-        createDriver: () => new ExclusiveDriver(sqlite, decoders),
+        createDriver: () => driver,
         createAdapter: () => new SqliteAdapter(),
         createQueryCompiler: () => new SqliteQueryCompiler(),
         createIntrospector: (db) => new SqliteIntrospector(db),

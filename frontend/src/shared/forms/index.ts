@@ -2,6 +2,7 @@ export * from './amount';
 export * from './AmountField';
 export * from './CurrencyRow';
 export * from './DayRow';
+export * from './FormSheet';
 export * from './SubmitButton';
 export * from './TextField';
 export * from './useForm';

@@ -72,7 +72,7 @@ export class Store {
   }
 
   close(): Promise<void> {
-    return this.db.destroy();
+    return this.database.close();
   }
 
   private async run<T extends Transaction, R>(

@@ -2,8 +2,6 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { space } from '../theme';
-import type { Action } from './Button';
-import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Column } from './layout';
 import { ListRow } from './ListRow';
@@ -107,43 +105,6 @@ export function ChoiceRow<T extends string | number | null>({
       />
       {open && <ChoiceSheet {...choice} onClose={() => setOpen(false)} />}
     </>
-  );
-}
-
-export type MenuItem = Action & { danger?: boolean; detail?: string };
-
-/** A menu. Items that are `false` are left out. */
-export function MenuSheet({
-  title,
-  items,
-  onClose,
-}: {
-  title: string;
-  items: readonly (MenuItem | false)[];
-  onClose(): void;
-}): ReactElement {
-  return (
-    <Sheet title={title} onClose={onClose}>
-      <Card>
-        {items.map(
-          (item) =>
-            item && (
-              <ListRow
-                key={item.label}
-                title={item.label}
-                subtitle={item.detail}
-                icon={item.icon}
-                danger={item.danger}
-                right={null}
-                onPress={() => {
-                  onClose();
-                  item.onPress();
-                }}
-              />
-            ),
-        )}
-      </Card>
-    </Sheet>
   );
 }
 

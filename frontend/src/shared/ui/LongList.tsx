@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { FAB_CLEARANCE, space } from '../theme';
 import { Section } from './Card';
 
@@ -13,6 +13,8 @@ interface LongListProps<T> {
   header?: ReactElement;
   empty?: ReactElement;
   onEndReached?(): void;
+  /** When this changes, as with a new search, the list goes back to its top. */
+  topKey?: string;
 }
 
 // New rows appear at the top, where they must push the others down and not hide above them.
@@ -26,9 +28,13 @@ export function LongList<T extends { id: string }>({
   header,
   empty,
   onEndReached,
+  topKey,
 }: LongListProps<T>): ReactElement {
+  const list = useRef<FlashListRef<T>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [topKey]);
   return (
     <FlashList
+      ref={list}
       data={items}
       keyExtractor={(item) => item.id}
       ListHeaderComponent={header}
@@ -36,6 +42,7 @@ export function LongList<T extends { id: string }>({
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={STAY_AT_TOP}
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       renderItem={({ item, index }) => {

@@ -13,6 +13,7 @@ export * from './layout';
 export * from './lazy';
 export * from './ListRow';
 export * from './LongList';
+export * from './Menu';
 export * from './Money';
 export * from './Notice';
 export * from './QrCode';

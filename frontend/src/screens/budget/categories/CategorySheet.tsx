@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { liveCategories, type Budget } from '../../../features/budget/budgets';
 import { deleteCategory, saveCategory, setLimit } from '../../../features/budget/categoryWrites';
 import { categoryName, monthName, SYMBOL_ICONS, symbolName } from '../../../features/budget/names';
-import { amountText, requireAmount, TextField, useForm } from '../../../shared/forms';
+import { amountText, FormSheet, requireAmount, TextField, useForm } from '../../../shared/forms';
 import { useFormat } from '../../../shared/i18n/format';
 import { useSession } from '../../../shared/session/session';
 import {
@@ -19,7 +19,6 @@ import {
   useAction,
 } from '../../../shared/ui';
 import { categoryChoices } from '../choices';
-import { FormSheet } from '../../people/FormSheet';
 import { offerNotifications } from '../offerNotifications';
 
 const KINDS = ['spend', 'income'] as const;

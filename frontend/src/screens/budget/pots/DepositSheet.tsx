@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import type { Budget } from '../../../features/budget/budgets';
 import { addDeposit, type Pot } from '../../../features/budget/pots';
-import { AmountField, readAmount, requireAmount, useForm } from '../../../shared/forms';
+import { AmountField, FormSheet, readAmount, requireAmount, useForm } from '../../../shared/forms';
 import { useFormat } from '../../../shared/i18n/format';
 import { useSession } from '../../../shared/session/session';
 import { Notice, notifyWithUndo, Segments } from '../../../shared/ui';
-import { FormSheet } from '../../people/FormSheet';
 
 const DIRECTIONS = ['add', 'take'] as const;
 

@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { confirmDiscard, SubmitButton, type Form } from '../../shared/forms';
-import { Sheet } from '../../shared/ui';
+import { Sheet } from '../ui';
+import { SubmitButton } from './SubmitButton';
+import type { Form } from './useForm';
+import { confirmDiscard } from './useLeaveGuard';
 
 interface FormSheetProps {
   title: string;

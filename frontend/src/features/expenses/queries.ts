@@ -1,4 +1,5 @@
 import type { Row } from '@fairpenny/core/tables';
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
 import { useRead, type Loading } from '../../shared/store/hooks';
 import { readGroups, type Group } from '../groups/queries';
 
@@ -9,9 +10,18 @@ export interface ExpenseInGroup {
   expense: Expense;
 }
 
+const keyOf = (groupId: string, expenseId: string): QueryKey => ['expense', groupId, expenseId];
+
+/** Lets the next screen draw an expense that has just been saved in its first frame, and read it afterwards. */
+export function handOverExpense(queryClient: QueryClient, subject: ExpenseInGroup): void {
+  const queryKey = keyOf(subject.group.id, subject.expense.id);
+  queryClient.setQueryData(queryKey, subject);
+  void queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+}
+
 /** Also gives a deleted expense, so that it can be looked at and restored. */
 export function useExpense(groupId: string, expenseId: string): Loading<ExpenseInGroup | null> {
-  return useRead(['expense', groupId, expenseId], async (db, userId) => {
+  return useRead(keyOf(groupId, expenseId), async (db, userId) => {
     const [[group], expense] = await Promise.all([
       readGroups(db, userId, groupId),
       db

@@ -4,7 +4,7 @@ import { StackActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLastCurrency } from '../../features/expenses/habits';
-import { useExpense } from '../../features/expenses/queries';
+import { handOverExpense, useExpense } from '../../features/expenses/queries';
 import { saveUpcoming, saveWithFuture } from '../../features/expenses/series';
 import { useGroup, type Group } from '../../features/groups/queries';
 import { useFormat } from '../../shared/i18n/format';
@@ -26,7 +26,7 @@ function NewExpense({ group, initialValues }: { group: Group; initialValues: Exp
   const { t } = useTranslation();
   const format = useFormat();
   const navigator = useNavigator();
-  const { store } = useSession();
+  const { store, queryClient } = useSession();
   const receipts = useEditorReceipts(undefined);
   const groupId = group.id;
 
@@ -37,7 +37,7 @@ function NewExpense({ group, initialValues }: { group: Group; initialValues: Exp
       navigator.popTo('RepeatingExpenses', { groupId });
       return notify(t('expenses.repeat.scheduled', { day: format.day(expense.date) }));
     }
-    const expenseId = await store.edit(async (edit) => {
+    const added = await store.edit(async (edit) => {
       const saved = await saveWithFuture(
         edit,
         { ...expense, seriesId: null, imported: false },
@@ -45,9 +45,10 @@ function NewExpense({ group, initialValues }: { group: Group; initialValues: Exp
         today(),
       );
       await receipts.attach(edit, saved);
-      return saved.id;
+      return saved;
     });
-    navigator.replace('Expense', { groupId, expenseId });
+    handOverExpense(queryClient, { group, expense: added });
+    navigator.replace('Expense', { groupId, expenseId: added.id });
     return notify(t('expenses.added'), { label: t('expenses.addAnother'), run: () => addAnother(groupId) });
   }
 

@@ -9,7 +9,7 @@ import { shareFile } from '../../shared/device/shareFile';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { useSession } from '../../shared/session/session';
 import { useColors } from '../../shared/theme';
-import { ListRow, useAction } from '../../shared/ui';
+import { Card, ListRow, Section, useAction } from '../../shared/ui';
 
 export function TwoFactorRow(): ReactElement {
   const { t } = useTranslation();

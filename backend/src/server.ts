@@ -48,7 +48,7 @@ async function openServices(app: FastifyInstance, settings: Settings, adapters: 
 function api(services: Services): FastifyPluginAsync {
   return async (app) => {
     app.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
-    await sendProtectiveHeaders(app);
+    sendProtectiveHeaders(app);
     await app.register(cookie);
     await app.register(compress, {
       encodings: ['gzip'],

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { SessionResponse } from '@fairpenny/core/api/auth';
 import { AppError } from '@fairpenny/core/errors';
 import type { Database } from '../database/tables';
@@ -51,14 +52,16 @@ export async function closeSession(db: Database, refreshToken: string): Promise<
     .execute();
 }
 
-export async function userOfAccessToken(db: Database, accessToken: string): Promise<string | undefined> {
-  const session = await db
-    .selectFrom('sessions')
-    .select('userId')
-    .where('accessHash', '=', hashToken(accessToken))
-    .where('accessExpiresAt', '>', new Date())
-    .executeTakeFirst();
-  return session?.userId;
+/** The user of each token, in order. Undefined for one that is unknown or has expired. */
+export async function usersOfAccessTokens(
+  db: Database,
+  accessTokens: readonly string[],
+): Promise<(string | undefined)[]> {
+  const hashes = accessTokens.map(hashToken);
+  const { rows } = await sql<{ accessHash: string; userId: string }>`
+    select access_hash, user_id from sessions
+    where access_hash = any(${hashes}) and access_expires_at > ${new Date()}`.execute(db);
+  return hashes.map((hash) => rows.find((session) => session.accessHash === hash)?.userId);
 }
 
 /** Ends a user's sessions and half-finished sign-ins, except the session of the access token given. */

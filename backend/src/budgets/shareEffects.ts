@@ -8,7 +8,7 @@ import {
   afterLeavingGroup,
   afterLeavingHousehold,
 } from './membership';
-import { householdsNamedBy, readSharer, usersSendingShares } from './sharers';
+import { householdsNamedBy, readSharer, routesToHouseholds } from './sharers';
 import { sendShares } from './shares';
 
 const followMembers: Effect = async (work, changes) => {
@@ -45,18 +45,15 @@ const followExpenses: Effect = async (work, changes) => {
   const renames = changesTo('groups', changes).filter(
     ({ before, after }) => before && before.name !== after?.name,
   );
-  for (const [groupId, inGroup] of groupBy(
-    [...changesTo('expenses', changes), ...renames],
-    (change) => change.scopeId,
-  )) {
+  const byGroup = groupBy([...changesTo('expenses', changes), ...renames], (change) => change.scopeId);
+  for (const { id: groupId, scopeId: userId } of await routesToHouseholds(work, [...byGroup.keys()])) {
+    const inGroup = byGroup.get(groupId) ?? [];
     const latest = new Map(
       changesTo('expenses', inGroup).flatMap(({ after }) => (after ? [[after.id, after]] : [])),
     );
     const only = changesTo('groups', inGroup).length > 0 ? undefined : [...latest.values()];
-    for (const userId of await usersSendingShares(work, groupId)) {
-      const sharer = await readSharer(work, groupId, userId);
-      if (sharer) await sendShares(work, groupId, sharer, { only });
-    }
+    const sharer = await readSharer(work, groupId, userId);
+    if (sharer) await sendShares(work, groupId, sharer, { only });
   }
 };
 

@@ -1,6 +1,6 @@
 import type { RouteStep, Sharer } from '@fairpenny/core/budgeting';
 import { unique } from '@fairpenny/core/collections';
-import { live } from '@fairpenny/core/sync';
+import { live, type RowRef } from '@fairpenny/core/sync';
 import type { Row } from '@fairpenny/core/tables';
 import { findRows, isMember } from '../sync/queries';
 import type { Work } from '../sync/work';
@@ -39,17 +39,19 @@ export async function readSharer(
 }
 
 /**
- * The users of a group who send shares to a household. It runs on every save, so it locks none of them: a route
+ * The routes by which these groups' users send shares to a household. It runs on every save, so it locks no user: a route
  * that changes meanwhile has to wait for the group's lock, and then derives all of its shares afresh.
  */
-export async function usersSendingShares(work: Work, groupId: string): Promise<string[]> {
-  const userIds = (await work.scope(groupId))?.userIds ?? [];
-  const found = await findRows(
-    work.db,
-    userIds.map((scopeId) => ({ table: 'shareRoutes', scopeId, rowId: groupId })),
-  );
-  return found
+export async function routesToHouseholds(
+  work: Work,
+  groupIds: readonly string[],
+): Promise<Row<'shareRoutes'>[]> {
+  const refs: RowRef[] = [];
+  for (const rowId of groupIds)
+    for (const scopeId of (await work.scope(rowId))?.userIds ?? [])
+      refs.push({ table: 'shareRoutes', scopeId, rowId });
+  if (refs.length === 0) return [];
+  return (await findRows(work.db, refs))
     .map(({ data }) => data as Row<'shareRoutes'>)
-    .filter(({ routeSteps, scopeId }) => householdsNamedBy(routeSteps, scopeId).length > 0)
-    .map((route) => route.scopeId);
+    .filter(({ routeSteps, scopeId }) => householdsNamedBy(routeSteps, scopeId).length > 0);
 }

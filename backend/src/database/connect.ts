@@ -1,6 +1,7 @@
 import { CamelCasePlugin, Kysely, Migrator, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { MIGRATIONS } from './migrations';
+import { preparing } from './prepared';
 import type { Database, Tables } from './tables';
 
 // Counts and microsecond stamps fit a number. A calendar day stays text, so that no time zone shifts it.
@@ -13,7 +14,7 @@ export function connectDatabase(connectionString: string, onError: (error: Error
   pool.on('error', onError);
   pool.on('connect', (client) => client.on('error', onError));
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: preparing(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }

@@ -17,7 +17,7 @@ function toAppError(error: FastifyError, request: FastifyRequest): AppError {
 
 export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
   const appError = toAppError(error, request);
-  if (appError.code === 'server_error')
+  if (appError.code === 'server_error' && !request.socket.destroyed)
     request.log.error({ err: error, route: request.routeOptions.url }, 'Request failed');
   return reply.code(appError.status).send({ error: appError.toBody() });
 }

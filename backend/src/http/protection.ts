@@ -1,9 +1,9 @@
-import helmet from '@fastify/helmet';
+import helmet from 'helmet';
 import type { FastifyInstance } from 'fastify';
 
 /** The browser itself then holds the app to talking to this server and nothing else. */
-export async function sendProtectiveHeaders(app: FastifyInstance): Promise<void> {
-  await app.register(helmet, {
+export function sendProtectiveHeaders(app: FastifyInstance): void {
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -19,4 +19,5 @@ export async function sendProtectiveHeaders(app: FastifyInstance): Promise<void>
       },
     },
   });
+  app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
 }

@@ -8,7 +8,7 @@ const HASHED_NAME = /[.-][\da-f]{32}[.@]/;
 /** Serves the built web app. Any page address gets the app, which then opens that screen. */
 export function builtWebApp(directory: string): FastifyPluginAsync {
   return async (app) => {
-    await sendProtectiveHeaders(app);
+    sendProtectiveHeaders(app);
     await app.register(fastifyStatic, {
       root: directory,
       wildcard: false,

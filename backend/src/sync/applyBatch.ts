@@ -83,17 +83,33 @@ function isHalfAMove(batch: SentChange[], results: ChangeResult[]): boolean {
   );
 }
 
-/** Applies changes that were saved together. If one is refused, all are. */
+/** Changes that were saved together. */
+export interface Batch {
+  actorId: string;
+  sent: SentChange[];
+  parsed: ParsedChange[] | AppError;
+  /** The rows that applying it will read. */
+  needs: RowRef[];
+}
+
+export function parseBatch(actorId: string, sent: SentChange[]): Batch {
+  try {
+    const parsed = sent.map(parse);
+    return { actorId, sent, parsed, needs: parsed.flatMap(rowsNeededBy) };
+  } catch (error) {
+    if (!(error instanceof AppError)) throw error;
+    return { actorId, sent, parsed: error, needs: [] };
+  }
+}
+
+/** If one change is refused, all are. */
 export async function applyBatch(
   work: Work,
   rules: readonly SyncRules[],
-  actorId: string,
-  batch: SentChange[],
+  { actorId, sent, parsed }: Batch,
 ): Promise<ChangeResult[]> {
   try {
-    const parsed = batch.map(parse);
-    await work.preload(parsed.flatMap(rowsNeededBy));
-
+    if (parsed instanceof AppError) throw parsed;
     return await work.atomically(async () => {
       const results: ChangeResult[] = [];
       const opened: string[] = [];
@@ -105,11 +121,11 @@ export async function applyBatch(
         const places = await work.list('members', scopeId, { userId: actorId });
         if (places.length === 0) throw new AppError('no_access');
       }
-      if (isHalfAMove(batch, results)) throw new AppError('overruled');
+      if (isHalfAMove(sent, results)) throw new AppError('overruled');
       return results;
     });
   } catch (error) {
     if (!(error instanceof AppError)) throw error;
-    return batch.map(({ id }) => ({ id, outcome: 'rejected', recorded: false, error: error.toBody() }));
+    return sent.map(({ id }) => ({ id, outcome: 'rejected', recorded: false, error: error.toBody() }));
   }
 }

@@ -2,17 +2,20 @@ import { pullQuery, pushRequest, waitQuery } from '@fairpenny/core/api/sync';
 import { LIMITS } from '@fairpenny/core/limits';
 import type { Routes } from '../services';
 import { pull } from './pull';
-import { push } from './push';
+import { createPushQueue } from './pushQueue';
 import { waitForNews } from './wait';
 
-export const syncRoutes: Routes = (app, { db, transact, signals, syncRules }) => {
+export const syncRoutes: Routes = (app, services) => {
+  const { db, signals } = services;
+  const push = createPushQueue(services);
+
   app.post(
     '/sync/push',
     {
       bodyLimit: LIMITS.pushBytes,
       schema: { summary: "Apply a device's changes in order", body: pushRequest },
     },
-    ({ userId, body }) => transact((work) => push(work, syncRules, userId, body)),
+    ({ userId, body }) => push({ ...body, userId }),
   );
 
   app.get(

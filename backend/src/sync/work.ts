@@ -11,7 +11,7 @@ import {
 } from '@fairpenny/core/tables';
 import type { Database } from '../database/tables';
 import { assertMember, findRows, listRows, lockScopes } from './queries';
-import { storeRows } from './storeRows';
+import { storeRows, type ScopeWrite } from './storeRows';
 import type { Scope } from './tables';
 
 interface Written extends RowChange {
@@ -164,6 +164,7 @@ export class Work {
     const latest = new Map(
       this.written.map(({ table, after }) => [keyOfRow(table, after), { table, row: after }]),
     );
+    const writes: ScopeWrite[] = [];
     for (const [scopeId, rows] of groupBy(latest.values(), ({ row }) => row.scopeId)) {
       const scope = await this.scope(scopeId);
       if (!scope) continue;
@@ -173,8 +174,9 @@ export class Work {
         continue;
       }
       if (this.newScopeIds.has(scopeId)) await this.db.insertInto('scopes').values(scope).execute();
-      await storeRows(this.db, scope, rows);
+      writes.push({ scope, rows });
     }
+    await storeRows(this.db, writes);
   }
 
   private note(change: Written): void {

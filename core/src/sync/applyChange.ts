@@ -42,7 +42,7 @@ function assertMayWrite(
 /** Replaces the fields that a device has no say in. */
 function trusted(definition: TableDefinition<object>, content: object, current: Row | undefined): object {
   const { serverFields = {}, fixedFields = [] } = definition;
-  if (!current) return { ...content, ...serverFields };
+  if (!current) return definition.serverFields ? { ...content, ...serverFields } : content;
   const kept = [...Object.keys(serverFields), ...fixedFields] as (keyof Row)[];
   const edit = { ...content, ...Object.fromEntries(kept.map((name) => [name, current[name]])) };
   return definition.rebase?.(edit, current) ?? edit;

@@ -32,7 +32,6 @@ const stampOf = ({ change, now }: Contest): number =>
 function written(contest: Contest): RowMeta {
   const { change, content, current, actorId } = contest;
   return {
-    ...content,
     id: change.rowId,
     scopeId: change.scopeId,
     version: change.id,
@@ -41,6 +40,7 @@ function written(contest: Contest): RowMeta {
     createdBy: current ? current.createdBy : actorId,
     updatedAt: stampOf(contest),
     updatedBy: actorId,
+    ...content,
   };
 }
 

@@ -1,4 +1,3 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
@@ -7,16 +6,15 @@ import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { Platform, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { finishSignOut } from '../features/auth/signOut';
+import { finishSignOut } from '../features/auth/finishSignOut';
+import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import { usePreferences } from '../shared/device/preferences';
 import { currentLanguage, switchLanguage } from '../shared/i18n/language';
 import { useAccount } from '../shared/session/account';
 import { AdaptersContext, type Adapters } from '../shared/session/dependencies';
 import { FONT_FILES, THEMES } from '../shared/theme';
-import { ErrorState, FeedbackLayer, Icon, lazy, Page, type IconName } from '../shared/ui';
-import { SignedInApp } from './SignedInApp';
-
-const WelcomeScreen = lazy(() => import('../screens/auth/WelcomeScreen'));
+import { ErrorState, FeedbackLayer, Icon, Page, type IconName } from '../shared/ui';
+import { DeviceData } from './DeviceData';
 
 const PAPER_SETTINGS = {
   icon: ({ name, size, color }: { name: string; size: number; color?: string }) => (
@@ -48,7 +46,7 @@ function Crashed({ error, resetErrorBoundary }: FallbackProps): ReactElement {
 
 export function App({ adapters }: { adapters: Adapters }): ReactNode {
   const ready = useDeviceState();
-  const [fontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...MaterialCommunityIcons.font });
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   const account = useAccount((state) => state.account);
   const chosenTheme = usePreferences((preferences) => preferences.theme);
   const systemTheme = useColorScheme() === 'dark' ? 'dark' : 'light';
@@ -65,7 +63,7 @@ export function App({ adapters }: { adapters: Adapters }): ReactNode {
         <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
           <StatusBar style={theme.dark ? 'light' : 'dark'} />
           <ErrorBoundary FallbackComponent={Crashed}>
-            {account ? <SignedInApp key={account.userId} account={account} /> : <WelcomeScreen />}
+            {account ? <DeviceData key={account.userId} account={account} /> : <WelcomeScreen />}
           </ErrorBoundary>
           <FeedbackLayer />
         </PaperProvider>

@@ -6,7 +6,7 @@ import { useReceiptUploads } from '../features/receipts/useReceiptUploads';
 import { useTripReminders } from '../features/trips/useTripReminders';
 
 /** What the app does by itself while it is open, whichever screen is showing. */
-export default function BackgroundWork(): null {
+export function BackgroundWork(): null {
   useRateRefresh();
   useRepeatingExpenses();
   useBudgetUpkeep();

@@ -58,10 +58,8 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
 export function Tabs(): ReactElement {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-      {Object.entries(TABS).map(([name, { Screen }]) => (
-        <Tab.Screen key={name} name={name}>
-          {() => <Screen />}
-        </Tab.Screen>
+      {Object.entries(TABS).map(([name, { screen }]) => (
+        <Tab.Screen key={name} name={name} getComponent={screen} />
       ))}
     </Tab.Navigator>
   );

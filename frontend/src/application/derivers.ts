@@ -1,6 +1,5 @@
 import { budgetDerivers } from '../features/budget/derivers';
 import { commentDerivers } from '../features/comments/derivers';
-import { expenseDerivers } from '../features/expenses/derivers';
 import { ledgerDerivers } from '../features/ledger/derivers';
 import { receiptDerivers } from '../features/receipts/derivers';
 import { deriveMemberTotals } from '../features/settling/memberTotals';
@@ -8,7 +7,7 @@ import type { Deriver } from '../shared/store/store';
 
 export const DERIVERS: readonly Deriver[] = [
   deriveMemberTotals,
-  ...expenseDerivers,
+
   ...ledgerDerivers,
   ...receiptDerivers,
   ...commentDerivers,

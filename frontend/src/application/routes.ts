@@ -14,12 +14,16 @@ import { splitwiseRoutes } from '../screens/splitwise/routes';
 import { syncRoutes } from '../screens/sync/routes';
 import { tripRoutes } from '../screens/trips/routes';
 import { route, type Route } from '../shared/navigation/route';
+import { GroupsScreen } from '../screens/groups/GroupsScreen';
+import { BudgetTab } from '../screens/budget/month/BudgetTab';
+import { ActivityScreen } from '../screens/activity/ActivityScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 
 export const TABS = {
-  Groups: route('', () => import('../screens/groups/GroupsScreen')),
-  Budget: route('budget', () => import('../screens/budget/BudgetScreen')),
-  Activity: route('activity', () => import('../screens/activity/ActivityScreen')),
-  Settings: route('settings', () => import('../screens/settings/SettingsScreen')),
+  Groups: route('', () => GroupsScreen),
+  Budget: route('budget', () => BudgetTab),
+  Activity: route('activity', () => ActivityScreen),
+  Settings: route('settings', () => SettingsScreen),
 };
 
 /** The screens that open over the tabs. */

@@ -1,25 +1,9 @@
 import { clearInitialURL } from 'expo-linking';
-import { callAuth } from '../../shared/api/api';
-import type { TokenStorage } from '../../shared/api/tokenStorage';
 import { navigationRef } from '../../shared/navigation/useNavigator';
-import { useAccount } from '../../shared/session/account';
+import { databaseNameOf, useAccount } from '../../shared/session/account';
 import type { Adapters } from '../../shared/session/dependencies';
-import { databaseNameOf, type Session } from '../../shared/session/session';
-
-/** Ends the session on the server. If that cannot be reached, the next launch tries again. */
-export async function finishSignOut(tokens: TokenStorage): Promise<void> {
-  const { untoldServerUrl } = useAccount.getState();
-  if (!untoldServerUrl) return;
-  const told = await callAuth(untoldServerUrl, tokens, '/auth/logout', {
-    refreshToken: await tokens.read(),
-  }).then(
-    () => true,
-    () => false,
-  );
-  if (!told || useAccount.getState().account) return;
-  await tokens.write(undefined);
-  useAccount.setState({ untoldServerUrl: null });
-}
+import type { Session } from '../../shared/session/session';
+import { finishSignOut } from './finishSignOut';
 
 /** Wipes the device's copy of the user's data, unsent changes included. */
 export async function signOut({ databases, tokens }: Adapters, session: Session): Promise<void> {

@@ -1,6 +1,7 @@
 import type { Row } from '@fairpenny/core/tables';
-import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import type { QueryKey } from '@tanstack/react-query';
 import { useRead, type Loading } from '../../shared/store/hooks';
+import type { LiveReads } from '../../shared/store/liveReads';
 import { readGroups, type Group } from '../groups/queries';
 
 export type Expense = Row<'expenses'>;
@@ -13,10 +14,8 @@ export interface ExpenseInGroup {
 const keyOf = (groupId: string, expenseId: string): QueryKey => ['expense', groupId, expenseId];
 
 /** Lets the next screen draw an expense that has just been saved in its first frame, and read it afterwards. */
-export function handOverExpense(queryClient: QueryClient, subject: ExpenseInGroup): void {
-  const queryKey = keyOf(subject.group.id, subject.expense.id);
-  queryClient.setQueryData(queryKey, subject);
-  void queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+export function handOverExpense(reads: LiveReads, subject: ExpenseInGroup): void {
+  reads.handOver(keyOf(subject.group.id, subject.expense.id), subject);
 }
 
 /** Also gives a deleted expense, so that it can be looked at and restored. */

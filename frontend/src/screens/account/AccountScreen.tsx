@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../features/account/profile';
 import { FieldMessage } from '../../shared/forms';
 import { useNavigator } from '../../shared/navigation/useNavigator';
-import { Card, ListRow, Screen, Section } from '../../shared/ui';
+import { Card, ListRow, Section } from '../../shared/ui';
 import { ConfirmEmailNotice } from './ConfirmEmailNotice';
 import { CountryRow } from './CountryRow';
 import { NameRow } from './NameRow';
 import { DataSection, TwoFactorRow } from './rows';
+import { Screen } from '../../shared/navigation/Screen';
 
-export default function AccountScreen(): ReactElement {
+export function AccountScreen(): ReactElement {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const { email, emailConfirmed } = useProfile();

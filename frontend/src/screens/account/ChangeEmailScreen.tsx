@@ -3,14 +3,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../features/account/profile';
 import { changeEmail } from '../../features/account/requests';
-import { PasswordField, SubmitButton, useForm, useLeaveGuard } from '../../shared/forms';
+import { PasswordField, SubmitButton, useForm } from '../../shared/forms';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { useSession } from '../../shared/session/session';
-import { notify, Screen, Text } from '../../shared/ui';
+import { notify, Text } from '../../shared/ui';
 import { EmailField } from '../auth/fields';
 import { useNextField } from '../auth/useNextField';
+import { Screen } from '../../shared/navigation/Screen';
+import { useLeaveGuard } from '../../shared/navigation/useLeaveGuard';
 
-export default function ChangeEmailScreen(): ReactElement {
+export function ChangeEmailScreen(): ReactElement {
   const { t } = useTranslation();
   const session = useSession();
   const navigator = useNavigator();

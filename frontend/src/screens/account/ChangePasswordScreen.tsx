@@ -2,14 +2,16 @@ import { changePasswordRequest } from '@fairpenny/core/api/account';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { changePassword } from '../../features/account/requests';
-import { PasswordField, SubmitButton, useForm, useLeaveGuard } from '../../shared/forms';
+import { PasswordField, SubmitButton, useForm } from '../../shared/forms';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { useSession } from '../../shared/session/session';
-import { Notice, notify, Screen, Text } from '../../shared/ui';
+import { Notice, notify, Text } from '../../shared/ui';
 import { NewPasswordField } from '../auth/fields';
 import { useNextField } from '../auth/useNextField';
+import { Screen } from '../../shared/navigation/Screen';
+import { useLeaveGuard } from '../../shared/navigation/useLeaveGuard';
 
-export default function ChangePasswordScreen(): ReactElement {
+export function ChangePasswordScreen(): ReactElement {
   const { t } = useTranslation();
   const session = useSession();
   const navigator = useNavigator();

@@ -5,12 +5,13 @@ import { deleteAccount } from '../../features/account/requests';
 import { PasswordField, SubmitButton, TextField, useForm } from '../../shared/forms';
 import { useAdapters } from '../../shared/session/dependencies';
 import { useSession } from '../../shared/session/session';
-import { Card, ListRow, notify, Screen, Section } from '../../shared/ui';
+import { Card, ListRow, notify, Section } from '../../shared/ui';
 import { useNextField } from '../auth/useNextField';
 import { OpenBalances } from './OpenBalances';
 import { DownloadRow } from './rows';
+import { Screen } from '../../shared/navigation/Screen';
 
-export default function DeleteAccountScreen(): ReactElement {
+export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation();
   const adapters = useAdapters();
   const session = useSession();

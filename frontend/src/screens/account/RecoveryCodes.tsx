@@ -6,7 +6,8 @@ import { useProfile } from '../../features/account/profile';
 import { shareFile } from '../../shared/device/shareFile';
 import { copyText } from '../../shared/device/shareText';
 import { useNavigator } from '../../shared/navigation/useNavigator';
-import { Button, Card, confirm, Line, Screen, Text, useAction } from '../../shared/ui';
+import { Button, Card, confirm, Line, Text, useAction } from '../../shared/ui';
+import { Screen } from '../../shared/navigation/Screen';
 
 export function RecoveryCodes({ codes, onDone }: { codes: string[]; onDone(): void }): ReactElement {
   const { t } = useTranslation();

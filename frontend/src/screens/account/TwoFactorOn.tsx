@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { disableTwoFactor, renewRecoveryCodes, useRecoveryCodesLeft } from '../../features/account/twoFactor';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { useSession } from '../../shared/session/session';
-import { Card, ListRow, Notice, notify, Screen } from '../../shared/ui';
+import { Card, ListRow, Notice, notify } from '../../shared/ui';
 import { PasswordSheet } from './PasswordSheet';
+import { Screen } from '../../shared/navigation/Screen';
 
 export function TwoFactorOn({ onCodes }: { onCodes(codes: string[]): void }): ReactElement {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { RecoveryCodes } from './RecoveryCodes';
 import { TwoFactorOn } from './TwoFactorOn';
 import { TwoFactorSetup } from './TwoFactorSetup';
 
-export default function TwoFactorScreen(): ReactElement {
+export function TwoFactorScreen(): ReactElement {
   // Sync may bring the changed profile before or after the server's answer, so the screen follows the answers.
   const [on, setOn] = useState(useProfile().totpEnabled);
   const [codes, setCodes] = useState<string[]>();

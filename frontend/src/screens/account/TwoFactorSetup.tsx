@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { enableTwoFactor, useTwoFactorSetup } from '../../features/account/twoFactor';
 import { PasswordField, SubmitButton, useForm } from '../../shared/forms';
 import { useSession } from '../../shared/session/session';
-import { Loaded, Screen, Section, Text } from '../../shared/ui';
+import { Loaded, Section, Text } from '../../shared/ui';
 import { CodeField } from '../auth/fields';
 import { useNextField } from '../auth/useNextField';
 import { AuthenticatorKey } from './AuthenticatorKey';
+import { Screen } from '../../shared/navigation/Screen';
 
 export function TwoFactorSetup({ onCodes }: { onCodes(codes: string[]): void }): ReactElement {
   const { t } = useTranslation();

@@ -7,9 +7,10 @@ import { useFeed, type FeedEntry } from '../../features/activity/queries';
 import { useUnreadCommentIds } from '../../features/comments/unread';
 import { useFormat } from '../../shared/i18n/format';
 import { useNavigator } from '../../shared/navigation/useNavigator';
-import { Avatar, EmptyState, IconTile, ListRow, Loaded, LongList, Tag, Text } from '../../shared/ui';
+import { Avatar, EmptyState, IconTile, ListRow, Loaded, Tag, Text } from '../../shared/ui';
 import { ChangeSheet } from './ChangeSheet';
 import { DifferenceLines } from './DifferenceLines';
+import { LongList } from '../../shared/ui/LongList';
 
 interface FeedRowProps {
   entry: FeedEntry;

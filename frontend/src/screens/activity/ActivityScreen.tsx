@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../shared/ui';
 import { MarkAllRead } from '../comments/MarkAllRead';
 import { SyncIndicator } from '../sync/SyncIndicator';
 import { ActivityFeed } from './ActivityFeed';
+import { Screen } from '../../shared/navigation/Screen';
 
-export default function ActivityScreen(): ReactElement {
+export function ActivityScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen

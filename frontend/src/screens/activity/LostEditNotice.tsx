@@ -7,7 +7,7 @@ import type { Activity } from '../../features/activity/wording';
 import { Notice } from '../../shared/ui';
 import { ChangeSheet } from './ChangeSheet';
 
-export default function LostEditNotice({ activity }: { activity: Activity }): ReactNode {
+export function LostEditNotice({ activity }: { activity: Activity }): ReactNode {
   const { t } = useTranslation();
   const directory = useDirectory();
   const [open, setOpen] = useState(false);

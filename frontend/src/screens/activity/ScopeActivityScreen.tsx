@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDirectory } from '../../features/activity/directory';
-import { Screen } from '../../shared/ui';
 import { ActivityFeed } from './ActivityFeed';
+import { Screen } from '../../shared/navigation/Screen';
 
-export default function ScopeActivityScreen({ scopeId }: { scopeId: string }): ReactElement {
+export function ScopeActivityScreen({ scopeId }: { scopeId: string }): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen title={t('common.tabs.Activity')} subtitle={useDirectory()?.scopeName(scopeId)} scrolls={false}>

@@ -1,5 +1,6 @@
 import { route } from '../../shared/navigation/route';
+import { ScopeActivityScreen } from './ScopeActivityScreen';
 
 export const activityRoutes = {
-  ScopeActivity: route('activity/:scopeId', () => import('./ScopeActivityScreen')),
+  ScopeActivity: route('activity/:scopeId', () => ScopeActivityScreen),
 };

@@ -17,7 +17,7 @@ import { useTyped } from './useTyped';
 const FORMS = { signIn: SignInForm, signUp: SignUpForm };
 const MODES = ['signIn', 'signUp'] as const;
 
-export default function WelcomeScreen(): ReactElement {
+export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
   const { tokens, defaultServerUrl } = useAdapters();
   const serverUrl = useAccount((state) => state.serverUrl) ?? defaultServerUrl;

@@ -10,20 +10,10 @@ import { BarChart } from '../../shared/charts';
 import { useFormat } from '../../shared/i18n/format';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { useColors } from '../../shared/theme';
-import {
-  Card,
-  Column,
-  EmptyState,
-  IconTile,
-  Line,
-  ListRow,
-  LoadedScreen,
-  Screen,
-  Section,
-  Sheet,
-} from '../../shared/ui';
+import { Card, Column, EmptyState, IconTile, Line, ListRow, Section, Sheet } from '../../shared/ui';
 import { MonthStepper } from './MonthStepper';
 import { averageOf, trendsOf, type Trend } from './trends';
+import { LoadedScreen, Screen } from '../../shared/navigation/Screen';
 
 const SPARK_HEIGHT = 32;
 

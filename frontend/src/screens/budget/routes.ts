@@ -1,30 +1,27 @@
-import { route, type Route } from '../../shared/navigation/route';
-import type { ComponentProps, ComponentType } from 'react';
-import type * as Screens from './screens';
-
-type PropsOf<Name extends keyof typeof Screens> = ComponentProps<(typeof Screens)[Name]> & object;
-
-/** These screens share most of their code. Imported one by one, all of that would load before the first screen. */
-export function budgetRoute<Name extends keyof typeof Screens>(
-  path: string,
-  name: Name,
-): Route<PropsOf<Name>> {
-  return route(path, async () => ({
-    default: (await import('./screens'))[name] as ComponentType<PropsOf<Name>>,
-  }));
-}
+import { route } from '../../shared/navigation/route';
+import { CategoriesScreen } from './categories/CategoriesScreen';
+import { NewPotScreen, PotScreen } from './pots/PotScreen';
+import { PotsScreen } from './pots/PotsScreen';
+import { NewRuleScreen } from './repeating/NewRuleScreen';
+import { OccurrenceScreen } from './repeating/OccurrenceScreen';
+import { RepeatingScreen } from './repeating/RepeatingScreen';
+import { SeriesScreen } from './repeating/SeriesScreen';
+import { NewTransactionScreen } from './transactions/NewTransactionScreen';
+import { TransactionScreen } from './transactions/TransactionScreen';
+import { TransactionsScreen } from './transactions/TransactionsScreen';
+import { TrendsScreen } from './TrendsScreen';
 
 export const budgetRoutes = {
-  NewTransaction: budgetRoute('budget/:budgetId/add', 'NewTransactionScreen'),
-  Transactions: budgetRoute('budget/:budgetId/transactions', 'TransactionsScreen'),
-  Transaction: budgetRoute('budget/:budgetId/transactions/:transactionId', 'TransactionScreen'),
-  Categories: budgetRoute('budget/:budgetId/categories', 'CategoriesScreen'),
-  Trends: budgetRoute('budget/:budgetId/trends', 'TrendsScreen'),
-  Pots: budgetRoute('budget/:budgetId/pots', 'PotsScreen'),
-  NewPot: budgetRoute('budget/:budgetId/pots/new', 'NewPotScreen'),
-  Pot: budgetRoute('budget/:budgetId/pots/:potId', 'PotScreen'),
-  RepeatingItems: budgetRoute('budget/:budgetId/repeating', 'RepeatingScreen'),
-  NewRepeatingItem: budgetRoute('budget/:budgetId/repeating/new', 'NewRuleScreen'),
-  RepeatingItem: budgetRoute('budget/:budgetId/repeating/:seriesId', 'SeriesScreen'),
-  Occurrence: budgetRoute('budget/:budgetId/repeating/:seriesId/:occurrenceId', 'OccurrenceScreen'),
+  NewTransaction: route('budget/:budgetId/add', () => NewTransactionScreen),
+  Transactions: route('budget/:budgetId/transactions', () => TransactionsScreen),
+  Transaction: route('budget/:budgetId/transactions/:transactionId', () => TransactionScreen),
+  Categories: route('budget/:budgetId/categories', () => CategoriesScreen),
+  Trends: route('budget/:budgetId/trends', () => TrendsScreen),
+  Pots: route('budget/:budgetId/pots', () => PotsScreen),
+  NewPot: route('budget/:budgetId/pots/new', () => NewPotScreen),
+  Pot: route('budget/:budgetId/pots/:potId', () => PotScreen),
+  RepeatingItems: route('budget/:budgetId/repeating', () => RepeatingScreen),
+  NewRepeatingItem: route('budget/:budgetId/repeating/new', () => NewRuleScreen),
+  RepeatingItem: route('budget/:budgetId/repeating/:seriesId', () => SeriesScreen),
+  Occurrence: route('budget/:budgetId/repeating/:seriesId/:occurrenceId', () => OccurrenceScreen),
 };

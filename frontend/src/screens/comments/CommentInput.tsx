@@ -1,12 +1,7 @@
 import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Platform,
-  StyleSheet,
-  TextInput,
-  type TextInputKeyPressEvent,
-  type TextInputProps,
-} from 'react-native';
+import { Platform, StyleSheet, TextInput } from 'react-native';
+import type { TextInputKeyPressEvent, TextInputProps } from 'react-native';
 import { fonts, space, TOUCH_TARGET, useColors } from '../../shared/theme';
 
 interface InputProps extends TextInputProps {

@@ -1,7 +1,8 @@
 import { beginMention, completeMention, type TypedText } from '@fairpenny/core/comments';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type TextInput } from 'react-native';
+import { StyleSheet } from 'react-native';
+import type { TextInput } from 'react-native';
 import type { GroupMember } from '../../features/groups/queries';
 import { radius, space, TOUCH_TARGET, useColors } from '../../shared/theme';
 import { Column, Icon, IconButton, layoutStyles, Line, Tappable, Text } from '../../shared/ui';

@@ -9,13 +9,14 @@ import { useUpcoming } from '../../features/expenses/upcoming';
 import { useFormat } from '../../shared/i18n/format';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { useSession } from '../../shared/session/session';
-import { LoadedScreen, Notice, Segments } from '../../shared/ui';
+import { Notice, Segments } from '../../shared/ui';
 import { useEditorReceipts } from '../receipts/useEditorReceipts';
 import { confirmForMovedOut } from '../settling/movedOutWarning';
 import { DeletedNotice } from './DeletedNotice';
 import { ExpenseEditor } from './editor/ExpenseEditor';
 import type { Entry } from './editor/useExpenseForm';
 import { valuesOf } from './editor/values';
+import { LoadedScreen } from '../../shared/navigation/Screen';
 
 const REACHES = ['one', 'future'] as const;
 
@@ -80,7 +81,7 @@ function EditExpense({
   );
 }
 
-export default function EditExpenseScreen({
+export function EditExpenseScreen({
   groupId,
   expenseId,
 }: {

@@ -7,11 +7,12 @@ import { useGroup, type Group } from '../../features/groups/queries';
 import { useFormat } from '../../shared/i18n/format';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { useSession } from '../../shared/session/session';
-import { LoadedScreen, Notice } from '../../shared/ui';
+import { Notice } from '../../shared/ui';
 import { ExpenseEditor } from './editor/ExpenseEditor';
 import type { Entry } from './editor/useExpenseForm';
 import { copiedValues } from './editor/values';
 import { stopWithUndo } from './stopWithUndo';
+import { LoadedScreen } from '../../shared/navigation/Screen';
 
 function EditUpcoming({ group, upcoming }: { group: Group; upcoming: Upcoming }): ReactElement {
   const { t } = useTranslation();
@@ -43,7 +44,7 @@ function EditUpcoming({ group, upcoming }: { group: Group; upcoming: Upcoming })
   );
 }
 
-export default function EditRepeatingExpenseScreen({
+export function EditRepeatingExpenseScreen({
   groupId,
   seriesId,
 }: {

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useExpense, type ExpenseInGroup } from '../../features/expenses/queries';
 import { space } from '../../shared/theme';
-import { LoadedScreen, Screen } from '../../shared/ui';
 import { CommentThread } from '../comments/CommentThread';
 import { Composer } from '../comments/Composer';
 import { useAnchoredScroll } from '../comments/useAnchoredScroll';
@@ -11,6 +10,7 @@ import { useReading } from '../comments/useReading';
 import { Receipts } from '../receipts/Receipts';
 import { ExpenseActions } from './ExpenseActions';
 import { ExpenseSummary } from './ExpenseSummary';
+import { LoadedScreen, Screen } from '../../shared/navigation/Screen';
 
 function ExpensePage({
   opensOnThread,
@@ -73,7 +73,7 @@ interface Params {
   show?: 'comments';
 }
 
-export default function ExpenseScreen({ groupId, expenseId, show }: Params): ReactElement {
+export function ExpenseScreen({ groupId, expenseId, show }: Params): ReactElement {
   return (
     <LoadedScreen read={useExpense(groupId, expenseId)}>
       {(subject) => (

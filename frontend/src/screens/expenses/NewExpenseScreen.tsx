@@ -10,11 +10,12 @@ import { useGroup, type Group } from '../../features/groups/queries';
 import { useFormat } from '../../shared/i18n/format';
 import { navigationRef, useNavigator } from '../../shared/navigation/useNavigator';
 import { useSession } from '../../shared/session/session';
-import { LoadedScreen, notify } from '../../shared/ui';
+import { notify } from '../../shared/ui';
 import { useEditorReceipts } from '../receipts/useEditorReceipts';
 import { ExpenseEditor } from './editor/ExpenseEditor';
 import type { Entry } from './editor/useExpenseForm';
 import { blankValues, copiedValues, type ExpenseValues } from './editor/values';
+import { LoadedScreen } from '../../shared/navigation/Screen';
 
 /** Takes the saved expense's place, so that Back leads to the group however many are entered in a row. */
 function addAnother(groupId: string): void {
@@ -26,7 +27,7 @@ function NewExpense({ group, initialValues }: { group: Group; initialValues: Exp
   const { t } = useTranslation();
   const format = useFormat();
   const navigator = useNavigator();
-  const { store, queryClient } = useSession();
+  const { store, reads } = useSession();
   const receipts = useEditorReceipts(undefined);
   const groupId = group.id;
 
@@ -47,7 +48,7 @@ function NewExpense({ group, initialValues }: { group: Group; initialValues: Exp
       await receipts.attach(edit, saved);
       return saved;
     });
-    handOverExpense(queryClient, { group, expense: added });
+    handOverExpense(reads, { group, expense: added });
     navigator.replace('Expense', { groupId, expenseId: added.id });
     return notify(t('expenses.added'), { label: t('expenses.addAnother'), run: () => addAnother(groupId) });
   }
@@ -95,7 +96,7 @@ function Blank({ groupId, repeats }: { groupId: string; repeats?: string }): Rea
   );
 }
 
-export default function NewExpenseScreen({
+export function NewExpenseScreen({
   copyOf,
   ...params
 }: {

@@ -16,13 +16,12 @@ import {
   IconTile,
   ListRow,
   Loaded,
-  LoadedScreen,
   Notice,
-  Screen,
   Text,
   useAction,
 } from '../../shared/ui';
 import { stopWithUndo } from './stopWithUndo';
+import { LoadedScreen, Screen } from '../../shared/navigation/Screen';
 
 type SeriesProps = Upcoming & { group: Group };
 
@@ -88,7 +87,7 @@ function SeriesCard(series: SeriesProps): ReactElement {
   );
 }
 
-export default function RepeatingExpensesScreen({ groupId }: { groupId: string }): ReactElement {
+export function RepeatingExpensesScreen({ groupId }: { groupId: string }): ReactElement {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const upcoming = useUpcoming(groupId);

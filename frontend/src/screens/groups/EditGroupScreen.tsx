@@ -4,8 +4,8 @@ import { useGroup, useHasEntries, type Group } from '../../features/groups/queri
 import { updateGroup } from '../../features/groups/writes';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { useSession } from '../../shared/session/session';
-import { LoadedScreen } from '../../shared/ui';
 import { GroupEditor } from './GroupEditor';
+import { LoadedScreen } from '../../shared/navigation/Screen';
 
 function EditGroup({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();
@@ -27,6 +27,6 @@ function EditGroup({ group }: { group: Group }): ReactElement {
   );
 }
 
-export default function EditGroupScreen({ groupId }: { groupId: string }): ReactElement {
+export function EditGroupScreen({ groupId }: { groupId: string }): ReactElement {
   return <LoadedScreen read={useGroup(groupId)}>{(group) => <EditGroup group={group} />}</LoadedScreen>;
 }

@@ -2,21 +2,15 @@ import { groupFields, type Content } from '@fairpenny/core/tables';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Person } from '../../features/groups/writes';
-import {
-  CurrencyRow,
-  DayRow,
-  FieldMessage,
-  SubmitButton,
-  TextField,
-  useForm,
-  useLeaveGuard,
-} from '../../shared/forms';
+import { CurrencyRow, DayRow, FieldMessage, SubmitButton, TextField, useForm } from '../../shared/forms';
 import { useFormat } from '../../shared/i18n/format';
 import { useSession } from '../../shared/session/session';
-import { Card, Column, notifyError, Screen, Section, SwitchRow, Text } from '../../shared/ui';
+import { Card, Column, notifyError, Section, SwitchRow, Text } from '../../shared/ui';
 import { newcomersBeside, NOBODY } from '../people/newcomers';
 import { NewcomersField } from '../people/NewcomersField';
 import { TypePicker } from './TypePicker';
+import { Screen } from '../../shared/navigation/Screen';
+import { useLeaveGuard } from '../../shared/navigation/useLeaveGuard';
 
 interface GroupEditorProps {
   title: string;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGroup } from '../../features/groups/queries';
 import { useNavigator } from '../../shared/navigation/useNavigator';
-import { Column, IconButton, LoadedScreen, Screen, Segments } from '../../shared/ui';
+import { Column, IconButton, Segments } from '../../shared/ui';
 import { ActivityFeed } from '../activity/ActivityFeed';
 import { ChartsTab } from '../charts/ChartsTab';
 import { LedgerTab } from '../ledger/LedgerTab';
@@ -12,10 +12,11 @@ import { SyncIndicator } from '../sync/SyncIndicator';
 import { TripNotice } from '../trips/TripNotice';
 import { DeletedNotice } from './DeletedNotice';
 import { InviteNudge } from './InviteNudge';
+import { LoadedScreen, Screen } from '../../shared/navigation/Screen';
 
 const TABS = ['expenses', 'balances', 'charts', 'activity'] as const;
 
-export default function GroupScreen({
+export function GroupScreen({
   groupId,
   tab: wanted,
 }: {

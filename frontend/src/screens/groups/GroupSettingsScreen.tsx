@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useGroup, type Group } from '../../features/groups/queries';
 import { useFormat } from '../../shared/i18n/format';
 import { useNavigator } from '../../shared/navigation/useNavigator';
-import { Card, Icon, IconTile, ListRow, LoadedScreen, Screen } from '../../shared/ui';
+import { Card, Icon, IconTile, ListRow } from '../../shared/ui';
 import { MuteRow } from '../comments/MuteRow';
 import { ShareRouteRow } from '../households/ShareRouteRow';
 import { ExportGroupRow } from '../ledger/ExportGroupRow';
@@ -12,6 +12,7 @@ import { DeletedNotice } from './DeletedNotice';
 import { PutAwayCard } from './PutAwayCard';
 import { summaryOf } from './summaryOf';
 import { TYPE_ICONS } from './typeIcons';
+import { LoadedScreen, Screen } from '../../shared/navigation/Screen';
 
 function Settings({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();
@@ -64,7 +65,7 @@ function SettingsOfDeleted({ group }: { group: Group }): ReactElement {
   );
 }
 
-export default function GroupSettingsScreen({ groupId }: { groupId: string }): ReactElement {
+export function GroupSettingsScreen({ groupId }: { groupId: string }): ReactElement {
   const { t } = useTranslation();
   return (
     <LoadedScreen read={useGroup(groupId)}>

@@ -3,15 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { useGroupOverview } from '../../features/groups/overview';
 import { useSyncStatus } from '../../features/sync/status';
 import { useNavigator } from '../../shared/navigation/useNavigator';
-import { Button, Column, EmptyState, Loaded, Screen, type Action } from '../../shared/ui';
+import { Button, Column, EmptyState, Loaded, type Action } from '../../shared/ui';
 import { PasteInviteSheet } from '../people/PasteInviteSheet';
 import { SyncIndicator } from '../sync/SyncIndicator';
 import { SyncNotices } from '../sync/SyncNotices';
 import { TripReminders } from '../trips/TripReminders';
 import { GroupList } from './GroupList';
 import { OverallPosition } from './OverallPosition';
+import { Screen } from '../../shared/navigation/Screen';
 
-export default function GroupsScreen(): ReactElement {
+export function GroupsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const [pasting, setPasting] = useState(false);

@@ -6,7 +6,7 @@ import { useNavigator } from '../../shared/navigation/useNavigator';
 import { useSession } from '../../shared/session/session';
 import { GroupEditor } from './GroupEditor';
 
-export default function NewGroupScreen(): ReactElement {
+export function NewGroupScreen(): ReactElement {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const { store, userId } = useSession();

@@ -10,11 +10,12 @@ import { FormSheet, TextField, useForm } from '../../shared/forms';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { useSession } from '../../shared/session/session';
 import { removeWithUndo } from '../../shared/store/removeWithUndo';
-import { Button, Card, ListRow, LoadedScreen, Screen, Section, useAction } from '../../shared/ui';
+import { Button, Card, ListRow, Section, useAction } from '../../shared/ui';
 import { BudgetSettingsCard } from '../budget/BudgetSettings';
 import { useExport } from '../budget/useExport';
 import { PeopleSection } from '../people/PeopleSection';
 import { ShareRouteRow } from './ShareRouteRow';
+import { LoadedScreen, Screen } from '../../shared/navigation/Screen';
 
 type Household = Row<'households'>;
 

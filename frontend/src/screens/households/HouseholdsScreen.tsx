@@ -8,17 +8,8 @@ import { useDeletedHouseholds } from '../../features/households/queries';
 import { useFormat } from '../../shared/i18n/format';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { useSession } from '../../shared/session/session';
-import {
-  Button,
-  Card,
-  EmptyState,
-  IconTile,
-  ListRow,
-  Loaded,
-  Screen,
-  Section,
-  useAction,
-} from '../../shared/ui';
+import { Button, Card, EmptyState, IconTile, ListRow, Loaded, Section, useAction } from '../../shared/ui';
+import { Screen } from '../../shared/navigation/Screen';
 
 export function HouseholdsScreen(): ReactElement {
   const { t } = useTranslation();

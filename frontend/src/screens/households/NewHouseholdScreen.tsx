@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../features/account/profile';
 import { chooseBudget } from '../../features/budget/chosen';
 import { createHousehold } from '../../features/households/writes';
-import { CurrencyRow, SubmitButton, TextField, useForm, useLeaveGuard } from '../../shared/forms';
+import { CurrencyRow, SubmitButton, TextField, useForm } from '../../shared/forms';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { useSession } from '../../shared/session/session';
-import { Card, Notice, Screen } from '../../shared/ui';
+import { Card, Notice } from '../../shared/ui';
 import { StartDayRow } from '../budget/StartDayRow';
+import { Screen } from '../../shared/navigation/Screen';
+import { useLeaveGuard } from '../../shared/navigation/useLeaveGuard';
 
 export function NewHouseholdScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,7 +1,10 @@
-import { budgetRoute } from '../budget/routes';
+import { route } from '../../shared/navigation/route';
+import { HouseholdScreen } from './HouseholdScreen';
+import { HouseholdsScreen } from './HouseholdsScreen';
+import { NewHouseholdScreen } from './NewHouseholdScreen';
 
 export const householdRoutes = {
-  Households: budgetRoute('settings/households', 'HouseholdsScreen'),
-  NewHousehold: budgetRoute('settings/households/new', 'NewHouseholdScreen'),
-  Household: budgetRoute('settings/households/:householdId', 'HouseholdScreen'),
+  Households: route('settings/households', () => HouseholdsScreen),
+  NewHousehold: route('settings/households/new', () => NewHouseholdScreen),
+  Household: route('settings/households/:householdId', () => HouseholdScreen),
 };

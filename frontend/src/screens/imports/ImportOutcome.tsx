@@ -9,8 +9,9 @@ import { budgetName } from '../../features/budget/names';
 import type { Imported } from '../../features/imports/writes';
 import { useFormat } from '../../shared/i18n/format';
 import { useNavigator } from '../../shared/navigation/useNavigator';
-import { Button, Card, EmptyState, Icon, layoutStyles, Line, Screen, Text } from '../../shared/ui';
+import { Button, Card, EmptyState, Icon, layoutStyles, Line, Text } from '../../shared/ui';
 import { counted } from './wording';
+import { Screen } from '../../shared/navigation/Screen';
 
 interface ImportOutcomeProps {
   imported: Imported;

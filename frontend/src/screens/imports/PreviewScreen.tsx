@@ -4,25 +4,16 @@ import type { Budget } from '../../features/budget/budgets';
 import { useBudgets } from '../../features/budget/queries';
 import type { Source } from '../../features/imports/source';
 import { importRows, undoImport, type Imported } from '../../features/imports/writes';
-import { useLeaveGuard } from '../../shared/forms';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { useSession } from '../../shared/session/session';
-import {
-  Bar,
-  Button,
-  Column,
-  EmptyState,
-  LoadedScreen,
-  notifyWithUndo,
-  Screen,
-  Text,
-  useAction,
-} from '../../shared/ui';
+import { Bar, Button, Column, EmptyState, notifyWithUndo, Text, useAction } from '../../shared/ui';
 import { hasRowDecisions, NO_DECISIONS, type ImportDraft } from './draft';
 import { useHandedSource } from './handOver';
 import { ImportOutcome } from './ImportOutcome';
 import { Preview } from './Preview';
 import { counted } from './wording';
+import { LoadedScreen, Screen } from '../../shared/navigation/Screen';
+import { useLeaveGuard } from '../../shared/navigation/useLeaveGuard';
 
 type Task = 'importing' | 'undoing';
 

@@ -7,8 +7,9 @@ import { useReceiptCounts } from '../../features/receipts/queries';
 import { useOpenExpenseIds } from '../../features/settling/openExpenses';
 import { useUnsentIds } from '../../features/sync/status';
 import { useFormat } from '../../shared/i18n/format';
-import { Loaded, LongList } from '../../shared/ui';
+import { Loaded } from '../../shared/ui';
 import { ExpenseRow, PaymentRow } from './rows';
+import { LongList } from '../../shared/ui/LongList';
 
 interface EntryListProps {
   group: Group;

@@ -6,11 +6,12 @@ import { searchTerms } from '../../features/ledger/searchText';
 import { useOpenExpenseIds } from '../../features/settling/openExpenses';
 import { useFormat } from '../../shared/i18n/format';
 import { useNavigator } from '../../shared/navigation/useNavigator';
-import { Button, Column, EmptyState, LoadedScreen, Screen, SearchField, Spinner } from '../../shared/ui';
+import { Button, Column, EmptyState, SearchField, Spinner } from '../../shared/ui';
 import { EntryList } from './EntryList';
 import { FilterBar } from './FilterBar';
 import { MatchTotals } from './MatchTotals';
 import { NO_FILTERS, readSearchParams, type SearchParams } from './searchParams';
+import { LoadedScreen, Screen } from '../../shared/navigation/Screen';
 
 /** Browsers limit how often a page may rewrite its address, so it follows the typing only in pauses. */
 const PAUSE_MS = 300;
@@ -92,7 +93,7 @@ function Search({ group, query, filters }: SearchProps): ReactElement {
   );
 }
 
-export default function ExpenseSearchScreen({
+export function ExpenseSearchScreen({
   groupId,
   query,
   ...params

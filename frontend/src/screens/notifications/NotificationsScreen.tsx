@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useNotificationSwitches } from '../../shared/notifications/switches';
-import { Card, Column, Screen, Section, SwitchRow, Text } from '../../shared/ui';
+import { Card, Column, Section, SwitchRow, Text } from '../../shared/ui';
 import { PermissionNotice } from './PermissionNotice';
+import { Screen } from '../../shared/navigation/Screen';
 
 const SECTIONS = [
   { tab: 'Groups', kinds: ['comments', 'reminders', 'trips'] },
@@ -18,7 +19,7 @@ const ICONS = {
   limits: 'gauge',
 } as const;
 
-export default function NotificationsScreen(): ReactElement {
+export function NotificationsScreen(): ReactElement {
   const { t } = useTranslation();
   const switches = useNotificationSwitches();
   return (

@@ -1,5 +1,6 @@
 import { route } from '../../shared/navigation/route';
+import { NotificationsScreen } from './NotificationsScreen';
 
 export const notificationRoutes = {
-  Notifications: route('settings/notifications', () => import('./NotificationsScreen')),
+  Notifications: route('settings/notifications', () => NotificationsScreen),
 };

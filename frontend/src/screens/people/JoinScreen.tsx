@@ -8,9 +8,10 @@ import { acceptInvite, useInvitePreview } from '../../features/people/invites';
 import { errorText } from '../../shared/i18n/errorText';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { useSession } from '../../shared/session/session';
-import { Button, Column, Drawing, EmptyState, Loaded, Notice, Screen, Text } from '../../shared/ui';
+import { Button, Column, Drawing, EmptyState, Loaded, Notice, Text } from '../../shared/ui';
 import { SignInAgain } from '../sync/SignInAgain';
 import { PlacePicker } from './PlacePicker';
+import { Screen } from '../../shared/navigation/Screen';
 
 interface InvitationProps {
   token: string;
@@ -74,7 +75,7 @@ function Invitation({ token, preview, onOutdated }: InvitationProps): ReactEleme
   );
 }
 
-export default function JoinScreen({ token }: { token: string }): ReactElement {
+export function JoinScreen({ token }: { token: string }): ReactElement {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const read = useInvitePreview(token);

@@ -1,5 +1,6 @@
 import { route } from '../../shared/navigation/route';
+import { JoinScreen } from './JoinScreen';
 
 export const peopleRoutes = {
-  Join: route('join/:token', () => import('./JoinScreen')),
+  Join: route('join/:token', () => JoinScreen),
 };

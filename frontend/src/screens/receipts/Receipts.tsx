@@ -6,7 +6,7 @@ import { attachReceipt } from '../../features/receipts/writes';
 import { useSession } from '../../shared/session/session';
 import { removeWithUndo } from '../../shared/store/removeWithUndo';
 import { Loaded } from '../../shared/ui';
-import { ReceiptPanel } from './lazyParts';
+import { ReceiptPanel } from './ReceiptPanel';
 
 /** An expense's receipts. Adding or deleting one counts at once. */
 export function Receipts({ group, expense }: ExpenseInGroup): ReactNode {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useUnsentReceipts } from '../../features/receipts/receipts';
 import { isRefused } from '../../features/receipts/unsent';
-import { UnsentList } from './lazyParts';
+import { UnsentList } from './UnsentList';
 
 export function RefusedReceipts(): ReactNode {
   const stuck = useUnsentReceipts().data?.filter((unsent) => isRefused(unsent) || unsent.error) ?? [];

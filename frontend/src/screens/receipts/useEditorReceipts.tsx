@@ -6,7 +6,7 @@ import { asReceipt, useReceipts, type Receipt } from '../../features/receipts/re
 import { attachReceipt } from '../../features/receipts/writes';
 import type { Edit } from '../../shared/store/edit';
 import { notifyWithUndo } from '../../shared/ui';
-import { ReceiptPanel } from './lazyParts';
+import { ReceiptPanel } from './ReceiptPanel';
 
 export interface EditorReceipts {
   /** The part of the editor that shows and picks receipts. */

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { useSession } from '../../shared/session/session';
-import { Card, Column, ListRow, Logo, Notice, Screen, Section, Text } from '../../shared/ui';
+import { Card, Column, ListRow, Logo, Notice, Section, Text } from '../../shared/ui';
+import { Screen } from '../../shared/navigation/Screen';
 
 const STORES = [
   { place: 'server', icon: 'server-outline' },
@@ -12,7 +13,7 @@ const STORES = [
   { place: 'bank', icon: 'bank-outline' },
 ] as const;
 
-export default function AboutScreen(): ReactElement {
+export function AboutScreen(): ReactElement {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const { host } = new URL(useSession().api.serverUrl);

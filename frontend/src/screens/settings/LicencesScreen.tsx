@@ -1,9 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLicences, type Licensed } from '../../features/account/useLicences';
-import { Column, ListRow, Loaded, LongList, Screen, Sheet, Text } from '../../shared/ui';
+import { Column, ListRow, Loaded, Sheet, Text } from '../../shared/ui';
+import { Screen } from '../../shared/navigation/Screen';
+import { LongList } from '../../shared/ui/LongList';
 
-export default function LicencesScreen(): ReactElement {
+export function LicencesScreen(): ReactElement {
   const { t } = useTranslation();
   const [open, setOpen] = useState<Licensed>();
   return (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../features/account/profile';
 import { useSyncSummary } from '../../features/sync/summary';
 import { useNavigator } from '../../shared/navigation/useNavigator';
-import { Avatar, Card, Column, ListRow, Screen, Section } from '../../shared/ui';
+import { Avatar, Card, Column, ListRow, Section } from '../../shared/ui';
 import { ConfirmEmailNotice } from '../account/ConfirmEmailNotice';
 import { DataSection, TwoFactorRow } from '../account/rows';
 import { BudgetSettings } from '../budget/BudgetSettings';
@@ -11,8 +11,9 @@ import { SignInAgain } from '../sync/SignInAgain';
 import { SYNC_ICONS, SyncIndicator } from '../sync/SyncIndicator';
 import { LanguageRow, ThemeRow } from './preferenceRows';
 import { SignOutButton } from './SignOutButton';
+import { Screen } from '../../shared/navigation/Screen';
 
-export default function SettingsScreen(): ReactElement {
+export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const { displayName, email, iban } = useProfile();

@@ -1,6 +1,8 @@
 import { route } from '../../shared/navigation/route';
+import { AboutScreen } from './AboutScreen';
+import { LicencesScreen } from './LicencesScreen';
 
 export const settingsRoutes = {
-  About: route('settings/about', () => import('./AboutScreen')),
-  Licences: route('settings/about/licences', () => import('./LicencesScreen')),
+  About: route('settings/about', () => AboutScreen),
+  Licences: route('settings/about/licences', () => LicencesScreen),
 };

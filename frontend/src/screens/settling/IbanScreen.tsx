@@ -5,10 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { formatWithMask } from 'react-native-mask-input';
 import { z } from 'zod';
 import { updateProfile, useProfile } from '../../features/account/profile';
-import { SubmitButton, TextField, useForm, useLeaveGuard } from '../../shared/forms';
+import { SubmitButton, TextField, useForm } from '../../shared/forms';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { useSession } from '../../shared/session/session';
-import { Notice, notify, Screen, Text } from '../../shared/ui';
+import { Notice, notify, Text } from '../../shared/ui';
+import { Screen } from '../../shared/navigation/Screen';
+import { useLeaveGuard } from '../../shared/navigation/useLeaveGuard';
 
 const CHARACTER = /[A-Z\d]/;
 const IN_FOURS = Array.from({ length: 9 }, () => [' ', CHARACTER, CHARACTER, CHARACTER, CHARACTER])
@@ -24,7 +26,7 @@ const schema = z.object({
     .pipe(profileFields.shape.iban),
 });
 
-export default function IbanScreen(): ReactElement {
+export function IbanScreen(): ReactElement {
   const { t } = useTranslation();
   const { store } = useSession();
   const navigator = useNavigator();

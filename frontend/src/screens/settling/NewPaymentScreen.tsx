@@ -6,11 +6,12 @@ import { usePlan } from '../../features/settling/queries';
 import { recordPayment } from '../../features/settling/writes';
 import { useFormat } from '../../shared/i18n/format';
 import { useSession } from '../../shared/session/session';
-import { LoadedScreen, Notice, notifyWithUndo } from '../../shared/ui';
+import { Notice, notifyWithUndo } from '../../shared/ui';
 import { PaymentEditor } from './PaymentEditor';
 import { transferText } from './wording';
+import { LoadedScreen } from '../../shared/navigation/Screen';
 
-export default function NewPaymentScreen({
+export function NewPaymentScreen({
   groupId,
   from,
   to,

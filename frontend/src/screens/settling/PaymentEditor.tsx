@@ -14,10 +14,11 @@ import {
   SubmitButton,
   TextField,
   useForm,
-  useLeaveGuard,
 } from '../../shared/forms';
 import { useNavigator } from '../../shared/navigation/useNavigator';
-import { Avatar, Card, ChoiceRow, Column, IconButton, Screen, useAction } from '../../shared/ui';
+import { Avatar, Card, ChoiceRow, Column, IconButton, useAction } from '../../shared/ui';
+import { Screen } from '../../shared/navigation/Screen';
+import { useLeaveGuard } from '../../shared/navigation/useLeaveGuard';
 
 interface PaymentEditorProps {
   title: string;

@@ -7,11 +7,12 @@ import type { PaymentDetails } from '../../features/settling/writes';
 import { amountText } from '../../shared/forms';
 import { useSession } from '../../shared/session/session';
 import { removeWithUndo } from '../../shared/store/removeWithUndo';
-import { LoadedScreen, Notice, Screen, useAction } from '../../shared/ui';
+import { Notice, useAction } from '../../shared/ui';
 import { DuplicateNotices } from './DuplicateNotices';
 import { confirmForMovedOut } from './movedOutWarning';
 import { PaymentEditor } from './PaymentEditor';
 import { TransferList } from './TransferList';
+import { LoadedScreen, Screen } from '../../shared/navigation/Screen';
 
 interface Subject {
   group: Group;
@@ -70,13 +71,7 @@ function EditablePayment({ group, payment }: Subject): ReactElement {
   );
 }
 
-export default function PaymentScreen({
-  groupId,
-  paymentId,
-}: {
-  groupId: string;
-  paymentId: string;
-}): ReactElement {
+export function PaymentScreen({ groupId, paymentId }: { groupId: string; paymentId: string }): ReactElement {
   return (
     <LoadedScreen read={usePayment(groupId, paymentId)}>
       {(subject) =>

@@ -9,22 +9,13 @@ import { shareText } from '../../shared/device/shareText';
 import { useFormat } from '../../shared/i18n/format';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { useSession } from '../../shared/session/session';
-import {
-  Button,
-  EmptyState,
-  IconButton,
-  Loaded,
-  LoadedScreen,
-  notifyWithUndo,
-  Screen,
-  Text,
-  useAction,
-} from '../../shared/ui';
+import { Button, EmptyState, IconButton, Loaded, notifyWithUndo, Text, useAction } from '../../shared/ui';
 import { BalanceSheet } from './BalanceSheet';
 import { DuplicateNotices } from './DuplicateNotices';
 import { PaidLine, PlanLine } from './PlanLine';
 import { partiesKey } from './TransferList';
 import { planText } from './wording';
+import { LoadedScreen, Screen } from '../../shared/navigation/Screen';
 
 /** A line that was paid on this screen, and the plan that it was part of. */
 interface Paid {
@@ -65,7 +56,7 @@ function Plan({ group, plan }: { group: Group; plan: Transfer[] }): ReactElement
   );
 }
 
-export default function SettleUpScreen({ groupId }: { groupId: string }): ReactElement {
+export function SettleUpScreen({ groupId }: { groupId: string }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigator = useNavigator();

@@ -3,8 +3,9 @@ import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { entriesByCurrency } from '../../features/splitwise/plan';
 import { useFormat, type Format } from '../../shared/i18n/format';
-import { Card, Icon, ListRow, LongList, Section, Sheet, Tag } from '../../shared/ui';
+import { Card, Icon, ListRow, Section, Sheet, Tag } from '../../shared/ui';
 import { countText } from '../ledger/wording';
+import { LongList } from '../../shared/ui/LongList';
 
 const REMARKS = [
   { remark: 'reconstructed', icon: 'call-split' },

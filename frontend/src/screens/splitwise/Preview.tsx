@@ -7,12 +7,14 @@ import { useProfile } from '../../features/account/profile';
 import { groupNameFrom, likelySelf } from '../../features/splitwise/plan';
 import { useEarlierImport } from '../../features/splitwise/queries';
 import { importSplitwise } from '../../features/splitwise/writes';
-import { FieldMessage, SubmitButton, TextField, useForm, useLeaveGuard } from '../../shared/forms';
+import { FieldMessage, SubmitButton, TextField, useForm } from '../../shared/forms';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { useSession } from '../../shared/session/session';
-import { Bar, Button, Notice, notify, Screen } from '../../shared/ui';
+import { Bar, Button, Notice, notify } from '../../shared/ui';
 import { FileContents } from './FileContents';
 import { PersonChoice } from './PersonChoice';
+import { Screen } from '../../shared/navigation/Screen';
+import { useLeaveGuard } from '../../shared/navigation/useLeaveGuard';
 
 const schema = z.object({ name: field.name, me: z.string().min(1, 'required') });
 

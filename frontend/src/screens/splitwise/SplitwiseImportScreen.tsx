@@ -16,11 +16,11 @@ import {
   ListRow,
   Notice,
   notifyError,
-  Screen,
   Section,
   Text,
 } from '../../shared/ui';
 import { Preview } from './Preview';
+import { Screen } from '../../shared/navigation/Screen';
 
 const STEPS = [
   { step: 'export', icon: 'numeric-1' },
@@ -82,7 +82,7 @@ function Question({
   );
 }
 
-export default function SplitwiseImportScreen(): ReactElement {
+export function SplitwiseImportScreen(): ReactElement {
   const { t } = useTranslation();
   const {
     data: reading,

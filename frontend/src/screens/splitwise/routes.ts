@@ -1,5 +1,6 @@
 import { route } from '../../shared/navigation/route';
+import { SplitwiseImportScreen } from './SplitwiseImportScreen';
 
 export const splitwiseRoutes = {
-  SplitwiseImport: route('groups/import', () => import('./SplitwiseImportScreen')),
+  SplitwiseImport: route('groups/import', () => SplitwiseImportScreen),
 };

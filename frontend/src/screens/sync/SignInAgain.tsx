@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../features/account/profile';
 import { useSyncStatus } from '../../features/sync/status';
 import { useSession } from '../../shared/session/session';
-import { lazy, Notice, Sheet } from '../../shared/ui';
-
-const SignInForm = lazy(async () => ({ default: (await import('../auth/SignInForm')).SignInForm }));
+import { Notice, Sheet } from '../../shared/ui';
+import { SignInForm } from '../auth/SignInForm';
 
 /** Shows once the session has ended. Signing in here keeps everything that is still unsent. */
 export function SignInAgain(): ReactNode {

@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLostEdits } from '../../features/activity/queries';
 import { useSyncStatus } from '../../features/sync/status';
-import { Bar, Card, lazy, Text } from '../../shared/ui';
+import { Bar, Card, Text } from '../../shared/ui';
 import { ReceivedNotices } from '../notifications/ReceivedNotices';
 import { SignInAgain } from './SignInAgain';
-
-const LostEditNotice = lazy(() => import('../activity/LostEditNotice'));
+import { LostEditNotice } from '../activity/LostEditNotice';
 
 /** What the user must hear about syncing, for the top of the first screen. */
 export function SyncNotices(): ReactElement {

@@ -6,23 +6,14 @@ import { forgetScope, useStrandedScopeIds } from '../../features/sync/stranded';
 import { useSyncSummary } from '../../features/sync/summary';
 import { errorText } from '../../shared/i18n/errorText';
 import { useSession } from '../../shared/session/session';
-import {
-  Button,
-  Card,
-  confirm,
-  IconTile,
-  ListRow,
-  Notice,
-  Screen,
-  Section,
-  useAction,
-} from '../../shared/ui';
+import { Button, Card, confirm, IconTile, ListRow, Notice, Section, useAction } from '../../shared/ui';
 import { RefusedReceipts } from '../receipts/RefusedReceipts';
 import { RefusalCard } from './RefusalCard';
 import { SYNC_ICONS } from './SyncIndicator';
 import { SyncNotices } from './SyncNotices';
+import { Screen } from '../../shared/navigation/Screen';
 
-export default function SyncScreen(): ReactElement {
+export function SyncScreen(): ReactElement {
   const { t } = useTranslation();
   const { sync, store, api } = useSession();
   const { state, phase, error, waiting } = useSyncSummary();

@@ -1,5 +1,6 @@
 import { route } from '../../shared/navigation/route';
+import { SyncScreen } from './SyncScreen';
 
 export const syncRoutes = {
-  Sync: route('settings/sync', () => import('./SyncScreen')),
+  Sync: route('settings/sync', () => SyncScreen),
 };

@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useGroup } from '../../features/groups/queries';
 import { useToday } from '../../shared/device/useToday';
 import { useFormat } from '../../shared/i18n/format';
-import { EmptyState, LoadedScreen, Screen } from '../../shared/ui';
+import { EmptyState } from '../../shared/ui';
 import { TripSummary } from './TripSummary';
+import { LoadedScreen, Screen } from '../../shared/navigation/Screen';
 
-export default function TripSummaryScreen({ groupId }: { groupId: string }): ReactElement {
+export function TripSummaryScreen({ groupId }: { groupId: string }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import type { GestureResponderEvent } from 'react-native';
 import { PieChart } from 'react-native-gifted-charts';
 import { useFormat } from '../i18n/format';
 import { useColors } from '../theme';

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Sheet } from '../ui';
 import { SubmitButton } from './SubmitButton';
 import type { Form } from './useForm';
-import { confirmDiscard } from './useLeaveGuard';
+import { confirmDiscard } from './confirmDiscard';
 
 interface FormSheetProps {
   title: string;

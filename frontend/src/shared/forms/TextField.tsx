@@ -1,7 +1,9 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type TextInput as NativeInput } from 'react-native';
-import { TextInput, type TextInputProps } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
+import type { TextInput as NativeInput } from 'react-native';
+import { TextInput } from 'react-native-paper';
+import type { TextInputProps } from 'react-native-paper';
 import { radius, space, TOUCH_TARGET, useColors } from '../theme';
 import { Column, IconButton, Text, type Action } from '../ui';
 

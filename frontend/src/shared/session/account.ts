@@ -19,3 +19,5 @@ export const useAccount = storedState<AccountState>('account', {
   serverUrl: null,
   untoldServerUrl: null,
 });
+
+export const databaseNameOf = (userId: string): string => `${userId}.db`;

@@ -2,6 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { createContext, use } from 'react';
 import { Api } from '../api/api';
+import type { SqlConnection } from '../database/connection';
 import type { NotificationService } from '../notifications/service';
 import type { PhotoFiles } from '../photos/photoFiles';
 import { LiveReads } from '../store/liveReads';
@@ -22,14 +23,12 @@ export interface Session {
   photoFiles: PhotoFiles;
 }
 
-export const databaseNameOf = (userId: string): string => `${userId}.db`;
-
 export async function openSession(
   adapters: Adapters,
   { serverUrl, userId }: Account,
+  sqlite: SqlConnection,
   derivers: readonly Deriver[],
 ): Promise<Session> {
-  const sqlite = await adapters.databases.open(databaseNameOf(userId));
   const store = await Store.open(sqlite, { userId, derivers, newId: randomUUID, clock: () => Date.now() });
   const api = new Api(serverUrl, userId, adapters.tokens);
   // Left to itself, React Query would pause even local reads while the device is offline.

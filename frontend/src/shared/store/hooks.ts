@@ -3,6 +3,7 @@ import { keepPreviousData, useInfiniteQuery, useQuery, type QueryKey } from '@ta
 import { use, useCallback, useMemo, useState, useSyncExternalStore } from 'react';
 import type { Db } from '../database/open';
 import { useSession } from '../session/session';
+import { staleTime } from './liveReads';
 
 export interface Loading<T> {
   /** Undefined until the first read has ended. */
@@ -44,7 +45,7 @@ export function useRead<T extends NonNullable<unknown> | null>(
   const query = useQuery<T>({
     queryKey,
     queryFn: () => reads.run(queryKey, (db) => read(db, userId)),
-    staleTime: Infinity,
+    staleTime,
     subscribed: useIsInView(),
     enabled,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
@@ -68,7 +69,7 @@ export function usePages<T>(
     queryFn: ({ pageParam }) => reads.run(queryKey, (db) => readPage(db, pageParam.last)),
     initialPageParam: { last: null as T | null },
     getNextPageParam: (page: T[]) => (page.length < PAGE_SIZE ? undefined : { last: page.at(-1) ?? null }),
-    staleTime: Infinity,
+    staleTime,
     subscribed: useIsInView(),
     enabled,
     placeholderData: keepPrevious ? keepPreviousData : undefined,

@@ -3,6 +3,12 @@ import type { Db } from '../database/open';
 import { noteTables } from '../database/tracking';
 import type { Store } from './store';
 
+const HANDED_OVER = 0;
+
+/** A result never ages by time. Only a commit outdates it. */
+export const staleTime = ({ state }: { state: { dataUpdatedAt: number } }): number =>
+  state.dataUpdatedAt === HANDED_OVER ? 0 : Infinity;
+
 /** Notes which tables each cached read used, and marks it out of date when a commit writes one of them. */
 export class LiveReads {
   private readonly tablesByQuery = new WeakMap<object, Set<string>>();
@@ -17,6 +23,11 @@ export class LiveReads {
         written.some((table) => this.tablesByQuery.get(query)?.has(table));
       void queryClient.invalidateQueries({ predicate }, { cancelRefetch: false });
     });
+  }
+
+  /** Gives a read something to show until it has run. */
+  handOver(queryKey: QueryKey, data: unknown): void {
+    this.queryClient.setQueryData(queryKey, data, { updatedAt: HANDED_OVER });
   }
 
   /** A read that a commit overtakes runs again, so its result never mixes two states. */

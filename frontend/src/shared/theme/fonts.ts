@@ -3,8 +3,9 @@ import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold';
 import { Figtree_700Bold } from '@expo-google-fonts/figtree/700Bold';
 import { Platform } from 'react-native';
 import type { MD3Theme } from 'react-native-paper';
+import Icons from '../../../assets/icons.ttf';
 
-export const FONT_FILES = { Figtree_400Regular, Figtree_600SemiBold, Figtree_700Bold };
+export const FONT_FILES = { Figtree_400Regular, Figtree_600SemiBold, Figtree_700Bold, Icons };
 
 // Each file is its own family with one weight. A phone finds other scripts' glyphs by itself; a browser is told.
 const face = (name: keyof typeof FONT_FILES) =>

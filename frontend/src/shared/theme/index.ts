@@ -1,19 +1,16 @@
-import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
+import { useTheme } from 'react-native-paper';
 import { fonts } from './fonts';
 import { dark, light } from './palette';
 
-export type Colors = MD3Theme['colors'] & typeof light;
-export type Theme = MD3Theme & { colors: Colors };
+export type Colors = typeof light;
 
-const build = (base: MD3Theme, colors: typeof light): Theme => ({
-  ...base,
-  fonts,
-  colors: { ...base.colors, ...colors },
-});
+/** Paper lays these over its Material 3 defaults. */
+export const THEMES = {
+  light: { dark: false, fonts, colors: light },
+  dark: { dark: true, fonts, colors: dark },
+};
 
-export const THEMES = { light: build(MD3LightTheme, light), dark: build(MD3DarkTheme, dark) };
-
-export const useColors = (): Colors => useTheme<Theme>().colors;
+export const useColors = (): Colors => useTheme<typeof THEMES.light>().colors;
 
 export { fonts, FONT_FILES } from './fonts';
 export * from './tokens';

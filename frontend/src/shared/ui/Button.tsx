@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { FAB, Button as PaperButton } from 'react-native-paper';
 import { radius, space, TOUCH_TARGET, useColors } from '../theme';
 import { Icon, type IconName } from './Icon';

@@ -1,10 +1,11 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
 import { radius, useColors } from '../theme';
+import GLYPHS from '../theme/icons.json';
 import { toneColor, type Tone } from './Text';
 
-export type IconName = ComponentProps<typeof MaterialCommunityIcons>['name'];
+/** To use another Material Community icon, add its name to `icons.json` and run `npm run icons`. */
+export type IconName = keyof typeof GLYPHS;
 
 interface IconProps {
   name: IconName;
@@ -19,7 +20,16 @@ export function Icon({ name, size = 22, tone = 'muted', color, label }: IconProp
   const colors = useColors();
   const access = label ? ({ role: 'img', 'aria-label': label } as const) : { 'aria-hidden': true };
   return (
-    <MaterialCommunityIcons name={name} size={size} color={color ?? toneColor(colors, tone)} {...access} />
+    <Text
+      {...access}
+      allowFontScaling={false}
+      style={[
+        styles.glyph,
+        { fontSize: size, lineHeight: size, width: size, color: color ?? toneColor(colors, tone) },
+      ]}
+    >
+      {String.fromCodePoint(GLYPHS[name])}
+    </Text>
   );
 }
 
@@ -34,5 +44,6 @@ export function IconTile({ name, size = 40 }: { name: IconName; size?: number })
 }
 
 const styles = StyleSheet.create({
+  glyph: { fontFamily: 'Icons', userSelect: 'none', flexShrink: 0 },
   tile: { borderRadius: radius.md, alignItems: 'center', justifyContent: 'center' },
 });

@@ -7,7 +7,7 @@ import { IconButton } from './Button';
 import { useFeedback } from './feedback';
 import { FeedbackLayer } from './FeedbackLayer';
 import { Column, layoutStyles, Line } from './layout';
-import { Scroller } from './Screen';
+import { Scroller } from './Page';
 import { Text } from './Text';
 
 const RISE = { distance: 48, milliseconds: 140 };

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable } from 'react-native';
+import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
 import { useColors } from '../theme';
 
 export type TappableProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { Text as NativeText, StyleSheet } from 'react-native';
+import type { TextProps as NativeTextProps } from 'react-native';
 import { fonts, useColors, type Colors } from '../theme';
 
 const TONES = {

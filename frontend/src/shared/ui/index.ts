@@ -1,3 +1,4 @@
+// The sign-in screen loads all of these, so `LongList`, which is heavy, is imported by its own path.
 export * from './Avatar';
 export * from './Bar';
 export * from './Button';
@@ -12,12 +13,11 @@ export * from './Icon';
 export * from './layout';
 export * from './lazy';
 export * from './ListRow';
-export * from './LongList';
 export * from './Menu';
 export * from './Money';
 export * from './Notice';
+export * from './Page';
 export * from './QrCode';
-export * from './Screen';
 export * from './SearchField';
 export * from './Segments';
 export * from './Sheet';

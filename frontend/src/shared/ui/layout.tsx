@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type FlexAlignType, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import type { FlexAlignType, ViewProps, ViewStyle } from 'react-native';
 import { COLUMN_WIDTH, space, type Space } from '../theme';
 
 interface StackProps extends ViewProps {

@@ -7,9 +7,10 @@ import { budgetName, categoryIcon, categoryName } from '../../../features/budget
 import { useLimits } from '../../../features/budget/views';
 import { useFormat } from '../../../shared/i18n/format';
 import { useNavigator } from '../../../shared/navigation/useNavigator';
-import { Card, IconTile, ListRow, LoadedScreen, Screen, Section } from '../../../shared/ui';
+import { Card, IconTile, ListRow, Section } from '../../../shared/ui';
 import { MonthStepper } from '../MonthStepper';
 import { CategorySheet } from './CategorySheet';
+import { LoadedScreen, Screen } from '../../../shared/navigation/Screen';
 
 export function CategoriesScreen({
   budgetId,

@@ -6,9 +6,10 @@ import { audienceOf, budgetIcon, budgetName } from '../../../features/budget/nam
 import { useBudgets } from '../../../features/budget/queries';
 import { useFormat } from '../../../shared/i18n/format';
 import { useNavigator } from '../../../shared/navigation/useNavigator';
-import { Chip, ChipBar, Column, IconButton, LoadedScreen, Screen, Scroller } from '../../../shared/ui';
+import { Chip, ChipBar, Column, IconButton, Scroller } from '../../../shared/ui';
 import { SyncIndicator } from '../../sync/SyncIndicator';
 import { MonthView } from './MonthView';
+import { LoadedScreen, Screen } from '../../../shared/navigation/Screen';
 
 function ChosenBudget({ budget, budgets }: { budget: Budget; budgets: Budget[] }): ReactElement {
   const { t } = useTranslation();

@@ -17,25 +17,15 @@ import {
   SubmitButton,
   TextField,
   useForm,
-  useLeaveGuard,
 } from '../../../shared/forms';
 import { useFormat } from '../../../shared/i18n/format';
 import { useNavigator } from '../../../shared/navigation/useNavigator';
 import { useSession } from '../../../shared/session/session';
 import { removeWithUndo } from '../../../shared/store/removeWithUndo';
-import {
-  Card,
-  Column,
-  IconButton,
-  ListRow,
-  LoadedScreen,
-  Money,
-  Notice,
-  Screen,
-  Section,
-  useAction,
-} from '../../../shared/ui';
+import { Card, Column, IconButton, ListRow, Money, Notice, Section, useAction } from '../../../shared/ui';
 import { suggestionText } from './suggestionText';
+import { LoadedScreen, Screen } from '../../../shared/navigation/Screen';
+import { useLeaveGuard } from '../../../shared/navigation/useLeaveGuard';
 
 const readSaved = (text: string, currency: string): number | null =>
   text.trim() ? readAmount(text, currency) : 0;

@@ -7,20 +7,11 @@ import { usePots } from '../../../features/budget/views';
 import { useFormat } from '../../../shared/i18n/format';
 import { useNavigator } from '../../../shared/navigation/useNavigator';
 import { useColors } from '../../../shared/theme';
-import {
-  Button,
-  Card,
-  EmptyState,
-  IconTile,
-  layoutStyles,
-  Line,
-  LoadedScreen,
-  Screen,
-  Text,
-} from '../../../shared/ui';
+import { Button, Card, EmptyState, IconTile, layoutStyles, Line, Text } from '../../../shared/ui';
 import { MeterRow } from '../MeterRow';
 import { DepositSheet } from './DepositSheet';
 import { suggestionText } from './suggestionText';
+import { LoadedScreen, Screen } from '../../../shared/navigation/Screen';
 
 function PotCard({ budget, pot }: { budget: Budget; pot: Pot }): ReactElement {
   const { t } = useTranslation();

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useBudget } from '../../../features/budget/queries';
 import { addRule } from '../../../features/budget/repeatingWrites';
 import { useSession } from '../../../shared/session/session';
-import { LoadedScreen } from '../../../shared/ui';
 import { blankTerms } from '../terms';
 import { RuleEditor } from './RuleEditor';
+import { LoadedScreen } from '../../../shared/navigation/Screen';
 
 export function NewRuleScreen({ budgetId }: { budgetId: string }): ReactElement {
   const { t } = useTranslation();

@@ -17,14 +17,13 @@ import {
   IconButton,
   Line,
   ListRow,
-  LoadedScreen,
   MenuSheet,
   Money,
   notifyWithUndo,
-  Screen,
   Section,
   useAction,
 } from '../../../shared/ui';
+import { LoadedScreen, Screen } from '../../../shared/navigation/Screen';
 
 function OccurrenceRow({ item }: { item: PlannedItem }): ReactElement {
   const { t } = useTranslation();

@@ -9,8 +9,9 @@ import type { Series } from '../../../features/budget/repeating';
 import { addTransactions, undoMatch, type NewTransaction } from '../../../features/budget/writes';
 import { useFormat } from '../../../shared/i18n/format';
 import { useSession } from '../../../shared/session/session';
-import { LoadedScreen, notify } from '../../../shared/ui';
+import { notify } from '../../../shared/ui';
 import { TransactionEditor } from './TransactionEditor';
+import { LoadedScreen } from '../../../shared/navigation/Screen';
 
 export function NewTransactionScreen({ budgetId }: { budgetId: string }): ReactElement {
   const { t } = useTranslation();

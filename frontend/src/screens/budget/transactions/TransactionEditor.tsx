@@ -9,16 +9,18 @@ import { budgetName } from '../../../features/budget/names';
 import { useBudgets } from '../../../features/budget/queries';
 import type { NewTransaction } from '../../../features/budget/writes';
 import { useDayRate } from '../../../features/rates/useDayRate';
-import { SubmitButton, TextField, useForm, useLeaveGuard } from '../../../shared/forms';
+import { SubmitButton, TextField, useForm } from '../../../shared/forms';
 import { useFormat } from '../../../shared/i18n/format';
 import { useNavigator } from '../../../shared/navigation/useNavigator';
-import { ChoiceRow, IconButton, ListRow, Screen, useAction } from '../../../shared/ui';
+import { ChoiceRow, IconButton, ListRow, useAction } from '../../../shared/ui';
 import { budgetChoices } from '../choices';
 import { rateText, readRate } from '../rateText';
 import { blankTerms, readTerms, termsSchema, termsValuesOf } from '../terms';
 import { TermsFields } from '../TermsFields';
 import { ConversionField, type RateValues, type StandingRate } from './Conversion';
 import { authorName } from './EntryRow';
+import { Screen } from '../../../shared/navigation/Screen';
+import { useLeaveGuard } from '../../../shared/navigation/useLeaveGuard';
 
 interface Values extends RateValues {
   note: string;

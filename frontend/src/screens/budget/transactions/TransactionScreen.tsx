@@ -16,10 +16,11 @@ import {
 import { useFormat } from '../../../shared/i18n/format';
 import { useNavigator } from '../../../shared/navigation/useNavigator';
 import { useSession } from '../../../shared/session/session';
-import { Card, LoadedScreen, Notice, notify, notifyWithUndo, Screen, useAction } from '../../../shared/ui';
+import { Card, Notice, notify, notifyWithUndo, useAction } from '../../../shared/ui';
 import { EntryRow } from './EntryRow';
 import { ShareDetails } from './ShareDetails';
 import { TransactionEditor } from './TransactionEditor';
+import { LoadedScreen, Screen } from '../../../shared/navigation/Screen';
 
 interface Subject {
   budget: Budget;

@@ -3,8 +3,8 @@ import { occurrencesBetween } from '@fairpenny/core/repeating';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
-import { AmountField, FieldMessage, SubmitButton, TextField, useLeaveGuard } from '../../../shared/forms';
-import { Column, Screen, useFeedback } from '../../../shared/ui';
+import { AmountField, FieldMessage, SubmitButton, TextField } from '../../../shared/forms';
+import { Column, useFeedback } from '../../../shared/ui';
 import type { EditorReceipts } from '../../receipts/useEditorReceipts';
 import { Conversion } from './Conversion';
 import { DescriptionField } from './DescriptionField';
@@ -14,6 +14,8 @@ import { problemText } from './problemText';
 import { RateField } from './RateField';
 import { useExpenseForm, type ExpenseFormOptions } from './useExpenseForm';
 import { DAY_RATE, type ExpenseValues } from './values';
+import { Screen } from '../../../shared/navigation/Screen';
+import { useLeaveGuard } from '../../../shared/navigation/useLeaveGuard';
 
 interface ExpenseEditorProps extends ExpenseFormOptions, DetailOptions {
   title: string;

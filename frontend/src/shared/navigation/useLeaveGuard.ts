@@ -1,17 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { t } from 'i18next';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
-import { confirm } from '../ui';
-
-export const confirmDiscard = (): Promise<boolean> =>
-  confirm({
-    title: t('common.discardTitle'),
-    text: t('common.discardText'),
-    confirmLabel: t('common.discard'),
-    cancelLabel: t('common.keepEditing'),
-    danger: true,
-  });
+import { confirmDiscard } from '../forms';
 
 /** Asks before a half-filled screen is left. A form passes `dirty && !submitting`, so that saving can leave. */
 export function useLeaveGuard(dirty: boolean): void {

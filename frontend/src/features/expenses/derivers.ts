@@ -1,3 +1,0 @@
-import type { Deriver } from '../../shared/store/store';
-
-export const expenseDerivers: readonly Deriver[] = [];

@@ -1,3 +1,0 @@
-import { budgetRoute } from './routes';
-
-export default budgetRoute('budget', 'BudgetTab').Screen;

@@ -1,3 +1,0 @@
-export { BankScreen } from './BankScreen';
-export { ImportScreen } from './ImportScreen';
-export { PreviewScreen } from './PreviewScreen';

@@ -1,2 +1,0 @@
-export { ReceiptPanel } from './ReceiptPanel';
-export { UnsentList } from './UnsentList';

@@ -1,4 +1,4 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DarkTheme, DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import {
   createElement,
@@ -21,6 +21,14 @@ const Stack = createNativeStackNavigator();
 
 /** Leaves the first screen time to draw. */
 const SETTLE_MS = 500;
+
+/** A link opens a screen on top of others. Those are drawn only once the user goes back to them. */
+function OnceSeen({ children }: { children: ReactNode }): ReactNode {
+  const focused = useIsFocused();
+  const [seen, setSeen] = useState(focused);
+  if (focused && !seen) setSeen(true);
+  return seen && children;
+}
 
 const SCREENS = Object.entries(ROUTES).map(([name, { screen }]) => {
   const WithParams = ({ route }: { route: { params?: object } }): ReactElement =>
@@ -53,7 +61,10 @@ export function Navigation(): ReactElement {
       theme={theme}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenLayout={({ children }) => <OnceSeen>{children}</OnceSeen>}
+        screenOptions={{ headerShown: false }}
+      >
         <Stack.Screen name="Home" component={Tabs} />
         {SCREENS}
       </Stack.Navigator>

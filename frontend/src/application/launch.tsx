@@ -1,7 +1,9 @@
 import { registerRootComponent } from 'expo';
 import type { Adapters } from '../shared/session/dependencies';
 import { App } from './App';
+import { startUp } from './startUp';
 
 export function launch(adapters: Adapters): void {
-  registerRootComponent(() => <App adapters={adapters} />);
+  const started = startUp(adapters);
+  registerRootComponent(() => <App {...started} />);
 }

@@ -26,7 +26,7 @@ export function ChangeEmailScreen(): ReactElement {
       navigator.goBack();
     },
   });
-  useLeaveGuard(form.dirty && !form.submitting);
+  useLeaveGuard(form);
 
   return (
     <Screen title={t('account.email.change')} footer={<SubmitButton form={form} />}>

@@ -25,7 +25,7 @@ export function ChangePasswordScreen(): ReactElement {
       navigator.goBack();
     },
   });
-  useLeaveGuard(form.dirty && !form.submitting);
+  useLeaveGuard(form);
 
   return (
     <Screen title={t('account.password.title')} footer={<SubmitButton form={form} />}>

@@ -41,7 +41,7 @@ export function GroupEditor({
       return onSave(content, newcomers);
     },
   });
-  useLeaveGuard(form.dirty && !form.submitting);
+  useLeaveGuard(form);
   const { type, currency, startDate, endDate, openUntilRepaid, newcomers } = form.values;
 
   return (

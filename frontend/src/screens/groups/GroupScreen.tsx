@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGroup } from '../../features/groups/queries';
+import { usePlan } from '../../features/settling/queries';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { Column, IconButton, Segments } from '../../shared/ui';
 import { ActivityFeed } from '../activity/ActivityFeed';
@@ -15,6 +16,7 @@ import { InviteNudge } from './InviteNudge';
 import { LoadedScreen, Screen } from '../../shared/navigation/Screen';
 
 const TABS = ['expenses', 'balances', 'charts', 'activity'] as const;
+const ADDRESS_DELAY_MS = 200;
 
 export function GroupScreen({
   groupId,
@@ -26,7 +28,15 @@ export function GroupScreen({
   const { t } = useTranslation();
   const navigator = useNavigator();
   // An address can name any tab.
-  const tab = TABS.find((name) => name === wanted) ?? 'expenses';
+  const [tab, setTab] = useState(TABS.find((name) => name === wanted) ?? 'expenses');
+  // The address follows once the tab is drawn, since changing it renders every navigator.
+  useEffect(() => {
+    if (tab === (wanted ?? 'expenses')) return undefined;
+    const timer = setTimeout(() => navigator.setParams({ tab }), ADDRESS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [navigator, tab, wanted]);
+  // Read ahead, so that the Balances tab and Settle up open whole.
+  usePlan(groupId);
   const addExpense = {
     label: t('groups.addExpense'),
     onPress: () => navigator.navigate('NewExpense', { groupId }),
@@ -69,7 +79,7 @@ export function GroupScreen({
             tabs
             label={group.name}
             value={tab}
-            onChange={(next) => navigator.setParams({ tab: next })}
+            onChange={setTab}
             options={TABS.map((value) => ({ value, label: t(`groups.tabs.${value}`) }))}
           />
           {tab === 'expenses' && <LedgerTab group={group} />}

@@ -26,7 +26,7 @@ export function NewHouseholdScreen(): ReactElement {
       navigator.replace('Household', { householdId: id });
     },
   });
-  useLeaveGuard(form.dirty && !form.submitting);
+  useLeaveGuard(form);
   return (
     <Screen title={t('households.new')} footer={<SubmitButton form={form} label={t('households.create')} />}>
       <TextField

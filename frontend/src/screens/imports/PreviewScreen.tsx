@@ -54,7 +54,7 @@ function ImportFlow({ source, budgetId, budgets }: ImportFlowProps): ReactElemen
         undoImport(store, outcome),
       );
   });
-  useLeaveGuard(!imported && !work.busy && hasRowDecisions(draft));
+  useLeaveGuard({ dirty: !imported && !work.busy && hasRowDecisions(draft) });
   // The user's own budget is always there, and stands in for a household that is deleted meanwhile.
   const budget = budgets.find(({ id }) => id === draft.budgetId) ?? (budgets[0] as Budget);
 

@@ -41,7 +41,7 @@ export function IbanScreen(): ReactElement {
       navigator.goBack();
     },
   });
-  useLeaveGuard(form.dirty && !form.submitting);
+  useLeaveGuard(form);
   const iban = form.field('iban');
   // Regrouping after an edit in the middle would throw the caret to the end.
   const type = (text: string): void => iban.onChangeText(text.startsWith(iban.value) ? grouped(text) : text);

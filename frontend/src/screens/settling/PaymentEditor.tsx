@@ -64,7 +64,7 @@ export function PaymentEditor({
     onSubmit: async (details) => leaveIf(await onSave(details)),
   });
   const remove = useAction(async () => leaveIf(await onDelete?.()));
-  useLeaveGuard(form.dirty && !form.submitting && !remove.busy);
+  useLeaveGuard({ ...form, dirty: form.dirty && !remove.busy });
   const people = group.members.map((member) => ({
     value: member.id,
     label: nameOf(group, member.id),

@@ -48,7 +48,7 @@ export function Preview({ file, fileName, onChooseAnother }: PreviewProps): Reac
       if (groupId && others.length === 0) navigator.navigate('Group', { groupId });
     },
   });
-  useLeaveGuard(form.dirty && !form.submitting);
+  useLeaveGuard(form);
 
   return (
     <Screen

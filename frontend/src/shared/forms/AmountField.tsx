@@ -102,7 +102,7 @@ export function AmountField({
             </Line>
           )}
         </Line>
-        <Line padX="xs">
+        <Line wrap padX="xs">
           {OPERATORS.map(([sign, name]) => (
             <Tappable
               key={name}
@@ -116,7 +116,7 @@ export function AmountField({
               </Text>
             </Tappable>
           ))}
-          <Column grow padX="sm">
+          <Column padX="sm" style={styles.result}>
             {result !== null && (
               <Text variant="titleSmall" tone="muted" align="right" figures>
                 {`=\u00a0${format.money(result, currency)}`}
@@ -147,6 +147,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  result: { flexGrow: 1 },
   smaller: { fontSize: 22 },
   currency: {
     flexDirection: 'row',

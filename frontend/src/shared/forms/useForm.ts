@@ -1,8 +1,11 @@
 import { fieldErrors } from '@fairpenny/core/sync';
-import { useFormik, type FormikErrors } from 'formik';
+import { useFormik } from 'formik';
 import { useRef } from 'react';
 import type { z } from 'zod';
 import { errorText, validationText } from '../i18n/errorText';
+
+/** A save that ends within this time is not worth drawing the form again for. */
+const INSTANT_MS = 150;
 
 type TextKeys<Values> = { [K in keyof Values]: Values[K] extends string ? K : never }[keyof Values] & string;
 
@@ -21,7 +24,9 @@ export interface Form<Values> {
   /** A field's error, once the user has filled it in and left it, or has tried to submit. */
   errorOf(name: keyof Values & string): string | undefined;
   submit(): void;
+  /** True once a submit has taken long enough to be noticed. */
   submitting: boolean;
+  isUnderWay(): boolean;
   /** Why the last submit failed. What was typed is still there. */
   failure: string | undefined;
   dirty: boolean;
@@ -40,29 +45,33 @@ export function useForm<Values extends object, Parsed>({
   onSubmit,
 }: FormOptions<Values, Parsed>): Form<Values> {
   const running = useRef(false);
-  function validate(values: Values): FormikErrors<Values> {
-    const { error } = schema.safeParse(values);
-    return (error ? fieldErrors(error) : {}) as FormikErrors<Values>;
-  }
+  // Errors are worked out while rendering, so they never lag behind what was typed.
   const formik = useFormik<Values>({
     initialValues,
-    validate,
-    // The errors on show are worked out while rendering, so they never lag behind what was typed.
     validateOnChange: false,
     validateOnBlur: false,
-    async onSubmit(values, { setStatus }) {
-      setStatus(undefined);
-      await onSubmit(schema.parse(values), values).catch((error: unknown) => setStatus(errorText(error)));
-    },
+    onSubmit: async () => undefined,
   });
   const { values } = formik;
-  const errors = validate(values);
+  const parsed = schema.safeParse(values);
+  const errors = parsed.error ? fieldErrors(parsed.error) : {};
+
+  async function send(valid: Parsed): Promise<void> {
+    running.current = true;
+    if (formik.status) formik.setStatus(undefined);
+    const timer = setTimeout(formik.setSubmitting, INSTANT_MS, true);
+    try {
+      await onSubmit(valid, values);
+    } catch (error) {
+      formik.setStatus(errorText(error));
+    }
+    clearTimeout(timer);
+    formik.setSubmitting((running.current = false));
+  }
 
   function errorOf(name: keyof Values & string): string | undefined {
     const message = errors[name];
-    return typeof message === 'string' && (formik.touched[name] || formik.submitCount > 0)
-      ? validationText(message)
-      : undefined;
+    return message && (formik.touched[name] || formik.submitCount > 0) ? validationText(message) : undefined;
   }
 
   return {
@@ -78,10 +87,11 @@ export function useForm<Values extends object, Parsed>({
     }),
     submit() {
       if (running.current) return;
-      running.current = true;
-      void formik.submitForm().finally(() => (running.current = false));
+      // Formik's own submit only counts the attempt, which brings every error into view.
+      void (parsed.success ? send(parsed.data) : formik.submitForm());
     },
     submitting: formik.isSubmitting,
+    isUnderWay: () => running.current,
     failure: formik.status,
     dirty: formik.dirty,
   };

@@ -3,12 +3,12 @@ import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { confirmDiscard } from '../forms';
 
-/** Asks before a half-filled screen is left. A form passes `dirty && !submitting`, so that saving can leave. */
-export function useLeaveGuard(dirty: boolean): void {
+/** Asks before a half-filled screen is left. Its own saving may leave it. */
+export function useLeaveGuard({ dirty, isUnderWay }: { dirty: boolean; isUnderWay?(): boolean }): void {
   const navigation = useNavigation();
 
   usePreventRemove(dirty, async ({ data }) => {
-    if (await confirmDiscard()) navigation.dispatch(data.action);
+    if (isUnderWay?.() || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 
   useEffect(() => {

@@ -1,7 +1,10 @@
-import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import { notifyManager, type QueryClient, type QueryKey } from '@tanstack/react-query';
 import type { Db } from '../database/open';
 import { noteTables } from '../database/tracking';
 import type { Store } from './store';
+
+// By default each result waits for a timer, which costs a screen a frame for every read in a chain.
+notifyManager.setScheduler(queueMicrotask);
 
 const HANDED_OVER = 0;
 

@@ -16,20 +16,27 @@ interface Answered {
   result: ChangeResult;
 }
 
-/** The head of the outbox, in whole batches, and the place of its last change. */
-async function nextChanges(db: Db): Promise<{ changes: Change[]; through: number }> {
+/** A stretch of the outbox, in whole batches. */
+interface Page {
+  changes: Change[];
+  /** The place of its last change. */
+  through: number;
+}
+
+async function pageAfter(db: Db, sequence = Number.MIN_SAFE_INTEGER): Promise<Page | undefined> {
   const rows = await db
     .selectFrom('outbox')
     .selectAll()
+    .where('sequence', '>', sequence)
     .orderBy('sequence')
     .limit(LIMITS.changesPerPush + 1)
     .execute();
   const cutBatchId = rows[LIMITS.changesPerPush]?.batchId;
   const whole = rows.filter((row) => row.batchId !== cutBatchId);
-  return {
-    changes: whole.map(({ sequence, attempts, ...change }) => change),
-    through: whole.at(-1)?.sequence ?? 0,
-  };
+  const last = whole.at(-1);
+  return (
+    last && { changes: whole.map(({ sequence, attempts, ...change }) => change), through: last.sequence }
+  );
 }
 
 /** Whether the user would otherwise never learn that something they did has not counted. */
@@ -103,33 +110,44 @@ async function settle(store: Store, answered: Answered[], through: number): Prom
   });
 }
 
-/** Sends the outbox in order until it is empty. A change leaves it only with the server's answer. */
+async function countAttempt(store: Store, { through }: Page): Promise<void> {
+  await store.transact(({ db }) =>
+    db
+      .updateTable('outbox')
+      .set((set) => ({ attempts: set('attempts', '+', 1) }))
+      .where('sequence', '<=', through)
+      .execute(),
+  );
+}
+
+/** Sends the outbox in order. A change leaves it only with the server's answer. */
 export async function pushAll(store: Store, transport: SyncTransport): Promise<void> {
-  for (;;) {
-    const { changes, through } = await nextChanges(store.db);
-    if (changes.length === 0) return;
-    const epoch = await knownEpoch(store.db);
+  let next = await pageAfter(store.db);
+  const epoch = next && (await knownEpoch(store.db));
+  let settlePrevious = async (): Promise<void> => undefined;
 
-    const response = await transport.push({ epoch, changes }).catch(async (error: unknown) => {
-      await store.transact(({ db }) =>
-        db
-          .updateTable('outbox')
-          .set((set) => ({ attempts: set('attempts', '+', 1) }))
-          .where('sequence', '<=', through)
-          .execute(),
-      );
-      throw error;
-    });
-    if (epoch && response.epoch !== epoch) {
-      await enterEpoch(store, response.epoch);
-      continue;
+  while (next) {
+    const page: Page = next;
+    // While the server works on one page, the device settles the one before and reads the one after.
+    const [sent, prepared] = await Promise.allSettled([
+      transport.push({ epoch, changes: page.changes }),
+      settlePrevious().then(() => pageAfter(store.db, page.through)),
+    ]);
+    if (prepared.status === 'rejected') throw prepared.reason;
+    if (sent.status === 'rejected') {
+      await countAttempt(store, page);
+      throw sent.reason;
     }
+    if (epoch && sent.value.epoch !== epoch)
+      return enterEpoch(store, sent.value.epoch).then(() => pushAll(store, transport));
 
-    const answered = changes.map((change, index) => ({
+    const answered = page.changes.map((change, index) => ({
       change,
-      result: response.results[index] as ChangeResult,
+      result: sent.value.results[index] as ChangeResult,
     }));
     if (answered.some(({ change, result }) => result?.id !== change.id)) throw new AppError('server_error');
-    await settle(store, answered, through);
+    settlePrevious = () => settle(store, answered, page.through);
+    next = prepared.value;
   }
+  await settlePrevious();
 }

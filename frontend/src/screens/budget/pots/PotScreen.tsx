@@ -65,7 +65,7 @@ function PotEditor({ budget, pot }: { budget: Budget; pot?: Pot }): ReactElement
   const remove = useAction(({ row }: Pot) =>
     removeWithUndo(store, 'pots', row, t('budget.pots.deleted')).then(navigator.goBack),
   );
-  useLeaveGuard(form.dirty && !form.submitting && !remove.busy);
+  useLeaveGuard({ ...form, dirty: form.dirty && !remove.busy });
 
   const { dueDate } = form.values;
   const targetMinor = readAmount(form.values.target, currency) ?? 0;

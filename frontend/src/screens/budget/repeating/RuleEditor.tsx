@@ -66,7 +66,7 @@ export function RuleEditor({
         offerNotifications(notifications, 'priceRises');
     },
   });
-  useLeaveGuard(form.dirty && !form.submitting);
+  useLeaveGuard(form);
   const { values } = form;
 
   return (

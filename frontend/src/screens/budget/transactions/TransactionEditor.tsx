@@ -105,7 +105,7 @@ export function TransactionEditor({
   const standing = useStandingRate(budget, form.values, entry);
   if (lacksRate !== (standing === null)) setLacksRate(standing === null);
   const remove = useAction(async () => onDelete?.().then(navigator.goBack));
-  useLeaveGuard(form.dirty && !form.submitting && !remove.busy);
+  useLeaveGuard({ ...form, dirty: form.dirty && !remove.busy });
 
   return (
     <Screen

@@ -46,7 +46,7 @@ export function ExpenseEditor({
   const form = useExpenseForm(options);
   const { values, reading, group } = form;
   const description = useRef<TextInput>(null);
-  useLeaveGuard((form.dirty || Boolean(receipts?.dirty)) && !form.submitting);
+  useLeaveGuard({ ...form, dirty: form.dirty || Boolean(receipts?.dirty) });
   // The last expense's snackbar would lie across the form.
   useEffect(() => useFeedback.setState({ snack: null }), []);
 

@@ -56,6 +56,7 @@ export const SAMPLES = {
     userId: randomUUID(),
     joinedAt: null,
     wrongClaim: false,
+    mayErase: false,
   }),
   groupPreferences: () => ({ archived: true, muted: true }),
   expenses: (scope) =>

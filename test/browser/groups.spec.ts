@@ -1,4 +1,4 @@
-import { dinnerFor, placesIn, spend } from '../server/membership';
+import { dinnerFor, placesIn, spend } from '../support/membership';
 import { rowsOf } from '../support/people';
 import { button, expect, goOffline, goOnline, input, shown, tab, test } from './fixtures';
 

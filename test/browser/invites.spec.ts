@@ -1,7 +1,7 @@
 import { tokenIn } from '@fairpenny/core/api/invites';
 import jsQR from 'jsqr';
 import sharp from 'sharp';
-import { dinnerFor, householdOf, invite, placesIn } from '../server/membership';
+import { dinnerFor, householdOf, invite, placesIn } from '../support/membership';
 import { newLogin } from '../support/people';
 import { button, expect, goOffline, goOnline, input, shown, test } from './fixtures';
 

@@ -1,7 +1,6 @@
 // The release server under failures. These run here because they need its build, and most need no browser.
 import { execFileSync } from 'node:child_process';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { tokenIn } from '@fairpenny/core/api/invites';
 import { expenseDraft } from '../../dev/drafts';
 import { freePort } from '../../dev/freePort';
 import { postComment } from '../../frontend/src/features/comments/writes';
@@ -9,6 +8,7 @@ import { readTotals } from '../../frontend/src/features/settling/memberTotals';
 import { fetchReceipt, postReceipt } from '../../frontend/src/shared/photos/transfer';
 import { createTestDatabase } from '../support/database';
 import { describeImage, noisyPhoto } from '../support/images';
+import { accept, invite, spend, syncAll } from '../support/membership';
 import { devicesOn, rowsOf } from '../support/people';
 import { spawnRelease, startReleaseServer } from '../support/releaseServer';
 import { test as base, expect, shown } from './fixtures';
@@ -21,9 +21,6 @@ const test = base.extend({
     await server.close();
   },
 });
-
-const save = (device, group, amountMinor, details?) =>
-  device.store.edit((edit) => edit.save('expenses', expenseDraft(group, amountMinor, details)));
 
 const saveMany = (device, group, count) =>
   device.store.edit((edit) =>
@@ -79,7 +76,7 @@ test('a server whose database connections are cut recovers, live updates include
     (await rowsOf(ben, 'cursors')).map(({ scopeId, stamp }) => [scopeId, stamp]),
   );
   const woken = ben.transport.wait(cursors);
-  await save(ana, group, 100);
+  await spend(ana, group, 100);
   await ana.sync();
   expect(await woken).toBe(true);
 });
@@ -87,7 +84,7 @@ test('a server whose database connections are cut recovers, live updates include
 test('a server killed in the middle of an upload stores the receipt once', async ({
   own: { server, ana, ben, group },
 }) => {
-  const expense = await save(ana, group, 3000);
+  const expense = await spend(ana, group, 3000);
   const row = await ana.store.edit((edit) =>
     edit.save('photos', { scopeId: group.id, expenseId: expense.id, kind: 'image', storageKey: null }),
   );
@@ -115,7 +112,7 @@ test('two processes on one database behave as one', async ({ own: { server, ana,
   try {
     const page = await open(ben, `/groups/${group.id}`, { baseURL: second.url });
     await expect(shown(page, 'You are settled up')).toBeVisible();
-    await save(ana, group, 3000);
+    await spend(ana, group, 3000);
     await ana.sync();
     await expect(shown(page, 'You owe €10.00')).toBeVisible();
 
@@ -133,13 +130,10 @@ test('two processes on one database behave as one', async ({ own: { server, ana,
 test('after an old backup is restored, devices bring back what they hold', async ({
   own: { server, ana, ben, group },
 }) => {
-  const syncAll = async (...devices) => {
-    for (const device of [...devices, ...devices]) await device.sync();
-  };
   const [kept, edited, deleted] = [
-    await save(ana, group, 100),
-    await save(ana, group, 200),
-    await save(ana, group, 300),
+    await spend(ana, group, 100),
+    await spend(ana, group, 200),
+    await spend(ana, group, 300),
   ];
   const dan = await server.signUp('Dan');
   await syncAll(ana, ben);
@@ -148,24 +142,17 @@ test('after an old backup is restored, devices bring back what they hold', async
     async () => void (backup = await createTestDatabase({ template: server.database.name })),
   );
 
-  const join = async () => {
-    const { url } = await ana.api.call({ method: 'POST', url: '/invites', data: { scopeId: group.id } });
-    await dan.api.call({
-      method: 'POST',
-      url: '/invites/accept',
-      data: { token: tokenIn(url), memberId: group.memberIds[2] },
-    });
-  };
+  const join = async () => accept(dan, await invite(ana, group.id), group.memberIds[2]);
   await ben.store.edit((edit) => edit.save('expenses', { ...edited, ...expenseDraft(group, 250) }));
   await ana.store.edit((edit) => edit.remove('expenses', [deleted]));
   await postComment(ben.store, kept, 'Was this with the tip?');
   const later = await server.groupOf([ana, ben], { name: 'Porto' });
-  await save(ben, later, 400);
+  await spend(ben, later, 400);
   await join();
   await syncAll(ana, ben, dan);
-  await save(dan, group, 500);
+  await spend(dan, group, 500);
   await dan.sync();
-  await save(ana, later, 600);
+  await spend(ana, later, 600);
 
   try {
     await server.restart(async () => {

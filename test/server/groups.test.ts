@@ -9,7 +9,16 @@ import { depart } from '../../frontend/src/features/people/writes';
 import { recordPayment } from '../../frontend/src/features/settling/writes';
 import { rowsOf } from '../support/people';
 import { serverForTests } from '../support/server';
-import { accept, dinnerFor, householdOf, invite, placesIn, refusalsOf, spend, syncAll } from './membership';
+import {
+  accept,
+  dinnerFor,
+  householdOf,
+  invite,
+  placesIn,
+  refusalsOf,
+  spend,
+  syncAll,
+} from '../support/membership';
 
 const server = await serverForTests();
 

@@ -15,7 +15,7 @@ import {
   post,
   preview,
   syncAll,
-} from './membership';
+} from '../support/membership';
 
 const server = await serverForTests();
 const withoutMail = await serverForTests({

@@ -18,7 +18,7 @@ import {
   refusalsOf,
   spend,
   syncAll,
-} from './membership';
+} from '../support/membership';
 
 const server = await serverForTests();
 

@@ -5,6 +5,7 @@ import { restoreFromHistory } from '../../frontend/src/features/activity/writes'
 import { readTotals } from '../../frontend/src/features/settling/memberTotals';
 import { syncOnce } from '../../frontend/src/shared/sync/engine';
 import { pushAll } from '../../frontend/src/shared/sync/push';
+import { syncAll } from '../support/membership';
 import { rowsOf } from '../support/people';
 import { serverForTests } from '../support/server';
 
@@ -13,10 +14,6 @@ const HOUR = 3_600_000;
 
 const save = (device, draft) => device.store.edit((edit) => edit.save('expenses', draft));
 const later = () => new Promise((resolve) => setTimeout(resolve, 5));
-
-async function syncAll(...devices) {
-  for (const device of [...devices, ...devices]) await device.sync();
-}
 
 /** Two users who both hold one expense. */
 async function pair(hardware?) {

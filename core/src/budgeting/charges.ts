@@ -3,6 +3,7 @@ import { compareText } from '../collections';
 import { dayOf, daysBetween, plusDays, type Day } from '../dates';
 import type { Content, Row, Terms } from '../tables';
 import { plannedBetween, seriesOf, type Plan, type Rule } from './plan';
+import { foldedWords } from '../text';
 
 export type Charge = Terms & { date: Day };
 export type Recognition = Pick<Content<'transactions'>, 'seriesId' | 'occurrenceId' | 'risenFromMinor'>;
@@ -23,11 +24,7 @@ interface Worded<T> {
 type Candidate = Worded<Charge> & { found: Recognition };
 
 function worded<T extends Terms>(terms: T): Worded<T> {
-  const plain = terms.description
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '');
-  return { terms, words: plain.split(/[\s!-/:-@[-`{-~\u2010-\u2027]+/).filter(Boolean) };
+  return { terms, words: foldedWords(terms.description) };
 }
 
 /** The less the words agree, the more the amounts must. */

@@ -1,13 +1,8 @@
 import type { Member } from '../members';
 import { mentionStarts, type TypedText } from './mentions';
+import { fold } from '../text';
 
 type Mentionable = Pick<Member, 'id' | 'name'>;
-
-const plain = (text: string): string =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
 
 const startOfMention = (text: string, caret: number): number | undefined =>
   mentionStarts(text.slice(0, caret)).at(-1);
@@ -21,8 +16,8 @@ export function suggestMentions<M extends Mentionable>(
   const at = startOfMention(text, caret);
   // After a finished "@Ana ", an Ana María is not offered until more of her name is typed.
   if (at === undefined || text[caret - 1] === ' ') return [];
-  const wanted = ` ${plain(text.slice(at + 1, caret))}`;
-  return members.filter(({ name }) => ` ${plain(name)}`.includes(wanted));
+  const wanted = ` ${fold(text.slice(at + 1, caret))}`;
+  return members.filter(({ name }) => ` ${fold(name)}`.includes(wanted));
 }
 
 /** Puts the member's whole name in place of the mention being typed. */

@@ -1,4 +1,5 @@
 import type { GroupCategory } from '../tables';
+import { foldedWords } from '../text';
 
 /** A description that has been used before, and the category that it was last given. */
 export interface Habit {
@@ -9,15 +10,6 @@ export interface Habit {
 /** Shorter words, such as "in", "the" and "für", say nothing about a category. */
 const TELLING_LENGTH = 4;
 
-/** In lower case and without accents, so that "pho" finds "Phở". */
-const wordsOf = (text: string): string[] =>
-  text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .split(/[\s,.:;!?()/&+-]+/)
-    .filter(Boolean);
-
 /** Suggests from a group's habits, which come most used first. */
 export class Suggestions {
   private readonly habits: (Habit & { words: string[] })[];
@@ -27,7 +19,7 @@ export class Suggestions {
 
   /** `keywords` are words that point to each category, for what the group has not entered yet. */
   constructor(habits: readonly Habit[], keywords: Partial<Record<GroupCategory, string>>) {
-    this.habits = habits.map((habit) => ({ ...habit, words: wordsOf(habit.description) }));
+    this.habits = habits.map((habit) => ({ ...habit, words: foldedWords(habit.description) }));
 
     const learned = this.categoryByWord;
     for (const { words, categoryId } of this.habits.filter((habit) => habit.categoryId !== 'general')) {
@@ -36,14 +28,14 @@ export class Suggestions {
     }
     this.categoryByKeyword = new Map(
       Object.entries(keywords).flatMap(([id, list]) =>
-        wordsOf(list).map((word) => [word, id as GroupCategory]),
+        foldedWords(list).map((word) => [word, id as GroupCategory]),
       ),
     );
   }
 
   /** The habits in which each typed word begins a word, other than the very text. */
   descriptions(typed: string): Habit[] {
-    const beginnings = wordsOf(typed);
+    const beginnings = foldedWords(typed);
     return this.habits.filter(
       ({ description, words }) =>
         description !== typed.trim() &&
@@ -53,7 +45,7 @@ export class Suggestions {
 
   /** The category of the same description, or else of a keyword, or of a word that was only ever filed one way. */
   category(description: string): GroupCategory {
-    const words = wordsOf(description);
+    const words = foldedWords(description);
     const text = words.join();
     const keyword = words.find((word) => this.categoryByKeyword.has(word)) ?? '';
     return (

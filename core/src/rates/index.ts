@@ -1,4 +1,4 @@
 export { invertRate, rateFromCharge } from './arithmetic';
 export * from './lookup';
-export { indexRates, type Publication, type RateIndex } from './publications';
+export { indexRates, type Publication } from './publications';
 export * from './needs';

@@ -4,4 +4,4 @@ export * from './openExpenses';
 export * from './plan';
 export * from './steadyPlan';
 export * from './totals';
-export type { Balance, SharedCost, Transfer } from './types';
+export type { Transfer } from './types';

@@ -27,7 +27,6 @@ export type GroupCategory = (typeof GROUP_CATEGORIES)[number];
  * final, or by `pinned` once a repayment has been made on it.
  */
 const RATE_KINDS = ['same', 'published', 'estimated', 'pinned', 'typed', 'charged'] as const;
-export type RateKind = (typeof RATE_KINDS)[number];
 
 const people = <Part extends z.ZodType>(part: Part): z.ZodArray<Part> =>
   z.array(part).min(1, { abort: true }).max(LIMITS.membersPerGroup, { abort: true });

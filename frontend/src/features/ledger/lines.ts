@@ -1,10 +1,11 @@
+import { fold } from '@fairpenny/core/text';
 import { groupBy, unique } from '@fairpenny/core/collections';
 import { changesTo, live } from '@fairpenny/core/sync';
 import type { Row } from '@fairpenny/core/tables';
 import { anyOf } from '../../shared/database/bulk';
 import type { LedgerTables } from '../../shared/database/schema/ledger';
 import type { Deriver } from '../../shared/store/store';
-import { fold, spellAmount } from './searchText';
+import { spellAmount } from './searchText';
 
 type Line = LedgerTables['ledgerLines'];
 type Place = Pick<Line, 'scopeId' | 'date' | 'createdAt' | 'id'>;

@@ -1,27 +1,6 @@
+import { fold } from '@fairpenny/core/text';
 import { unique } from '@fairpenny/core/collections';
 import { parseTypedAmount, toDecimalText } from '@fairpenny/core/money';
-
-const ASCII = /^[ -~]*$/;
-
-// Accents, Hebrew and Arabic vowel points, and emoji variants. Thai and Indic marks are letters, and stay.
-const ACCENTS = /[\u0300-\u036f]|[\u1dc0-\u1dff]|[\u0591-\u05c7]|[\u064b-\u065f]|\u0670|\u0640|\ufe0f/g;
-
-/** What Unicode does not take apart by itself. */
-const PLAIN: Record<string, string> = {
-  đ: 'd',
-  ð: 'd',
-  ħ: 'h',
-  ł: 'l',
-  ø: 'o',
-  æ: 'ae',
-  œ: 'oe',
-  ß: 'ss',
-  þ: 'th',
-  ς: 'σ',
-  '’': "'",
-  '‘': "'",
-};
-const NOT_PLAIN = new RegExp(`[${Object.keys(PLAIN).join('')}]`, 'g');
 
 /** The sign in "12,50 €" belongs to the amount, and is no word to look for. */
 const SPACE_AT_CURRENCY_SIGN = /(\d) (?=[$£¥\u20a0-\u20c0](?: |$))|((?:^| )[$£¥\u20a0-\u20c0]) (?=\d)/g;
@@ -31,18 +10,6 @@ const PLACES = 4;
 
 /** Far more than anyone types. It keeps a pasted page within what one SQL statement can hold. */
 const MOST_TERMS = 50;
-
-/** Text without its case and accents. SQLite's own comparisons do that for ASCII alone. */
-export function fold(text: string): string {
-  if (ASCII.test(text)) return text.toLowerCase();
-  return text
-    .normalize('NFKD')
-    .replace(ACCENTS, '')
-    .toUpperCase()
-    .toLowerCase()
-    .replace(NOT_PLAIN, (letter) => PLAIN[letter] ?? letter)
-    .normalize('NFC');
-}
 
 /** " 12.5000": one spelling in every currency, after a space that marks where the amount begins. */
 export function spellAmount(amountMinor: number, currency: string): string {

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGroup } from '../../features/groups/queries';
 import { usePlan } from '../../features/settling/queries';
@@ -14,9 +14,9 @@ import { TripNotice } from '../trips/TripNotice';
 import { DeletedNotice } from './DeletedNotice';
 import { InviteNudge } from './InviteNudge';
 import { LoadedScreen, Screen } from '../../shared/navigation/Screen';
+import { useTrailingParam } from '../../shared/navigation/useTrailingParam';
 
 const TABS = ['expenses', 'balances', 'charts', 'activity'] as const;
-const ADDRESS_DELAY_MS = 200;
 
 export function GroupScreen({
   groupId,
@@ -29,12 +29,7 @@ export function GroupScreen({
   const navigator = useNavigator();
   // An address can name any tab.
   const [tab, setTab] = useState(TABS.find((name) => name === wanted) ?? 'expenses');
-  // The address follows once the tab is drawn, since changing it renders every navigator.
-  useEffect(() => {
-    if (tab === (wanted ?? 'expenses')) return undefined;
-    const timer = setTimeout(() => navigator.setParams({ tab }), ADDRESS_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [navigator, tab, wanted]);
+  useTrailingParam('tab', tab, wanted ?? 'expenses');
   // Read ahead, so that the Balances tab and Settle up open whole.
   usePlan(groupId);
   const addExpense = {

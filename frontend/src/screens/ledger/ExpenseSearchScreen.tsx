@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGroup, type Group } from '../../features/groups/queries';
 import type { LedgerFilter } from '../../features/ledger/entries';
@@ -12,9 +12,7 @@ import { FilterBar } from './FilterBar';
 import { MatchTotals } from './MatchTotals';
 import { NO_FILTERS, readSearchParams, type SearchParams } from './searchParams';
 import { LoadedScreen, Screen } from '../../shared/navigation/Screen';
-
-/** Browsers limit how often a page may rewrite its address, so it follows the typing only in pauses. */
-const PAUSE_MS = 300;
+import { useTrailingParam } from '../../shared/navigation/useTrailingParam';
 
 interface SearchProps {
   group: Group;
@@ -28,11 +26,7 @@ function Search({ group, query, filters }: SearchProps): ReactElement {
   const navigator = useNavigator();
   const openIds = useOpenExpenseIds(group);
   const [typed, setTyped] = useState(query);
-  useEffect(() => {
-    if (typed === query) return undefined;
-    const timer = setTimeout(() => navigator.setParams({ query: typed || undefined }), PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [navigator, query, typed]);
+  useTrailingParam('query', typed, query);
 
   const { status, ...rest } = filters;
   const openOnly = status === 'open' && group.openUntilRepaid;

@@ -1,8 +1,6 @@
 import { lazy } from '../ui';
 import type { BarChartProps, PieChartProps } from './parts';
 
-export type { ChartPart } from './parts';
-
 // Both charts come through one import, or the bundler would load their library before the first screen.
 const load = () => import('./drawn');
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
-import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
+import { Platform, Pressable } from 'react-native';
+import type { GestureResponderEvent, PressableProps, StyleProp, ViewStyle } from 'react-native';
 import { useColors } from '../theme';
 
 export type TappableProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
@@ -8,10 +8,21 @@ export type TappableProps = Omit<PressableProps, 'style'> & { style?: StyleProp<
 /** Anything that can be tapped. It darkens under a finger or a pointer. */
 export function Tappable({ style, ...props }: TappableProps): ReactElement {
   const { surfaceVariant } = useColors();
+  // In a browser, Space presses a button by itself, but not a checkbox, radio, switch or tab.
+  const keys = props.role &&
+    props.role !== 'button' &&
+    Platform.OS === 'web' && {
+      onKeyDown(event: GestureResponderEvent & { key: string }) {
+        if (event.key !== ' ' || props.disabled) return;
+        event.preventDefault();
+        props.onPress?.(event);
+      },
+    };
   return (
     <Pressable
       role="button"
       {...props}
+      {...keys}
       style={({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => [
         hovered && { backgroundColor: surfaceVariant },
         style,

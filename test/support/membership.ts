@@ -1,10 +1,10 @@
 import { tokenIn } from '@fairpenny/core/api/invites';
 import { expenseDraft } from '../../dev/drafts';
-import { addPeople } from '../../frontend/src/features/groups/writes';
+import { createHousehold } from '../../frontend/src/features/households/writes';
 import { readPlaces } from '../../frontend/src/features/people/places';
 import { readTotals } from '../../frontend/src/features/settling/memberTotals';
 import { balanceOf } from '@fairpenny/core/settling';
-import { rowsOf } from '../support/people';
+import { rowsOf } from './people';
 
 export const post = (device, url, data) => device.api.call({ method: 'POST', url, data });
 
@@ -45,18 +45,7 @@ export async function dinnerFor(server) {
 }
 
 export async function householdOf(device) {
-  const household = await device.store.edit(async (edit) => {
-    const id = edit.newId();
-    const root = await edit.save('households', {
-      id,
-      scopeId: id,
-      name: 'Home',
-      baseCurrency: 'EUR',
-      monthStartDay: 1,
-    });
-    await addPeople(edit, id, [{ name: device.displayName, userId: device.userId }]);
-    return root;
-  });
+  const household = await device.store.edit((edit) => createHousehold(edit, { name: 'Home' }));
   await device.sync();
   return household;
 }

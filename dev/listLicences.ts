@@ -24,7 +24,7 @@ const APP = join(ROOT, 'frontend');
 
 /** Expo and React Native name these as dependencies, but they only build the app and are no part of it. */
 const BUILD_TOOLS = [
-  /^@expo\/(?!vector-icons|metro-runtime|log-box|dom-webview)/,
+  /^@expo\/(?!metro-runtime|log-box|dom-webview)/,
   /^@react-native\/(codegen|community-cli-plugin|gradle-plugin)/,
   /^(@babel\/(?!runtime)|babel-|metro|@types\/)/,
   /^(expo-modules-autolinking|hermes-compiler|react-devtools-core|commander|yargs|tinyglobby|ws|node-fetch)$/,

@@ -16,6 +16,11 @@ jest.mock('expo-linking', () => ({
   getLinkingURL: () => null,
   useLinkingURL: () => null,
 }));
+jest.mock('expo-notifications', () => ({
+  ...jest.requireActual('expo-notifications'),
+  getLastNotificationResponse: () => null,
+  getPermissionsAsync: async () => ({ status: 'granted' }),
+}));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-IE', languageCode: 'en', regionCode: 'IE', currencyCode: 'EUR' }],
   getCalendars: () => [{ firstWeekday: 2 }],

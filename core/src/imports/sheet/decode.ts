@@ -1,5 +1,5 @@
 import { detect } from 'chardet';
-import iconv from 'iconv-lite/web';
+import iconv from 'iconv-lite';
 import { AppError } from '../../errors';
 
 // chardet takes seconds over a large file, so it gets a sample. Plain ASCII would tell it nothing.

@@ -25,7 +25,7 @@ function FeedRow({ entry, directory, namesScope, unread, onPress }: FeedRowProps
   const context = directory.contextFor(entry.scopeId, entry.names);
   const description = describeActivity(entry, context);
   const facts = [
-    description.amount,
+    description.differences.length === 0 && description.amount,
     namesScope && directory.scopeName(entry.scopeId),
     context.format.time(entry.createdAt),
   ];

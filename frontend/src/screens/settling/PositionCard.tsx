@@ -8,15 +8,24 @@ import { space } from '../../shared/theme';
 import { Button, Card, Line, Text, toneOfAmount } from '../../shared/ui';
 import { positionText } from './wording';
 
+/** The button gives way before the amount would have to break in two. */
+const DIGIT_WIDTH = 11;
+
 export function PositionCard({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigator = useNavigator();
   const { balanceMinor } = group.me;
+  const amountWidth = format.money(balanceMinor, group.currency).length * DIGIT_WIDTH;
   return (
     <Card>
-      <Line gap="sm" pad="sm">
-        <Text variant="titleLarge" figures tone={toneOfAmount(balanceMinor)} style={styles.sentence}>
+      <Line wrap justify="flex-end" gap="sm" pad="sm">
+        <Text
+          variant="titleLarge"
+          figures
+          tone={toneOfAmount(balanceMinor)}
+          style={[styles.sentence, { flexBasis: amountWidth }]}
+        >
           {positionText(balanceMinor, group.currency, format)}
         </Text>
         <Button
@@ -29,4 +38,6 @@ export function PositionCard({ group }: { group: Group }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ sentence: { flex: 1, minWidth: 0, paddingLeft: space.sm, fontSize: 18 } });
+const styles = StyleSheet.create({
+  sentence: { flexGrow: 1, flexShrink: 1, paddingLeft: space.sm, fontSize: 18 },
+});

@@ -43,6 +43,7 @@ export class SyncEngine {
   private interruption = new AbortController();
   private waiting: ((status: SyncStatus) => void)[] = [];
   private running = false;
+  private loop = Promise.resolve();
 
   constructor(
     private readonly store: Store,
@@ -53,7 +54,8 @@ export class SyncEngine {
 
   start(): void {
     this.running = true;
-    void this.run();
+    // A loop that has not yet noticed an earlier stop simply goes on, and no second one runs beside it.
+    this.loop = this.loop.then(() => this.run());
   }
 
   stop(): void {

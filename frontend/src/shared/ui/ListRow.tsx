@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, useColors } from '../theme';
 import { Icon, type IconName } from './Icon';
-import { Column } from './layout';
+import { Column, Line } from './layout';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
 
@@ -39,24 +39,27 @@ export function ListRow({
   const content = (
     <>
       {left ?? (icon && <Icon name={icon} tone={danger ? 'negative' : 'muted'} />)}
-      <Column grow={!value} style={value ? styles.label : undefined}>
-        <Text variant="bodyLarge" tone={danger ? 'negative' : 'plain'} numberOfLines={3}>
-          {title}
-        </Text>
-        {subtitle && typeof subtitle === 'string' ? (
-          <Text variant="bodySmall" tone="muted">
-            {subtitle}
+      <Line grow wrap={!value} justify="flex-end" style={styles.middle}>
+        <Column style={value ? styles.label : styles.texts}>
+          <Text variant="bodyLarge" tone={danger ? 'negative' : 'plain'} numberOfLines={3}>
+            {title}
           </Text>
-        ) : (
-          subtitle || null
-        )}
-      </Column>
-      {value ? (
-        <Text variant="titleSmall" align="right" numberOfLines={2} style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
-      {right === undefined && onPress ? <Icon name="chevron-right" size={20} /> : right}
+          {subtitle && typeof subtitle === 'string' ? (
+            <Text variant="bodySmall" tone="muted">
+              {subtitle}
+            </Text>
+          ) : (
+            subtitle || null
+          )}
+        </Column>
+        {value ? (
+          <Text variant="titleSmall" align="right" numberOfLines={2} style={styles.value}>
+            {value}
+          </Text>
+        ) : null}
+        {right}
+      </Line>
+      {right === undefined && onPress && <Icon name="chevron-right" size={20} />}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
@@ -133,7 +136,10 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   label: { maxWidth: '55%' },
-  value: { flex: 1 },
+  value: { flex: 1, minWidth: 0 },
+  // A large amount moves to a line of its own before it would crush the title.
+  middle: { columnGap: space.md },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 88 },
   track: { width: 48, padding: 2, borderWidth: 2, borderRadius: radius.full },
   thumb: { width: 20, height: 20, borderRadius: radius.full },
 });

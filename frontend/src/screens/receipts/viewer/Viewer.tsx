@@ -4,7 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal } from 'react-native';
-import { ThemeProvider } from 'react-native-paper';
+import { ThemeProvider, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Receipt } from '../../../features/receipts/receipts';
 import { shareReceipt } from '../../../features/receipts/share';
@@ -95,6 +95,7 @@ export function Viewer(props: ViewerProps): ReactNode {
     ),
   }));
 
+  const dark = useTheme(THEMES.dark);
   return (
     <Modal
       transparent
@@ -104,7 +105,7 @@ export function Viewer(props: ViewerProps): ReactNode {
       onRequestClose={onClose}
     >
       <StatusBar style="light" />
-      <ThemeProvider theme={THEMES.dark}>
+      <ThemeProvider theme={dark}>
         <Column
           grow
           style={{ backgroundColor: THEMES.dark.colors.ink, paddingTop: top, paddingBottom: bottom }}

@@ -46,7 +46,7 @@ const LINE = 46;
 const totalOf = ({ items }: Bill): number => items.reduce((sum, [, amountMinor]) => sum + amountMinor, 0);
 
 /** A photo of a till receipt that lies slightly askew on a table. */
-export function drawTillReceipt(bill: Bill, currency: string, date: string): Promise<Buffer> {
+function drawTillReceipt(bill: Bill, currency: string, date: string): Promise<Buffer> {
   let y = 130;
   const text = (content: string, x: number, anchor: string, extra = ''): string =>
     `<text x="${x}" y="${y}" text-anchor="${anchor}" ${extra}>${content}</text>`;

@@ -9,7 +9,7 @@ const NETWORK_NOISE = /Failed to load resource|net::ERR_|fetching the script|ico
 const PAPER_NOISE = /^Animated: `useNativeDriver` is not supported/;
 
 /** Collects whatever a profile logs as a warning or error, and every request that leaves our origin. */
-export function watch(context, origin, faults) {
+function watch(context, origin, faults) {
   context.on('weberror', (error) => faults.push(error.error().stack));
   context.on('console', (message) => {
     if (

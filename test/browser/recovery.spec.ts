@@ -135,7 +135,7 @@ test('after an old backup is restored, devices bring back what they hold', async
     await spend(ana, group, 200),
     await spend(ana, group, 300),
   ];
-  const dan = await server.signUp('Dan');
+  const [dan, eve] = [await server.signUp('Dan'), await server.signUp('Eve')];
   await syncAll(ana, ben);
   let backup;
   await server.restart(
@@ -153,17 +153,23 @@ test('after an old backup is restored, devices bring back what they hold', async
   await spend(dan, group, 500);
   await dan.sync();
   await spend(ana, later, 600);
+  await eve.api.call({
+    method: 'DELETE',
+    url: '/account',
+    data: { confirmation: 'DELETE', password: eve.password },
+  });
 
   try {
     await server.restart(async () => {
       server.env.DATABASE_URL = backup.url;
-      execFileSync(process.execPath, ['backend/dist/afterRestore.js'], { env: server.env });
+      execFileSync(process.execPath, ['backend/dist/afterRestore.js', eve.userId], { env: server.env });
     });
     await syncAll(dan, ben, ana);
     expect(await rowsOf(dan, 'cursors')).toContainEqual({ scopeId: group.id, stamp: 0, stranded: true });
     await join();
     await syncAll(dan, ben, ana);
 
+    await expect(server.signIn(eve)).rejects.toMatchObject({ code: 'wrong_credentials' });
     const fresh = await server.signIn(ana);
     await fresh.sync();
     const amounts = (await rowsOf(fresh, 'expenses'))

@@ -49,4 +49,6 @@ export async function eraseAccount(services: Services, { id, language }: User): 
     await work.eraseScope(id);
     await work.db.deleteFrom('users').where('id', '=', id).execute();
   });
+  // The operator needs this id to erase the account again after restoring an older backup.
+  services.log.warn({ erasedUserId: id }, 'Erased an account');
 }

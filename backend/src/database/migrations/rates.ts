@@ -15,4 +15,6 @@ export const rates = `
 
   create index estimated_expenses on synced_rows (scope_id)
     where table_name = 'expenses' and data ->> 'rateKind' = 'estimated';
+  create index transactions_awaiting_rates on synced_rows (scope_id)
+    where table_name = 'transactions' and data ->> 'rateKind' in ('estimated', 'missing');
 `;

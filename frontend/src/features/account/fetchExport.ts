@@ -1,22 +1,21 @@
-import type { AxiosResponseHeaders } from 'axios';
+import { AppError } from '@fairpenny/core/errors';
 import type { Api } from '../../shared/api/api';
 
 export const EXPORT_TYPE = 'application/zip';
 
 const EXPORT_TIMEOUT_MS = 10 * 60_000;
 
-/** A refusal comes as JSON even when bytes were asked for. Anything else is not from our server. */
-function zipOrRefusal(body: ArrayBuffer, headers: AxiosResponseHeaders): unknown {
-  const type = String(headers['content-type']);
-  if (type === EXPORT_TYPE) return new Uint8Array(body);
-  return type.startsWith('application/json') ? JSON.parse(new TextDecoder().decode(body)) : undefined;
-}
+const ZIP_SIGNATURE = 'PK';
 
-export function fetchExport(api: Api): Promise<Uint8Array> {
-  return api.call({
-    url: '/account/export',
-    responseType: 'arraybuffer',
-    transformResponse: zipOrRefusal,
-    timeout: EXPORT_TIMEOUT_MS,
-  });
+export async function fetchExport(api: Api): Promise<Uint8Array> {
+  const bytes = new Uint8Array(
+    await api.call<ArrayBuffer>({
+      url: '/account/export',
+      responseType: 'arraybuffer',
+      timeout: EXPORT_TIMEOUT_MS,
+    }),
+  );
+  // A hotel's login page must not be saved as the user's data.
+  if (String.fromCharCode(...bytes.subarray(0, 2)) !== ZIP_SIGNATURE) throw new AppError('unreachable');
+  return bytes;
 }

@@ -7,7 +7,7 @@ import { readTotals } from './memberTotals';
 
 const FIRST_PAGE = 100;
 
-export async function readOpenExpenseIds(db: Db, groupId: string): Promise<string[]> {
+async function readOpenExpenseIds(db: Db, groupId: string): Promise<string[]> {
   const open = new OpenExpenses(balancesOf(await readTotals(db, groupId)));
   const newestFirst = db
     .selectFrom('expenses')

@@ -1,24 +1,30 @@
 import { AppError, isErrorCode, type ErrorBody } from '@fairpenny/core/errors';
-import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
+import type { AxiosRequestConfig, AxiosResponse } from 'axios';
 
 const TIMEOUT_MS = 40_000;
 
-/** Anything but our own error body, such as a hotel's login page or a proxy's 502, counts as no connection. */
-function toAppError(error: unknown): unknown {
-  if (!isAxiosError<{ error?: ErrorBody }>(error)) return error;
-  const body = error.response?.data?.error;
-  return isErrorCode(body?.code)
-    ? new AppError(body.code, body.params, body.fields)
-    : new AppError('unreachable');
+/** A refusal is JSON even when bytes were asked for. */
+function refusalIn({ data, headers }: AxiosResponse): ErrorBody | undefined {
+  if (!String(headers['content-type']).includes('json')) return undefined;
+  return (data?.byteLength ? JSON.parse(new TextDecoder().decode(data)) : data)?.error;
 }
 
-/** Calls a Fairpenny server for JSON, without a session. Rejects with an `AppError`. */
+/** The client is loaded with the first call, since no screen needs it in order to draw. */
+async function send(request: AxiosRequestConfig): Promise<AxiosResponse> {
+  const { default: axios } = await import('axios');
+  return axios.request({ timeout: TIMEOUT_MS, data: request.method && {}, validateStatus: null, ...request });
+}
+
+/**
+ * Calls a Fairpenny server, without a session, and rejects with an `AppError`. Anything that is not our own
+ * answer, such as a hotel's login page or a proxy's 502, counts as no connection.
+ */
 export async function callServer<T>(serverUrl: string, request: AxiosRequestConfig): Promise<T> {
-  const { data, status } = await axios
-    .request<T>({ baseURL: serverUrl, timeout: TIMEOUT_MS, data: request.method && {}, ...request })
-    .catch((error: unknown) => {
-      throw toAppError(error);
-    });
-  if (status !== 204 && typeof data !== 'object') throw new AppError('unreachable');
-  return data;
+  const response = await send({ baseURL: serverUrl, ...request }).catch(() => undefined);
+  if (response?.status === 204 || (response?.status === 200 && typeof response.data === 'object'))
+    return response.data;
+  const refusal = response && refusalIn(response);
+  throw isErrorCode(refusal?.code)
+    ? new AppError(refusal.code, refusal.params, refusal.fields)
+    : new AppError('unreachable');
 }

@@ -16,7 +16,7 @@ interface DayProps {
   onClear?(): void;
 }
 
-export function DaySheet({
+function DaySheet({
   title,
   value,
   onChange,

@@ -11,7 +11,7 @@ export const amountText = (amountMinor: number, currency: string): string =>
   toTypedAmount(amountMinor, currency, currentFormat().locale);
 
 /** The `validation` key for an amount field that does not hold an amount above zero. */
-export function amountProblem(
+function amountProblem(
   text: string,
   currency: string,
 ): 'amountMissing' | 'amount' | 'amountZero' | undefined {

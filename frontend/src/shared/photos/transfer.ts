@@ -37,9 +37,6 @@ export async function fetchReceipt(api: Api, storageKey: string, variant: Varian
     url: variant === 'full' ? `/photos/${storageKey}` : `/photos/${storageKey}/thumbnail`,
     responseType: 'arraybuffer',
     timeout: DOWNLOAD_TIMEOUT_MS,
-    // A refusal arrives as bytes too.
-    transformResponse: (body: ArrayBuffer, headers) =>
-      String(headers['content-type']).includes('json') ? JSON.parse(new TextDecoder().decode(body)) : body,
   });
   const bytes = new Uint8Array(content);
   // A hotel's login page must not be kept as the receipt.

@@ -38,7 +38,7 @@ async function main(): Promise<void> {
 
   const standIns = { messenger: printedMail, readRatesSource: async () => Buffer.from(madeUpRatesFile()) };
   const bundler = built ? undefined : await startBundler(settings.publicUrl);
-  if (bundler) console.log('Bundling the app. The first time takes about a minute.');
+  if (bundler) console.log('Bundling the app. The first time takes a minute or two.');
   await bundler?.ready();
   const webApp = bundler?.webApp ?? builtWebApp(join(ROOT, 'frontend/dist'));
   const server = await startServer(settings, { ...(await releaseAdapters(settings)), ...standIns }, webApp);

@@ -31,6 +31,16 @@ export async function startBundler(publicUrl: string): Promise<Bundler> {
   });
   process.once('exit', () => expo.kill());
 
+  const bundled = new Set<string>();
+
+  /** Metro builds a part that the app loads later only when asked, which would stall the first tap on it. */
+  async function bundle(path: string): Promise<void> {
+    bundled.add(path);
+    const code = await (await fetch(new URL(path, upstream))).text();
+    for (const [, part = ''] of code.matchAll(/"(\/[^"\s]+\.bundle\?platform=web[^"\s]*)"/g))
+      if (!bundled.has(part)) await bundle(part);
+  }
+
   async function ready(): Promise<void> {
     while (expo.exitCode === null) {
       const page = await fetch(upstream, { headers: { accept: 'text/html' } }).then(
@@ -38,7 +48,7 @@ export async function startBundler(publicUrl: string): Promise<Bundler> {
         () => '',
       );
       const script = /<script src="([^"]+)"/.exec(page)?.[1];
-      if (script) return void (await (await fetch(new URL(script, upstream))).arrayBuffer());
+      if (script) return bundle(script);
       await sleep(300);
     }
     throw new Error('The bundler has stopped.');

@@ -10,6 +10,7 @@ import { addPeople } from '../../frontend/src/features/groups/writes';
 import { createHousehold, routeShares } from '../../frontend/src/features/households/writes';
 import type { Device } from '../headlessDevice';
 import type { SampleGroups } from './groups';
+import { editOn } from './backdated';
 
 const MONTHS_BACK = 3;
 
@@ -44,13 +45,13 @@ function purchasesSince(
   return purchases;
 }
 
-function enter(
+async function enter(
   { store }: Device,
   budgetId: string,
   { monthly, habits, limits = [], pots = [] }: Life,
 ): Promise<void> {
   const first = stepMonth(monthOf(today(), 1), -MONTHS_BACK);
-  return store.edit(async (edit) => {
+  await editOn(store, first.from, async (edit) => {
     const budget = await requireBudget(edit, budgetId);
     for (const [category, limitMinor] of limits)
       await setLimit(edit, budgetId, STARTING_IDS[category], first.key, limitMinor);
@@ -68,13 +69,11 @@ function enter(
         isSubscription: category === 'subscriptions',
       });
     }
-    await addTransactions(
-      edit,
-      budgetId,
-      habits.flatMap((habit) => purchasesSince(first.from, habit)),
-    );
+
     for (const pot of pots) await savePot(edit, budget, pot);
   });
+  for (const purchase of habits.flatMap((habit) => purchasesSince(first.from, habit)))
+    await editOn(store, purchase.date, (edit) => addTransactions(edit, budgetId, [purchase]));
 }
 
 export async function addBudgets({ mara, jonas, flat }: SampleGroups): Promise<void> {

@@ -4,6 +4,7 @@ import type { Transact } from '../../backend/src/sync/transact';
 import { recordPayment } from '../../frontend/src/features/settling/writes';
 import { expenseDraft, groupOf, type GroupHandle } from '../drafts';
 import type { Device } from '../headlessDevice';
+import { editOn } from './backdated';
 
 type People = Record<'mara' | 'jonas' | 'priya', Device>;
 
@@ -46,6 +47,9 @@ const FLAT: Entry[] = [
   [1, 'Pizza night', 'dining', 4_150, 2],
 ];
 
+/** Before the first expense. Each sync puts a device's clock right again. */
+const FOUNDED_MS_AGO = 45 * 86_400_000;
+
 const daysAgo = (days: number): string => plusDays(today(), -days);
 
 async function enter(
@@ -63,7 +67,9 @@ async function enter(
       paidBy: group.memberIds[payer],
       ...conversion,
     });
-    expenses.push(await (devices[payer] ?? devices[0]).store.edit((edit) => edit.save('expenses', draft)));
+    expenses.push(
+      await editOn((devices[payer] ?? devices[0]).store, draft.date, (edit) => edit.save('expenses', draft)),
+    );
   }
   return expenses;
 }
@@ -77,12 +83,14 @@ async function setIban({ store, userId }: Device, iban: string): Promise<void> {
 
 export async function addGroups(transact: Transact, people: People): Promise<SampleGroups> {
   const users: [Device, Device, Device] = [people.mara, people.jonas, people.priya];
+  people.mara.store.clockOffset = -FOUNDED_MS_AGO;
   const trip = await groupOf(transact, [...users, 'Tomás'], {
     name: 'Japan',
     type: 'trip',
     startDate: daysAgo(14),
     endDate: daysAgo(4),
   });
+  people.mara.store.clockOffset = -FOUNDED_MS_AGO;
   const flat = await groupOf(transact, users, {
     name: 'Linden Street',
     type: 'housemates',

@@ -18,7 +18,7 @@ export async function addSampleDataOnce({ url, services }: RunningServer): Promi
   };
 
   const sample = await addGroups(services.transact, { mara, jonas, priya });
-  for (const add of [addReceipts, addComments, addBudgets]) {
+  for (const add of [addBudgets, addReceipts, addComments]) {
     await syncAll();
     await add(sample);
   }

@@ -14,6 +14,7 @@ jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: (path) => `fairpenny:/${path}`,
   getLinkingURL: () => null,
+  clearInitialURL: () => undefined,
   useLinkingURL: () => null,
 }));
 jest.mock('expo-notifications', () => ({

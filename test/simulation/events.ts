@@ -36,7 +36,7 @@ export const EVENTS = {
     always,
     async ({ edit, choose, random }) => {
       const table = random.pick(DELETABLE);
-      const row = await choose.any(table, (candidate) => !candidate.share);
+      const row = await choose.any(table, (candidate) => candidate.source !== 'group');
       if (row) await edit((it) => (row.deleted ? it.restore(table, [row]) : it.remove(table, [row])));
     },
   ],

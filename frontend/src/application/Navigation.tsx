@@ -10,6 +10,7 @@ import {
   type ReactNode,
 } from 'react';
 import { useTheme } from 'react-native-paper';
+import { forgetLink } from '../shared/device/waitingLink';
 import { navigationRef } from '../shared/navigation/useNavigator';
 import { useSession } from '../shared/session/session';
 import { BackgroundWork } from './BackgroundWork';
@@ -58,6 +59,8 @@ export function Navigation(): ReactElement {
     <NavigationContainer
       ref={navigationRef}
       linking={linking}
+      onReady={forgetLink}
+      onStateChange={forgetLink}
       theme={theme}
       documentTitle={{ enabled: false }}
     >

@@ -1,5 +1,6 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
-import { createURL, getLinkingURL } from 'expo-linking';
+import { createURL } from 'expo-linking';
+import { waitingLink } from '../shared/device/waitingLink';
 import type { RouteParams } from '../shared/navigation/useNavigator';
 import { ROUTES, TABS } from './routes';
 
@@ -26,7 +27,6 @@ export function linkingFor(serverUrl: string): LinkingOptions<RouteParams> {
     prefixes: [createURL('/'), serverUrl],
     config,
     getStateFromPath: stackFor,
-    // The latest link, not the one that launched the app: an invite may have been opened while signing in.
-    getInitialURL: getLinkingURL,
+    getInitialURL: waitingLink,
   };
 }

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { finishSignOut } from '../features/auth/finishSignOut';
 import { usePreferences } from '../shared/device/preferences';
+import { watchLinks } from '../shared/device/waitingLink';
+import { forgetFormat } from '../shared/i18n/format';
 import { currentLanguage, switchLanguage } from '../shared/i18n/language';
 import { databaseNameOf, useAccount, type Account } from '../shared/session/account';
 import type { Adapters } from '../shared/session/dependencies';
@@ -43,17 +45,22 @@ export function startUp(adapters: Adapters): StartUp {
   }
 
   async function followLanguage(): Promise<void> {
+    forgetFormat();
     await switchLanguage(usePreferences.getState().language);
     if (Platform.OS === 'web') document.documentElement.lang = currentLanguage();
     progress.setState({ hasTexts: true });
   }
 
+  watchLinks();
   void useAccount.loaded.then(() => {
     useAccount.subscribe((now, before) => now.account !== before.account && followAccount());
     return Promise.all([followAccount(), finishSignOut(adapters.tokens)]);
   });
   void usePreferences.loaded.then(() => {
     usePreferences.subscribe((now, before) => now.language !== before.language && followLanguage());
+    // Android changes its language without restarting the app.
+    if (Platform.OS === 'android')
+      AppState.addEventListener('change', (state) => state === 'active' && followLanguage());
     return followLanguage();
   });
 

@@ -1,4 +1,3 @@
-import { clearInitialURL } from 'expo-linking';
 import { navigationRef } from '../../shared/navigation/useNavigator';
 import { databaseNameOf, useAccount } from '../../shared/session/account';
 import type { Adapters } from '../../shared/session/dependencies';
@@ -8,8 +7,6 @@ import { finishSignOut } from './finishSignOut';
 /** Wipes the device's copy of the user's data, unsent changes included. */
 export async function signOut({ databases, tokens }: Adapters, session: Session): Promise<void> {
   if (navigationRef.isReady()) navigationRef.resetRoot({ routes: [{ name: 'Home' }] });
-  // The link that last opened the app would otherwise open again for whoever signs in next.
-  clearInitialURL();
   session.sync.stop();
   try {
     // Closing comes first, so that no work under way schedules a reminder or stores a receipt afterwards.

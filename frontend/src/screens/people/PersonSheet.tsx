@@ -88,7 +88,12 @@ export function PersonSheet({ roster, person, onClose }: PersonSheetProps): Reac
         <Menu items={items} />
       )}
       {inner === 'invite' && (
-        <InviteSheet kind={roster.kind} root={roster.root} place={person} onClose={onClose} />
+        <InviteSheet
+          kind={roster.kind}
+          root={roster.root}
+          place={person}
+          onClose={() => setInner(undefined)}
+        />
       )}
     </Sheet>
   );

@@ -1,58 +1,15 @@
 import { LIMITS } from '@fairpenny/core/limits';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import type { Receipt } from '../../features/receipts/receipts';
-import type { Source } from '../../shared/photos/pick';
-import {
-  Card,
-  Column,
-  Icon,
-  IconButton,
-  IconTile,
-  layoutStyles,
-  Line,
-  ListRow,
-  Section,
-  Sheet,
-  Text,
-  useAction,
-} from '../../shared/ui';
+import { Card, Column, IconButton, Line, ListRow, Section, useAction } from '../../shared/ui';
 import { ProblemNotices, UploadNotices } from './notices';
 import { ReceiptTile } from './ReceiptTile';
+import { askSourceOnIos, SourceSheet } from './SourceSheet';
 import { AddTile, PreparingTile } from './tiles';
 import { useAdding, type AddingHandlers } from './useAdding';
 import { Viewer, type ViewerSubject } from './viewer/Viewer';
-
-const SOURCES = [
-  ['camera', 'camera-outline'],
-  ['library', 'image-multiple-outline'],
-  ['files', 'file-document-outline'],
-] as const;
-
-function SourceSheet({ onPick, onClose }: { onPick(source: Source): void; onClose(): void }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Sheet title={t('receipts.add')} onClose={onClose}>
-      <Card>
-        {SOURCES.map(([source, icon]) => (
-          <ListRow
-            key={source}
-            left={<IconTile name={icon} />}
-            title={t(`receipts.sources.${source}`)}
-            right={null}
-            onPress={() => onPick(source)}
-          />
-        ))}
-      </Card>
-      <Line gap="sm" padX="xs">
-        <Icon name="map-marker-off-outline" size={18} />
-        <Text variant="bodySmall" tone="muted" style={layoutStyles.grow}>
-          {t('receipts.privacy')}
-        </Text>
-      </Line>
-    </Sheet>
-  );
-}
 
 interface ReceiptPanelProps extends AddingHandlers, ViewerSubject {
   mode: 'draft' | 'saved' | 'readOnly';
@@ -72,7 +29,7 @@ export function ReceiptPanel({ mode, onAdd, onBusy, onRemove, ...subject }: Rece
   if (isEmpty && mode === 'readOnly') return null;
   const hasRoom =
     mode !== 'readOnly' && adding.preparing === 0 && receipts.length < LIMITS.receiptsPerExpense;
-  const choose = (): void => adding.setChoosing(true);
+  const choose = (): void => (Platform.OS === 'ios' ? askSourceOnIos(adding.pick) : adding.setChoosing(true));
 
   return (
     <Column gap="sm">

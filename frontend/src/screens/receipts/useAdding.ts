@@ -23,7 +23,7 @@ export interface Problem {
 }
 
 interface Adding {
-  /** Whether the sheet of sources is open. It stays up under a picker, as iOS needs. */
+  /** Whether the sheet of sources is open. */
   choosing: boolean;
   setChoosing(choosing: boolean): void;
   pick(source: Source): void;

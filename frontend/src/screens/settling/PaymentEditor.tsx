@@ -86,6 +86,7 @@ export function PaymentEditor({
         currency={group.currency}
         autoFocus={!initialValues.amount}
         onSubmitEditing={form.submit}
+        submitLabel={t('common.save')}
         {...form.field('amount')}
       />
       <Column gap="xs">

@@ -6,4 +6,4 @@ export interface OutgoingFile {
 
 /** A name made from a user's text must not turn into a path. */
 export const safeFileName = (name: string): string =>
-  name.replace(/[\s/\\:*?"<>|%#]+/g, ' ').replace(/^[ .]+/, '');
+  name.replace(/[\s/\\:*?"<>|%#[\]]+/g, ' ').replace(/^[ .]+/, '');

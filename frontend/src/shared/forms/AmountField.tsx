@@ -8,6 +8,7 @@ import { amountText, readAmount } from './amount';
 import { CurrencySheet } from './CurrencyRow';
 import { FieldMessage } from './TextField';
 import type { FieldProps } from './useForm';
+import { useAutoFocus } from './useAutoFocus';
 
 /** A phone's number pad has no operators. */
 const OPERATORS = [
@@ -28,6 +29,8 @@ interface AmountFieldProps extends FieldProps {
   onChangeCurrency?(currency: string): void;
   autoFocus?: boolean;
   onSubmitEditing?(): void;
+  /** What the key above an iPhone's number pad says, where it does more than go on. */
+  submitLabel?: string;
 }
 
 /** The large field that an editor opens on. It takes sums, and shows their result. */
@@ -37,12 +40,15 @@ export function AmountField({
   onChangeCurrency,
   error,
   onBlur,
+  autoFocus,
+  submitLabel,
   ...input
 }: AmountFieldProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const colors = useColors();
   const field = useRef<TextInput>(null);
+  const focusesAtOnce = useAutoFocus(field, autoFocus);
   const [focused, setFocused] = useState(false);
   const [choosing, setChoosing] = useState(false);
   const result =
@@ -67,6 +73,8 @@ export function AmountField({
           <TextInput
             {...input}
             ref={field}
+            autoFocus={focusesAtOnce}
+            inputAccessoryViewButtonLabel={submitLabel ?? t('common.continue')}
             aria-label={label}
             inputMode="decimal"
             enterKeyHint="next"

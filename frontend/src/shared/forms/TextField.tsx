@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { TextInput as NativeInput } from 'react-native';
@@ -6,6 +6,7 @@ import { TextInput } from 'react-native-paper';
 import type { TextInputProps } from 'react-native-paper';
 import { radius, space, TOUCH_TARGET, useColors } from '../theme';
 import { Column, IconButton, Text, type Action } from '../ui';
+import { useAutoFocus } from './useAutoFocus';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' | 'ref' | 'right'> {
   label: string;
@@ -30,12 +31,25 @@ export function FieldMessage({ error, hint }: { error?: string; hint?: string })
   );
 }
 
-export function TextField({ label, error, hint, action, ...input }: TextFieldProps): ReactElement {
+export function TextField({
+  label,
+  error,
+  hint,
+  action,
+  autoFocus,
+  ref,
+  ...input
+}: TextFieldProps): ReactElement {
+  const field = useRef<NativeInput>(null);
+  useImperativeHandle(ref, () => field.current as NativeInput);
+  const focusesAtOnce = useAutoFocus(field, autoFocus);
   const colors = useColors();
   return (
     <Column gap="xs">
       <View>
         <TextInput
+          ref={field}
+          autoFocus={focusesAtOnce}
           mode="outlined"
           label={label}
           accessibilityLabel={label}

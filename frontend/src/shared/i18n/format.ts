@@ -95,14 +95,14 @@ export class Format {
   }
 }
 
-const formats = new Map<string, Format>();
+let current: Format | undefined;
 
 /** For code outside components. */
-export function currentFormat(): Format {
-  const { language } = usePreferences.getState();
-  const format = formats.get(language) ?? new Format(localeFor(language));
-  formats.set(language, format);
-  return format;
+export const currentFormat = (): Format =>
+  (current ??= new Format(localeFor(usePreferences.getState().language)));
+
+export function forgetFormat(): void {
+  current = undefined;
 }
 
 export function useFormat(): Format {

@@ -16,8 +16,6 @@ const TEXTS: Record<Language, () => Promise<{ default: typeof english }>> = {
   de: () => import('./locales/de'),
 };
 
-const DEVICE_LOCALES = getLocales();
-
 // React escapes text by itself.
 void i18next
   .use(initReactI18next)
@@ -28,7 +26,7 @@ const isLanguage = (code: string | null): code is Language => LANGUAGES.some((la
 export const currentLanguage = (): Language => i18next.language as Language;
 
 export async function switchLanguage(choice: Preferences['language']): Promise<void> {
-  const spoken = DEVICE_LOCALES.map((locale) => locale.languageCode);
+  const spoken = getLocales().map((locale) => locale.languageCode);
   const language = choice === 'system' ? (spoken.find(isLanguage) ?? 'en') : choice;
   i18next.addResourceBundle(language, 'translation', (await TEXTS[language]()).default);
   await i18next.changeLanguage(language);
@@ -36,7 +34,7 @@ export async function switchLanguage(choice: Preferences['language']): Promise<v
 
 /** Money and dates follow the device, unless the user has chosen another language for the app. */
 export function localeFor(choice: Preferences['language']): string {
-  const [device] = DEVICE_LOCALES;
+  const [device] = getLocales();
   if (choice === 'system' || choice === device.languageCode) return device.languageTag;
   return device.regionCode ? `${choice}-${device.regionCode}` : choice;
 }

@@ -1,6 +1,6 @@
 import { useEffect, useId, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet } from 'react-native';
+import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { create } from 'zustand';
 import { COLUMN_WIDTH, radius, space, useColors } from '../theme';
@@ -14,6 +14,34 @@ const WITH_ACTION_MS = 8000;
 /** Clears a tab bar with a floating button above it. */
 const SNACK_BOTTOM = 136;
 
+/** iOS cannot close two modals at once, as answering "Discard" in a sheet would, so there it is a plain layer. */
+function Overlay({
+  label,
+  onClose,
+  children,
+}: {
+  label: string;
+  onClose(): void;
+  children: ReactNode;
+}): ReactElement {
+  useEffect(() => (Platform.OS === 'ios' ? Keyboard.dismiss() : undefined), []);
+  return Platform.OS === 'ios' ? (
+    <View accessibilityViewIsModal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+      {children}
+    </View>
+  ) : (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      {children}
+    </Modal>
+  );
+}
+
 function Dialog({
   title,
   text,
@@ -25,13 +53,7 @@ function Dialog({
   const { t } = useTranslation();
   const colors = useColors();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={() => answer(false)}
-    >
+    <Overlay label={title} onClose={() => answer(false)}>
       <Column grow align="center" justify="center" pad="xl" style={{ backgroundColor: colors.backdrop }}>
         <Column gap="md" pad="xl" style={[styles.dialog, { backgroundColor: colors.surface }]}>
           <Text role="heading" aria-level={2} variant="titleLarge">
@@ -48,7 +70,7 @@ function Dialog({
           </Line>
         </Column>
       </Column>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -55,6 +55,7 @@ export function DepositSheet({
         currency={currency}
         autoFocus
         onSubmitEditing={form.submit}
+        submitLabel={t('common.save')}
         {...form.field('amount')}
       />
       {overdraws(form.values) && (

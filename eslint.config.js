@@ -28,6 +28,13 @@ export default defineConfig(
     files: ['{frontend,dev/app}/**'],
     extends: [expo],
     rules: {
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', ['external', 'internal'], 'parent', ['sibling', 'index']],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
       // The type checker already covers these, far faster.
       'import/namespace': 'off',
       'import/default': 'off',
@@ -41,6 +48,7 @@ export default defineConfig(
   {
     rules: {
       eqeqeq: 'error',
+      '@typescript-eslint/no-import-type-side-effects': 'error',
       'no-control-regex': 'error',
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
     },

@@ -86,3 +86,13 @@ test('an expense can be entered by keyboard alone', async ({ server, open }) => 
   await activate(button(page, 'Back'));
   await expect(shown(page, 'You owe €9.00')).toBeVisible();
 });
+
+test('Back leads up from a deep link, one address at a time', async ({ server, open }) => {
+  const ana = await server.signUp('Ana');
+  const { id } = await server.groupOf([ana, 'Ben']);
+  const page = await open(ana, `/groups/${id}/settle/pay`);
+  for (const path of [`/groups/${id}/settle`, `/groups/${id}`, '/']) {
+    await button(page, 'Back').click();
+    await expect(page).toHaveURL(path);
+  }
+});

@@ -84,7 +84,7 @@ export async function assertBudgetsEqualShares(phone, onServer) {
       assert.deepEqual(
         found,
         expected,
-        `A budget differs from its shares: ${JSON.stringify({ found, expected })}`,
+        `A budget differs from its shares: ${JSON.stringify({ found, expected, chosen, households, leftBehind: leftBehind.includes(expense.id) })}`,
       );
     }
   }

@@ -8,7 +8,7 @@ import {
   afterLeavingGroup,
   afterLeavingHousehold,
 } from './membership';
-import { householdsNamedBy, readSharer, routesToHouseholds } from './sharers';
+import { readSharer, routesToHouseholds } from './sharers';
 import { sendShares } from './shares';
 
 const followMembers: Effect = async (work, changes) => {
@@ -32,12 +32,9 @@ const followHouseholds: Effect = async (work, changes) => {
 };
 
 const followRoutes: Effect = async (work, changes) => {
-  for (const { scopeId: userId, before, after } of changesTo('shareRoutes', changes)) {
+  for (const { scopeId: userId, after } of changesTo('shareRoutes', changes)) {
     const sharer = after && (await readSharer(work, after.id, userId));
-    if (sharer)
-      await sendShares(work, after.id, sharer, {
-        alsoHouseholdIds: householdsNamedBy(before?.routeSteps, userId),
-      });
+    if (sharer) await sendShares(work, after.id, sharer);
   }
 };
 

@@ -3,6 +3,7 @@ import { fixedCopyOf, shareIdOf, sharesIn, type Sharer } from '@fairpenny/core/b
 import { unique } from '@fairpenny/core/collections';
 import type { Row } from '@fairpenny/core/tables';
 import { findRates } from '../rates/queries';
+import { scopesOf } from '../sync/queries';
 import type { Work } from '../sync/work';
 import { householdOf, householdsNamedBy } from './sharers';
 
@@ -53,7 +54,7 @@ export async function withdrawShares(
 interface Extent {
   /** Without it, all of the group's expenses. */
   only?: readonly Row<'expenses'>[];
-  /** Households that the route no longer names. */
+  /** Households that the user may be joining in this very transaction. */
   alsoHouseholdIds?: readonly string[];
 }
 
@@ -65,7 +66,15 @@ export async function sendShares(
   { only, alsoHouseholdIds = [] }: Extent = {},
 ): Promise<void> {
   const { userId, memberId } = sharer;
-  for (const budgetId of unique([...householdsNamedBy(sharer.routeSteps, userId), ...alsoHouseholdIds])) {
+  // Any household may hold shares from an earlier route, even one that changed while the user was out of the group.
+  const held = only
+    ? []
+    : (await scopesOf(work.db, userId)).filter(({ kind }) => kind === 'household').map(({ id }) => id);
+  for (const budgetId of unique([
+    ...householdsNamedBy(sharer.routeSteps, userId),
+    ...held,
+    ...alsoHouseholdIds,
+  ])) {
     const household = await householdOf(work, userId, budgetId);
     if (!household) continue;
     const [place] = await work.list('members', budgetId, { userId });

@@ -4,10 +4,12 @@ import {
   minorDigits,
   parseTypedAmount,
   parseTypedDecimal,
+  retypeAmount,
   toDecimalText,
   toTypedAmount,
   toTypedDecimal,
 } from '.';
+import { Decimal } from './decimal';
 
 const SEEDED = { seed: 1, numRuns: 2000 };
 const locales = fc.constantFrom(
@@ -190,9 +192,26 @@ describe('parseTypedDecimal', () => {
   it('reads back a prefilled decimal', () => {
     fc.assert(
       fc.property(fc.stringMatching(/^(0|[1-9]\d{0,5})(\.\d{1,6})?$/), locales, (decimal, locale) => {
-        expect(parseTypedDecimal(toTypedDecimal(decimal, locale), locale)).toBe(decimal);
+        expect(parseTypedDecimal(toTypedDecimal(decimal, locale), locale)).toBe(Decimal(decimal).toString());
       }),
       SEEDED,
     );
   });
+});
+
+it('refuses a rate that may be in thousands', () => {
+  expect(
+    ['27.000', '27.150', '1.500', '1.080', '27.125'].map((text) => parseTypedDecimal(text, 'en')),
+  ).toEqual([null, null, null, '1.080', '27.125']);
+});
+
+it.each([
+  ['10.000', 'KWD', 'JPY', 10],
+  ['10.125', 'KWD', 'JPY', null],
+  ['30.00', 'EUR', 'JPY', 30],
+  ['100.50', 'EUR', 'JPY', null],
+  ['250.000', 'EUR', 'VND', 250_000],
+  ['250.000', 'VND', 'KWD', 250_000_000],
+])('keeps %s when its currency changes from %s to %s', (text, from, to, amountMinor) => {
+  expect(parseTypedAmount(retypeAmount(text, from, to, 'en'), to, 'en')).toBe(amountMinor);
 });

@@ -3,9 +3,13 @@ import { calculate, isProductOperator } from './arithmetic';
 import { minorDigits } from './currencies';
 import { marksOf, toPlainNotation } from './notation';
 import { readFactor, readNumeral } from './numerals';
+import { Decimal } from './decimal';
 
 /** Room to add up a long receipt. It also bounds the work that pasted text can cause. */
 const MAX_LENGTH = 400;
+
+/** Nobody pads a rate such as `27.000` or `27.150` with zeros, whatever their locale makes of the mark. */
+const LIKELY_THOUSANDS = /^[1-9](\d{1,2}[.,]\d\d|[.,]\d0)0$/;
 
 const NUMERAL_START = /^[\d.,]/;
 
@@ -45,14 +49,28 @@ export function parseTypedAmount(text: string, currency: string, locale: string)
 
 /** A typed rate, percentage or number of shares as plain decimal text. It takes no sign and no sums. */
 export function parseTypedDecimal(text: string, locale: string): string | null {
-  return text.length > MAX_LENGTH ? null : readNumeral(toPlainNotation(text), Infinity, marksOf(locale));
+  if (text.length > MAX_LENGTH) return null;
+  const plain = toPlainNotation(text);
+  return LIKELY_THOUSANDS.test(plain) ? null : readNumeral(plain, Infinity, marksOf(locale));
 }
 
 /** Text to prefill a field with. It has no grouping, so that it is easy to edit and never in doubt. */
 export function toTypedDecimal(decimalText: string, locale: string): string {
-  return decimalText.replace('.', marksOf(locale).decimal);
+  return Decimal(decimalText).toString().replace('.', marksOf(locale).decimal);
 }
 
 export function toTypedAmount(amountMinor: number, currency: string, locale: string): string {
-  return toTypedDecimal(toDecimalText(amountMinor, currency), locale);
+  return toDecimalText(amountMinor, currency).replace('.', marksOf(locale).decimal);
+}
+
+/** Keeps a field's number when its currency changes: the `10.000` of ten dinars must not become 10,000 yen. */
+export function retypeAmount(text: string, from: string, to: string, locale: string): string {
+  const majorIn = (typed: string, currency: string): string | null => {
+    const amountMinor = parseTypedAmount(typed, currency, locale);
+    return amountMinor === null ? null : toTypedDecimal(toDecimalText(amountMinor, currency), locale);
+  };
+  const meant = majorIn(text, from);
+  if (meant === null || majorIn(text, to) === meant) return text;
+  // A fourth decimal makes a number that the currency cannot hold unreadable, where three would read as thousands.
+  return (majorIn(meant, to) ?? meant) === meant ? meant : `${meant}0`;
 }

@@ -13,9 +13,10 @@ import { useTheme } from 'react-native-paper';
 import { forgetLink } from '../shared/device/waitingLink';
 import { navigationRef } from '../shared/navigation/useNavigator';
 import { useSession } from '../shared/session/session';
+import { dropQuestion } from '../shared/ui';
 import { BackgroundWork } from './BackgroundWork';
 import { linkingFor } from './linking';
-import { ROUTES, TABS } from './routes';
+import { ROUTES } from './routes';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator();
@@ -65,6 +66,7 @@ export function Navigation(): ReactElement {
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator
+        screenListeners={{ focus: dropQuestion }}
         screenLayout={({ children }) => <OnceSeen>{children}</OnceSeen>}
         screenOptions={{ headerShown: false }}
       >

@@ -5,7 +5,7 @@ import { FirstSync } from '../screens/sync/FirstSync';
 import type { SqlConnection } from '../shared/database/connection';
 import type { Account } from '../shared/session/account';
 import type { Adapters } from '../shared/session/dependencies';
-import { openSession, SessionContext, type Session } from '../shared/session/session';
+import { openSession, SessionContext } from '../shared/session/session';
 import { Loaded } from '../shared/ui';
 import { DERIVERS } from './derivers';
 import { Navigation } from './Navigation';

@@ -16,7 +16,7 @@ const config = {
 /** The screen of a path, on top of the screens of its beginnings, so that Back leads up one level at a time. */
 function stackFor(path: string): State {
   const segments = path.split('?')[0]?.split('/').filter(Boolean) ?? [];
-  const beginnings = segments.map((_, length) => segments.slice(0, length).join('/'));
+  const beginnings = segments.map((_, length) => `/${segments.slice(0, length).join('/')}`);
   const routes = [...beginnings, path].flatMap((part) => getStateFromPath(part, config)?.routes ?? []);
   const tabs = routes.filter(({ name }) => name === 'Home').slice(-1);
   return { routes: [...tabs, ...routes.filter(({ name }) => name !== 'Home')] };

@@ -1,7 +1,10 @@
 import { accountRoutes } from '../screens/account/routes';
+import { ActivityScreen } from '../screens/activity/ActivityScreen';
 import { activityRoutes } from '../screens/activity/routes';
+import { BudgetTab } from '../screens/budget/month/BudgetTab';
 import { budgetRoutes } from '../screens/budget/routes';
 import { expenseRoutes } from '../screens/expenses/routes';
+import { GroupsScreen } from '../screens/groups/GroupsScreen';
 import { groupRoutes } from '../screens/groups/routes';
 import { householdRoutes } from '../screens/households/routes';
 import { importRoutes } from '../screens/imports/routes';
@@ -9,15 +12,12 @@ import { ledgerRoutes } from '../screens/ledger/routes';
 import { notificationRoutes } from '../screens/notifications/routes';
 import { peopleRoutes } from '../screens/people/routes';
 import { settingsRoutes } from '../screens/settings/routes';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { settlingRoutes } from '../screens/settling/routes';
 import { splitwiseRoutes } from '../screens/splitwise/routes';
 import { syncRoutes } from '../screens/sync/routes';
 import { tripRoutes } from '../screens/trips/routes';
 import { route, type Route } from '../shared/navigation/route';
-import { GroupsScreen } from '../screens/groups/GroupsScreen';
-import { BudgetTab } from '../screens/budget/month/BudgetTab';
-import { ActivityScreen } from '../screens/activity/ActivityScreen';
-import { SettingsScreen } from '../screens/settings/SettingsScreen';
 
 export const TABS = {
   Groups: route('', () => GroupsScreen),

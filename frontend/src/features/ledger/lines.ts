@@ -1,7 +1,7 @@
-import { fold } from '@fairpenny/core/text';
 import { groupBy, unique } from '@fairpenny/core/collections';
 import { changesTo, live } from '@fairpenny/core/sync';
 import type { Row } from '@fairpenny/core/tables';
+import { fold } from '@fairpenny/core/text';
 import { anyOf } from '../../shared/database/bulk';
 import type { LedgerTables } from '../../shared/database/schema/ledger';
 import type { Deriver } from '../../shared/store/store';

@@ -1,6 +1,6 @@
-import { fold } from '@fairpenny/core/text';
 import { unique } from '@fairpenny/core/collections';
 import { parseTypedAmount, toDecimalText } from '@fairpenny/core/money';
+import { fold } from '@fairpenny/core/text';
 
 /** The sign in "12,50 €" belongs to the amount, and is no word to look for. */
 const SPACE_AT_CURRENCY_SIGN = /(\d) (?=[$£¥\u20a0-\u20c0](?: |$))|((?:^| )[$£¥\u20a0-\u20c0]) (?=\d)/g;

@@ -1,7 +1,7 @@
-import { fold } from '@fairpenny/core/text';
 import { groupBy } from '@fairpenny/core/collections';
 import type { SplitwiseEntry, SplitwiseFile, SplitwisePerson } from '@fairpenny/core/imports';
 import { LIMITS } from '@fairpenny/core/limits';
+import { fold } from '@fairpenny/core/text';
 
 export interface PlannedGroup {
   name: string;

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../features/account/profile';
 import { FieldMessage } from '../../shared/forms';
+import { Screen } from '../../shared/navigation/Screen';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { Card, ListRow, Section } from '../../shared/ui';
 import { ConfirmEmailNotice } from './ConfirmEmailNotice';
 import { CountryRow } from './CountryRow';
 import { NameRow } from './NameRow';
 import { DataSection, TwoFactorRow } from './rows';
-import { Screen } from '../../shared/navigation/Screen';
 
 export function AccountScreen(): ReactElement {
   const { t } = useTranslation();

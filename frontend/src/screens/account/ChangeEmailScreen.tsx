@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../features/account/profile';
 import { changeEmail } from '../../features/account/requests';
 import { PasswordField, SubmitButton, useForm } from '../../shared/forms';
+import { Screen } from '../../shared/navigation/Screen';
+import { useLeaveGuard } from '../../shared/navigation/useLeaveGuard';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { useSession } from '../../shared/session/session';
 import { notify, Text } from '../../shared/ui';
 import { EmailField } from '../auth/fields';
 import { useNextField } from '../auth/useNextField';
-import { Screen } from '../../shared/navigation/Screen';
-import { useLeaveGuard } from '../../shared/navigation/useLeaveGuard';
 
 export function ChangeEmailScreen(): ReactElement {
   const { t } = useTranslation();

@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { changePassword } from '../../features/account/requests';
 import { PasswordField, SubmitButton, useForm } from '../../shared/forms';
+import { Screen } from '../../shared/navigation/Screen';
+import { useLeaveGuard } from '../../shared/navigation/useLeaveGuard';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { useSession } from '../../shared/session/session';
 import { Notice, notify, Text } from '../../shared/ui';
 import { NewPasswordField } from '../auth/fields';
 import { useNextField } from '../auth/useNextField';
-import { Screen } from '../../shared/navigation/Screen';
-import { useLeaveGuard } from '../../shared/navigation/useLeaveGuard';
 
 export function ChangePasswordScreen(): ReactElement {
   const { t } = useTranslation();

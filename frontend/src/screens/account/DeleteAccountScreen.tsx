@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deleteAccount } from '../../features/account/requests';
 import { PasswordField, SubmitButton, TextField, useForm } from '../../shared/forms';
+import { Screen } from '../../shared/navigation/Screen';
 import { useAdapters } from '../../shared/session/dependencies';
 import { useSession } from '../../shared/session/session';
 import { Card, ListRow, notify, Section } from '../../shared/ui';
 import { useNextField } from '../auth/useNextField';
 import { OpenBalances } from './OpenBalances';
 import { DownloadRow } from './rows';
-import { Screen } from '../../shared/navigation/Screen';
 
 export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation();

@@ -5,9 +5,9 @@ import { StyleSheet } from 'react-native';
 import { useProfile } from '../../features/account/profile';
 import { shareFile } from '../../shared/device/shareFile';
 import { copyText } from '../../shared/device/shareText';
+import { Screen } from '../../shared/navigation/Screen';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { Button, Card, confirm, Line, Text, useAction } from '../../shared/ui';
-import { Screen } from '../../shared/navigation/Screen';
 
 export function RecoveryCodes({ codes, onDone }: { codes: string[]; onDone(): void }): ReactElement {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { disableTwoFactor, renewRecoveryCodes, useRecoveryCodesLeft } from '../../features/account/twoFactor';
+import { Screen } from '../../shared/navigation/Screen';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { useSession } from '../../shared/session/session';
 import { Card, ListRow, Notice, notify } from '../../shared/ui';
 import { PasswordSheet } from './PasswordSheet';
-import { Screen } from '../../shared/navigation/Screen';
 
 export function TwoFactorOn({ onCodes }: { onCodes(codes: string[]): void }): ReactElement {
   const { t } = useTranslation();

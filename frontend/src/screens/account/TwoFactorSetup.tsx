@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { enableTwoFactor, useTwoFactorSetup } from '../../features/account/twoFactor';
 import { PasswordField, SubmitButton, useForm } from '../../shared/forms';
+import { Screen } from '../../shared/navigation/Screen';
 import { useSession } from '../../shared/session/session';
 import { Loaded, Section, Text } from '../../shared/ui';
 import { CodeField } from '../auth/fields';
 import { useNextField } from '../auth/useNextField';
 import { AuthenticatorKey } from './AuthenticatorKey';
-import { Screen } from '../../shared/navigation/Screen';
 
 export function TwoFactorSetup({ onCodes }: { onCodes(codes: string[]): void }): ReactElement {
   const { t } = useTranslation();

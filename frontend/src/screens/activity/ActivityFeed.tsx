@@ -8,9 +8,9 @@ import { useUnreadCommentIds } from '../../features/comments/unread';
 import { useFormat } from '../../shared/i18n/format';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { Avatar, EmptyState, IconTile, ListRow, Loaded, Tag, Text } from '../../shared/ui';
+import { LongList } from '../../shared/ui/LongList';
 import { ChangeSheet } from './ChangeSheet';
 import { DifferenceLines } from './DifferenceLines';
-import { LongList } from '../../shared/ui/LongList';
 
 interface FeedRowProps {
   entry: FeedEntry;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Screen } from '../../shared/navigation/Screen';
 import { MarkAllRead } from '../comments/MarkAllRead';
 import { SyncIndicator } from '../sync/SyncIndicator';
 import { ActivityFeed } from './ActivityFeed';
-import { Screen } from '../../shared/navigation/Screen';
 
 export function ActivityScreen(): ReactElement {
   const { t } = useTranslation();

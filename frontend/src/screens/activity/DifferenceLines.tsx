@@ -12,7 +12,7 @@ export function DifferenceLines({ differences }: { differences: readonly Differe
   return (short.length > 0 ? short : differences).slice(0, MOST_LINES).map((difference) => (
     <Text key={difference.label} variant="bodySmall" tone="muted" numberOfLines={2}>
       {fitsOneLine(difference)
-        ? `${difference.label}: ${difference.before || '–'} → ${difference.after || '–'}`
+        ? `${difference.label}: ${difference.before && `${difference.before} → `}${difference.after || '–'}`
         : difference.label}
     </Text>
   ));

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDirectory } from '../../features/activity/directory';
-import { ActivityFeed } from './ActivityFeed';
 import { Screen } from '../../shared/navigation/Screen';
+import { ActivityFeed } from './ActivityFeed';
 
 export function ScopeActivityScreen({ scopeId }: { scopeId: string }): ReactElement {
   const { t } = useTranslation();

@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useDayRate } from '../../features/rates/useDayRate';
 import { useToday } from '../../shared/device/useToday';
-import { FormSheet, TextField, useForm } from '../../shared/forms';
+import { TextField, useForm } from '../../shared/forms';
 import { useFormat } from '../../shared/i18n/format';
+import { FormSheet } from '../../shared/navigation/FormSheet';
 import { Text } from '../../shared/ui';
 import { rateText, readRate } from './rateText';
 

@@ -1,4 +1,6 @@
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { STARTING_IDS } from '@fairpenny/core/budgeting';
+import { Suggestions } from '@fairpenny/core/expenses';
+import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import type { Budget } from '../../features/budget/budgets';
@@ -32,17 +34,21 @@ export function TermsFields({
   const { kind } = values;
   const descriptionField = useRef<TextInput>(null);
   const recent = useRecentEntries(budget.id).data?.entries ?? [];
+  const keywords = useMemo(() => new Suggestions([], t('expenses.keywords', { returnObjects: true })), [t]);
   const [isNew] = useState(!values.amount);
   const [choseCategory, setChoseCategory] = useState(!isNew);
 
-  /** Until the person picks a category, a description brings the one that it had last time. */
+  /** Until the person picks a category, a description brings the one that it had last time, or that its words suggest. */
   function describe(description: string): void {
     const wanted = description.trim().toLowerCase();
     const earlier = recent.find(
       (entry) =>
         wanted && entry.description.toLowerCase() === wanted && entry.category?.kind === categoryKindOf(kind),
     );
-    const guess = { ...values, categoryId: earlier?.category?.id ?? null };
+    const guess = {
+      ...values,
+      categoryId: earlier?.category?.id ?? STARTING_IDS[keywords.category(description)],
+    };
     form.set({
       description,
       ...(!choseCategory && { categoryId: guess.categoryId, ...withKind(guess, kind, budget) }),

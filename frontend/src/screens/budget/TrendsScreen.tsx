@@ -8,12 +8,12 @@ import { budgetName, categoryIcon, categoryName } from '../../features/budget/na
 import { useTrend } from '../../features/budget/views';
 import { BarChart } from '../../shared/charts';
 import { useFormat } from '../../shared/i18n/format';
+import { LoadedScreen, Screen } from '../../shared/navigation/Screen';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { useColors } from '../../shared/theme';
 import { Card, Column, EmptyState, IconTile, Line, ListRow, Section, Sheet } from '../../shared/ui';
 import { MonthStepper } from './MonthStepper';
 import { averageOf, trendsOf, type Trend } from './trends';
-import { LoadedScreen, Screen } from '../../shared/navigation/Screen';
 
 const SPARK_HEIGHT = 32;
 

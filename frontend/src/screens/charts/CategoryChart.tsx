@@ -36,7 +36,7 @@ export function CategoryChart({ currency, categories, onPress }: CategoryChartPr
   // A category with more refunded than spent has no slice, so it is no part of the whole either.
   const whole = sumMinor(parts.map((part) => Math.max(0, part.value)));
   function portionOf(value: number): string {
-    if (value <= 0) return t('charts.refunded');
+    if (value <= 0) return value < 0 ? t('charts.refunded') : format.number(0, { style: 'percent' });
     const percent = format.number(Math.max(value / whole, SMALLEST_PORTION), { style: 'percent' });
     return value / whole < SMALLEST_PORTION ? `<${percent}` : percent;
   }

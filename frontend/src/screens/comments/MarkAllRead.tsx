@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUnreadByGroup } from '../../features/comments/unread';
 import { markRead } from '../../features/comments/markRead';
+import { useUnreadByGroup } from '../../features/comments/unread';
 import { useSession } from '../../shared/session/session';
 import { IconButton, useAction } from '../../shared/ui';
 

@@ -7,6 +7,7 @@ import { useExpense, type ExpenseInGroup } from '../../features/expenses/queries
 import { saveWithFuture } from '../../features/expenses/series';
 import { useUpcoming } from '../../features/expenses/upcoming';
 import { useFormat } from '../../shared/i18n/format';
+import { LoadedScreen } from '../../shared/navigation/Screen';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { useSession } from '../../shared/session/session';
 import { Notice, Segments } from '../../shared/ui';
@@ -16,7 +17,6 @@ import { DeletedNotice } from './DeletedNotice';
 import { ExpenseEditor } from './editor/ExpenseEditor';
 import type { Entry } from './editor/useExpenseForm';
 import { valuesOf } from './editor/values';
-import { LoadedScreen } from '../../shared/navigation/Screen';
 
 const REACHES = ['one', 'future'] as const;
 

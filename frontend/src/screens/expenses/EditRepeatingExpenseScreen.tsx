@@ -5,6 +5,7 @@ import { saveUpcoming } from '../../features/expenses/series';
 import { useUpcoming, type Upcoming } from '../../features/expenses/upcoming';
 import { useGroup, type Group } from '../../features/groups/queries';
 import { useFormat } from '../../shared/i18n/format';
+import { LoadedScreen } from '../../shared/navigation/Screen';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { useSession } from '../../shared/session/session';
 import { Notice } from '../../shared/ui';
@@ -12,7 +13,6 @@ import { ExpenseEditor } from './editor/ExpenseEditor';
 import type { Entry } from './editor/useExpenseForm';
 import { copiedValues } from './editor/values';
 import { stopWithUndo } from './stopWithUndo';
-import { LoadedScreen } from '../../shared/navigation/Screen';
 
 function EditUpcoming({ group, upcoming }: { group: Group; upcoming: Upcoming }): ReactElement {
   const { t } = useTranslation();

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useExpense, type ExpenseInGroup } from '../../features/expenses/queries';
+import { LoadedScreen, Screen } from '../../shared/navigation/Screen';
 import { space } from '../../shared/theme';
 import { CommentThread } from '../comments/CommentThread';
 import { Composer } from '../comments/Composer';
@@ -10,7 +11,6 @@ import { useReading } from '../comments/useReading';
 import { Receipts } from '../receipts/Receipts';
 import { ExpenseActions } from './ExpenseActions';
 import { ExpenseSummary } from './ExpenseSummary';
-import { LoadedScreen, Screen } from '../../shared/navigation/Screen';
 
 function ExpensePage({
   opensOnThread,

@@ -8,6 +8,7 @@ import { handOverExpense, useExpense } from '../../features/expenses/queries';
 import { saveUpcoming, saveWithFuture } from '../../features/expenses/series';
 import { useGroup, type Group } from '../../features/groups/queries';
 import { useFormat } from '../../shared/i18n/format';
+import { LoadedScreen } from '../../shared/navigation/Screen';
 import { navigationRef, useNavigator } from '../../shared/navigation/useNavigator';
 import { useSession } from '../../shared/session/session';
 import { notify } from '../../shared/ui';
@@ -15,7 +16,6 @@ import { useEditorReceipts } from '../receipts/useEditorReceipts';
 import { ExpenseEditor } from './editor/ExpenseEditor';
 import type { Entry } from './editor/useExpenseForm';
 import { blankValues, copiedValues, type ExpenseValues } from './editor/values';
-import { LoadedScreen } from '../../shared/navigation/Screen';
 
 /** Takes the saved expense's place, so that Back leads to the group however many are entered in a row. */
 function addAnother(groupId: string): void {

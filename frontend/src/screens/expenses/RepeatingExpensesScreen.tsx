@@ -6,6 +6,7 @@ import { useUpcoming, type Upcoming } from '../../features/expenses/upcoming';
 import { memberOf } from '../../features/groups/names';
 import { useGroup, type Group } from '../../features/groups/queries';
 import { useFormat } from '../../shared/i18n/format';
+import { LoadedScreen, Screen } from '../../shared/navigation/Screen';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { useSession } from '../../shared/session/session';
 import {
@@ -21,7 +22,6 @@ import {
   useAction,
 } from '../../shared/ui';
 import { stopWithUndo } from './stopWithUndo';
-import { LoadedScreen, Screen } from '../../shared/navigation/Screen';
 
 type SeriesProps = Upcoming & { group: Group };
 

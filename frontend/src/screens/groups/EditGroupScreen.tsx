@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGroup, useHasEntries, type Group } from '../../features/groups/queries';
 import { updateGroup } from '../../features/groups/writes';
+import { LoadedScreen } from '../../shared/navigation/Screen';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { useSession } from '../../shared/session/session';
 import { GroupEditor } from './GroupEditor';
-import { LoadedScreen } from '../../shared/navigation/Screen';
 
 function EditGroup({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import type { Person } from '../../features/groups/writes';
 import { CurrencyRow, DayRow, FieldMessage, SubmitButton, TextField, useForm } from '../../shared/forms';
 import { useFormat } from '../../shared/i18n/format';
+import { Screen } from '../../shared/navigation/Screen';
+import { useLeaveGuard } from '../../shared/navigation/useLeaveGuard';
 import { useSession } from '../../shared/session/session';
 import { Card, Column, notifyError, Section, SwitchRow, Text } from '../../shared/ui';
 import { newcomersBeside, NOBODY } from '../people/newcomers';
 import { NewcomersField } from '../people/NewcomersField';
 import { TypePicker } from './TypePicker';
-import { Screen } from '../../shared/navigation/Screen';
-import { useLeaveGuard } from '../../shared/navigation/useLeaveGuard';
 
 interface GroupEditorProps {
   title: string;

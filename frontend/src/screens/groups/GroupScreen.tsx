@@ -2,7 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGroup } from '../../features/groups/queries';
 import { usePlan } from '../../features/settling/queries';
+import { LoadedScreen, Screen } from '../../shared/navigation/Screen';
 import { useNavigator } from '../../shared/navigation/useNavigator';
+import { useTrailingParam } from '../../shared/navigation/useTrailingParam';
 import { Column, IconButton, Segments } from '../../shared/ui';
 import { ActivityFeed } from '../activity/ActivityFeed';
 import { ChartsTab } from '../charts/ChartsTab';
@@ -13,8 +15,6 @@ import { SyncIndicator } from '../sync/SyncIndicator';
 import { TripNotice } from '../trips/TripNotice';
 import { DeletedNotice } from './DeletedNotice';
 import { InviteNudge } from './InviteNudge';
-import { LoadedScreen, Screen } from '../../shared/navigation/Screen';
-import { useTrailingParam } from '../../shared/navigation/useTrailingParam';
 
 const TABS = ['expenses', 'balances', 'charts', 'activity'] as const;
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGroup, type Group } from '../../features/groups/queries';
 import { useFormat } from '../../shared/i18n/format';
+import { LoadedScreen, Screen } from '../../shared/navigation/Screen';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { Card, Icon, IconTile, ListRow } from '../../shared/ui';
 import { MuteRow } from '../comments/MuteRow';
@@ -12,7 +13,6 @@ import { DeletedNotice } from './DeletedNotice';
 import { PutAwayCard } from './PutAwayCard';
 import { summaryOf } from './summaryOf';
 import { TYPE_ICONS } from './typeIcons';
-import { LoadedScreen, Screen } from '../../shared/navigation/Screen';
 
 function Settings({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();

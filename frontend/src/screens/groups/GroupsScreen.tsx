@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGroupOverview } from '../../features/groups/overview';
 import { useSyncStatus } from '../../features/sync/status';
+import { Screen } from '../../shared/navigation/Screen';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { Button, Column, EmptyState, Loaded, type Action } from '../../shared/ui';
 import { PasteInviteSheet } from '../people/PasteInviteSheet';
@@ -10,7 +11,6 @@ import { SyncNotices } from '../sync/SyncNotices';
 import { TripReminders } from '../trips/TripReminders';
 import { GroupList } from './GroupList';
 import { OverallPosition } from './OverallPosition';
-import { Screen } from '../../shared/navigation/Screen';
 
 export function GroupsScreen(): ReactElement {
   const { t } = useTranslation();

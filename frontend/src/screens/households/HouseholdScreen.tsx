@@ -6,7 +6,9 @@ import type { Budget } from '../../features/budget/budgets';
 import { openBudget } from '../../features/budget/chosen';
 import { useBudget } from '../../features/budget/queries';
 import { useGroups } from '../../features/groups/queries';
-import { FormSheet, TextField, useForm } from '../../shared/forms';
+import { TextField, useForm } from '../../shared/forms';
+import { FormSheet } from '../../shared/navigation/FormSheet';
+import { LoadedScreen, Screen } from '../../shared/navigation/Screen';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { useSession } from '../../shared/session/session';
 import { removeWithUndo } from '../../shared/store/removeWithUndo';
@@ -15,7 +17,6 @@ import { BudgetSettingsCard } from '../budget/BudgetSettings';
 import { useExport } from '../budget/useExport';
 import { PeopleSection } from '../people/PeopleSection';
 import { ShareRouteRow } from './ShareRouteRow';
-import { LoadedScreen, Screen } from '../../shared/navigation/Screen';
 
 type Household = Row<'households'>;
 

@@ -6,10 +6,10 @@ import { audienceOf, budgetIcon, budgetName } from '../../features/budget/names'
 import { useBudgets } from '../../features/budget/queries';
 import { useDeletedHouseholds } from '../../features/households/queries';
 import { useFormat } from '../../shared/i18n/format';
+import { Screen } from '../../shared/navigation/Screen';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { useSession } from '../../shared/session/session';
 import { Button, Card, EmptyState, IconTile, ListRow, Loaded, Section, useAction } from '../../shared/ui';
-import { Screen } from '../../shared/navigation/Screen';
 
 export function HouseholdsScreen(): ReactElement {
   const { t } = useTranslation();

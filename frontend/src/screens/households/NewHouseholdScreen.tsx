@@ -5,12 +5,12 @@ import { useProfile } from '../../features/account/profile';
 import { chooseBudget } from '../../features/budget/chosen';
 import { createHousehold } from '../../features/households/writes';
 import { CurrencyRow, SubmitButton, TextField, useForm } from '../../shared/forms';
+import { Screen } from '../../shared/navigation/Screen';
+import { useLeaveGuard } from '../../shared/navigation/useLeaveGuard';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { useSession } from '../../shared/session/session';
 import { Card, Notice } from '../../shared/ui';
 import { StartDayRow } from '../budget/StartDayRow';
-import { Screen } from '../../shared/navigation/Screen';
-import { useLeaveGuard } from '../../shared/navigation/useLeaveGuard';
 
 export function NewHouseholdScreen(): ReactElement {
   const { t } = useTranslation();

@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../features/account/profile';
 import { useBanks } from '../../features/banks/requests';
+import { Screen } from '../../shared/navigation/Screen';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { Button, Card, EmptyState, Loaded, Notice, Section, Spinner } from '../../shared/ui';
 import { LinkedBank } from './LinkedBank';
 import { RetryNotice } from './RetryNotice';
 import { SourceRow } from './SourceRow';
 import { useBankLinking } from './useBankLinking';
-import { Screen } from '../../shared/navigation/Screen';
 
 function NoBanks({ text }: { text: string }): ReactElement {
   const { t } = useTranslation();

@@ -8,10 +8,10 @@ import { openBudget } from '../../features/budget/chosen';
 import { budgetName } from '../../features/budget/names';
 import type { Imported } from '../../features/imports/writes';
 import { useFormat } from '../../shared/i18n/format';
+import { Screen } from '../../shared/navigation/Screen';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { Button, Card, EmptyState, Icon, layoutStyles, Line, Text } from '../../shared/ui';
 import { counted } from './wording';
-import { Screen } from '../../shared/navigation/Screen';
 
 interface ImportOutcomeProps {
   imported: Imported;

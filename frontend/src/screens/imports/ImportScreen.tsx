@@ -9,13 +9,13 @@ import { useBudget } from '../../features/budget/queries';
 import { pickBudgetFile, pickStatement } from '../../features/imports/files';
 import { errorText } from '../../shared/i18n/errorText';
 import { useFormat } from '../../shared/i18n/format';
+import { LoadedScreen, Screen } from '../../shared/navigation/Screen';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { useSession } from '../../shared/session/session';
 import { Card, Column, Drawing, Notice, notifyError, Text } from '../../shared/ui';
 import { openPreview } from './handOver';
 import { SourceRow } from './SourceRow';
 import { useFileReading } from './useFileReading';
-import { LoadedScreen, Screen } from '../../shared/navigation/Screen';
 
 const FILE_ROUTES = [
   { name: 'statement', icon: 'file-document-outline', pick: pickStatement },

@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import type { Budget } from '../../features/budget/budgets';
 import type { Comparisons } from '../../features/imports/comparisons';
 import { useComparisons, useRatesAhead } from '../../features/imports/hooks';
+import { LoadedScreen, Screen } from '../../shared/navigation/Screen';
 import { Column } from '../../shared/ui';
+import { LongList } from '../../shared/ui/LongList';
 import type { DraftProps } from './draft';
 import { PreviewFooter } from './PreviewFooter';
 import { PreviewLine } from './PreviewLine';
@@ -13,8 +15,6 @@ import { RowSheet } from './RowSheet';
 import { SelectionBar } from './SelectionBar';
 import { usePreview, type Filter } from './usePreview';
 import { reasonText } from './wording';
-import { LoadedScreen, Screen } from '../../shared/navigation/Screen';
-import { LongList } from '../../shared/ui/LongList';
 
 interface PreviewProps extends DraftProps {
   budget: Budget;

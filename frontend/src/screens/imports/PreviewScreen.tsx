@@ -4,6 +4,8 @@ import type { Budget } from '../../features/budget/budgets';
 import { useBudgets } from '../../features/budget/queries';
 import type { Source } from '../../features/imports/source';
 import { importRows, undoImport, type Imported } from '../../features/imports/writes';
+import { LoadedScreen, Screen } from '../../shared/navigation/Screen';
+import { useLeaveGuard } from '../../shared/navigation/useLeaveGuard';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { useSession } from '../../shared/session/session';
 import { Bar, Button, Column, EmptyState, notifyWithUndo, Text, useAction } from '../../shared/ui';
@@ -12,8 +14,6 @@ import { useHandedSource } from './handOver';
 import { ImportOutcome } from './ImportOutcome';
 import { Preview } from './Preview';
 import { counted } from './wording';
-import { LoadedScreen, Screen } from '../../shared/navigation/Screen';
-import { useLeaveGuard } from '../../shared/navigation/useLeaveGuard';
 
 type Task = 'importing' | 'undoing';
 

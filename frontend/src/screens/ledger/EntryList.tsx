@@ -8,8 +8,8 @@ import { useOpenExpenseIds } from '../../features/settling/openExpenses';
 import { useUnsentIds } from '../../features/sync/status';
 import { useFormat } from '../../shared/i18n/format';
 import { Loaded } from '../../shared/ui';
-import { ExpenseRow, PaymentRow } from './rows';
 import { LongList } from '../../shared/ui/LongList';
+import { ExpenseRow, PaymentRow } from './rows';
 
 interface EntryListProps {
   group: Group;

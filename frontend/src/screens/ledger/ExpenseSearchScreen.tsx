@@ -5,14 +5,14 @@ import type { LedgerFilter } from '../../features/ledger/entries';
 import { searchTerms } from '../../features/ledger/searchText';
 import { useOpenExpenseIds } from '../../features/settling/openExpenses';
 import { useFormat } from '../../shared/i18n/format';
+import { LoadedScreen, Screen } from '../../shared/navigation/Screen';
 import { useNavigator } from '../../shared/navigation/useNavigator';
+import { useTrailingParam } from '../../shared/navigation/useTrailingParam';
 import { Button, Column, EmptyState, SearchField, Spinner } from '../../shared/ui';
 import { EntryList } from './EntryList';
 import { FilterBar } from './FilterBar';
 import { MatchTotals } from './MatchTotals';
 import { NO_FILTERS, readSearchParams, type SearchParams } from './searchParams';
-import { LoadedScreen, Screen } from '../../shared/navigation/Screen';
-import { useTrailingParam } from '../../shared/navigation/useTrailingParam';
 
 interface SearchProps {
   group: Group;

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import { Screen } from '../../shared/navigation/Screen';
 import { useNotificationSwitches } from '../../shared/notifications/switches';
 import { Card, Column, Section, SwitchRow, Text } from '../../shared/ui';
 import { PermissionNotice } from './PermissionNotice';
-import { Screen } from '../../shared/navigation/Screen';
 
 const SECTIONS = [
   { tab: 'Groups', kinds: ['comments', 'reminders', 'trips'] },

@@ -6,12 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { acceptInvite, useInvitePreview } from '../../features/people/invites';
 import { errorText } from '../../shared/i18n/errorText';
+import { Screen } from '../../shared/navigation/Screen';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { useSession } from '../../shared/session/session';
 import { Button, Column, Drawing, EmptyState, Loaded, Notice, Text } from '../../shared/ui';
 import { SignInAgain } from '../sync/SignInAgain';
 import { PlacePicker } from './PlacePicker';
-import { Screen } from '../../shared/navigation/Screen';
 
 interface InvitationProps {
   token: string;

@@ -2,7 +2,8 @@ import { mailInviteRequest, type InviteRequest } from '@fairpenny/core/api/invit
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { mailInvite } from '../../features/people/invites';
-import { FormSheet, TextField, useForm } from '../../shared/forms';
+import { TextField, useForm } from '../../shared/forms';
+import { FormSheet } from '../../shared/navigation/FormSheet';
 import { useSession } from '../../shared/session/session';
 import { notify } from '../../shared/ui';
 

@@ -1,5 +1,5 @@
 import { LIMITS } from '@fairpenny/core/limits';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import type { Receipt } from '../../features/receipts/receipts';

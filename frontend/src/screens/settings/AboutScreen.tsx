@@ -1,10 +1,10 @@
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Screen } from '../../shared/navigation/Screen';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { useSession } from '../../shared/session/session';
 import { Card, Column, ListRow, Logo, Notice, Section, Text } from '../../shared/ui';
-import { Screen } from '../../shared/navigation/Screen';
 
 const STORES = [
   { place: 'server', icon: 'server-outline' },

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLicences, type Licensed } from '../../features/account/useLicences';
-import { Column, ListRow, Loaded, Sheet, Text } from '../../shared/ui';
 import { Screen } from '../../shared/navigation/Screen';
+import { Column, ListRow, Loaded, Sheet, Text } from '../../shared/ui';
 import { LongList } from '../../shared/ui/LongList';
 
 export function LicencesScreen(): ReactElement {

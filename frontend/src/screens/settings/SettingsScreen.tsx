@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../features/account/profile';
 import { useSyncSummary } from '../../features/sync/summary';
+import { Screen } from '../../shared/navigation/Screen';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { Avatar, Card, Column, ListRow, Section } from '../../shared/ui';
 import { ConfirmEmailNotice } from '../account/ConfirmEmailNotice';
@@ -11,7 +12,6 @@ import { SignInAgain } from '../sync/SignInAgain';
 import { SYNC_ICONS, SyncIndicator } from '../sync/SyncIndicator';
 import { LanguageRow, ThemeRow } from './preferenceRows';
 import { SignOutButton } from './SignOutButton';
-import { Screen } from '../../shared/navigation/Screen';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();

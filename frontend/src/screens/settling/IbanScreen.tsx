@@ -6,11 +6,11 @@ import { formatWithMask } from 'react-native-mask-input';
 import { z } from 'zod';
 import { updateProfile, useProfile } from '../../features/account/profile';
 import { SubmitButton, TextField, useForm } from '../../shared/forms';
+import { Screen } from '../../shared/navigation/Screen';
+import { useLeaveGuard } from '../../shared/navigation/useLeaveGuard';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { useSession } from '../../shared/session/session';
 import { Notice, notify, Text } from '../../shared/ui';
-import { Screen } from '../../shared/navigation/Screen';
-import { useLeaveGuard } from '../../shared/navigation/useLeaveGuard';
 
 const CHARACTER = /[A-Z\d]/;
 const IN_FOURS = Array.from({ length: 9 }, () => [' ', CHARACTER, CHARACTER, CHARACTER, CHARACTER])

@@ -5,11 +5,11 @@ import { useGroup } from '../../features/groups/queries';
 import { usePlan } from '../../features/settling/queries';
 import { recordPayment } from '../../features/settling/writes';
 import { useFormat } from '../../shared/i18n/format';
+import { LoadedScreen } from '../../shared/navigation/Screen';
 import { useSession } from '../../shared/session/session';
 import { Notice, notifyWithUndo } from '../../shared/ui';
 import { PaymentEditor } from './PaymentEditor';
 import { transferText } from './wording';
-import { LoadedScreen } from '../../shared/navigation/Screen';
 
 export function NewPaymentScreen({
   groupId,

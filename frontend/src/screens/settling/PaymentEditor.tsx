@@ -1,5 +1,6 @@
+import { AppError } from '@fairpenny/core/errors';
 import { field } from '@fairpenny/core/tables';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { nameOf } from '../../features/groups/names';
@@ -15,10 +16,10 @@ import {
   TextField,
   useForm,
 } from '../../shared/forms';
-import { useNavigator } from '../../shared/navigation/useNavigator';
-import { Avatar, Card, ChoiceRow, Column, IconButton, useAction } from '../../shared/ui';
 import { Screen } from '../../shared/navigation/Screen';
 import { useLeaveGuard } from '../../shared/navigation/useLeaveGuard';
+import { useNavigator } from '../../shared/navigation/useNavigator';
+import { Avatar, Card, ChoiceRow, Column, IconButton, useAction } from '../../shared/ui';
 
 interface PaymentEditorProps {
   title: string;
@@ -58,10 +59,15 @@ export function PaymentEditor({
   function leaveIf(done: boolean | undefined): void {
     if (done) navigator.goBack();
   }
+  // Someone else may change an empty group's currency while this form is open.
+  const [currency] = useState(group.currency);
   const form = useForm({
     initialValues,
-    schema: schemaFor(group.currency),
-    onSubmit: async (details) => leaveIf(await onSave(details)),
+    schema: schemaFor(currency),
+    onSubmit: async (details) => {
+      if (currency !== group.currency) throw new AppError('currency_changed');
+      leaveIf(await onSave(details));
+    },
   });
   const remove = useAction(async () => leaveIf(await onDelete?.()));
   useLeaveGuard({ ...form, dirty: form.dirty && !remove.busy });
@@ -83,7 +89,7 @@ export function PaymentEditor({
       {notice}
       <AmountField
         label={t('common.amount')}
-        currency={group.currency}
+        currency={currency}
         autoFocus={!initialValues.amount}
         onSubmitEditing={form.submit}
         submitLabel={t('common.save')}

@@ -5,6 +5,7 @@ import type { Group } from '../../features/groups/queries';
 import { usePayment, type Payment } from '../../features/settling/queries';
 import type { PaymentDetails } from '../../features/settling/writes';
 import { amountText } from '../../shared/forms';
+import { LoadedScreen, Screen } from '../../shared/navigation/Screen';
 import { useSession } from '../../shared/session/session';
 import { removeWithUndo } from '../../shared/store/removeWithUndo';
 import { Notice, useAction } from '../../shared/ui';
@@ -12,7 +13,6 @@ import { DuplicateNotices } from './DuplicateNotices';
 import { confirmForMovedOut } from './movedOutWarning';
 import { PaymentEditor } from './PaymentEditor';
 import { TransferList } from './TransferList';
-import { LoadedScreen, Screen } from '../../shared/navigation/Screen';
 
 interface Subject {
   group: Group;

@@ -7,6 +7,7 @@ import { usePlan } from '../../features/settling/queries';
 import { recordPayment, type PaymentDetails } from '../../features/settling/writes';
 import { shareText } from '../../shared/device/shareText';
 import { useFormat } from '../../shared/i18n/format';
+import { LoadedScreen, Screen } from '../../shared/navigation/Screen';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { useSession } from '../../shared/session/session';
 import { Button, EmptyState, IconButton, Loaded, notifyWithUndo, Text, useAction } from '../../shared/ui';
@@ -15,7 +16,6 @@ import { DuplicateNotices } from './DuplicateNotices';
 import { PaidLine, PlanLine } from './PlanLine';
 import { partiesKey } from './TransferList';
 import { planText } from './wording';
-import { LoadedScreen, Screen } from '../../shared/navigation/Screen';
 
 /** A line that was paid on this screen, and the plan that it was part of. */
 interface Paid {

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { entriesByCurrency } from '../../features/splitwise/plan';
 import { useFormat, type Format } from '../../shared/i18n/format';
 import { Card, Icon, ListRow, Section, Sheet, Tag } from '../../shared/ui';
-import { countText } from '../ledger/wording';
 import { LongList } from '../../shared/ui/LongList';
+import { countText } from '../ledger/wording';
 
 const REMARKS = [
   { remark: 'reconstructed', icon: 'call-split' },

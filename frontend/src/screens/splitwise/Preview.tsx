@@ -8,13 +8,13 @@ import { groupNameFrom, likelySelf } from '../../features/splitwise/plan';
 import { useEarlierImport } from '../../features/splitwise/queries';
 import { importSplitwise } from '../../features/splitwise/writes';
 import { FieldMessage, SubmitButton, TextField, useForm } from '../../shared/forms';
+import { Screen } from '../../shared/navigation/Screen';
+import { useLeaveGuard } from '../../shared/navigation/useLeaveGuard';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { useSession } from '../../shared/session/session';
 import { Bar, Button, Notice, notify } from '../../shared/ui';
 import { FileContents } from './FileContents';
 import { PersonChoice } from './PersonChoice';
-import { Screen } from '../../shared/navigation/Screen';
-import { useLeaveGuard } from '../../shared/navigation/useLeaveGuard';
 
 const schema = z.object({ name: field.name, me: z.string().min(1, 'required') });
 

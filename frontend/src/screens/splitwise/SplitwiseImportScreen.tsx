@@ -7,6 +7,7 @@ import { pickExport, readExport, type SpellingQuestion } from '../../features/sp
 import type { PickedFile } from '../../shared/device/pickFile';
 import { errorText } from '../../shared/i18n/errorText';
 import { useFormat } from '../../shared/i18n/format';
+import { Screen } from '../../shared/navigation/Screen';
 import {
   Button,
   Card,
@@ -20,7 +21,6 @@ import {
   Text,
 } from '../../shared/ui';
 import { Preview } from './Preview';
-import { Screen } from '../../shared/navigation/Screen';
 
 const STEPS = [
   { step: 'export', icon: 'numeric-1' },

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useLostEdits } from '../../features/activity/queries';
 import { useSyncStatus } from '../../features/sync/status';
 import { Bar, Card, Text } from '../../shared/ui';
+import { LostEditNotice } from '../activity/LostEditNotice';
 import { ReceivedNotices } from '../notifications/ReceivedNotices';
 import { SignInAgain } from './SignInAgain';
-import { LostEditNotice } from '../activity/LostEditNotice';
 
 /** What the user must hear about syncing, for the top of the first screen. */
 export function SyncNotices(): ReactElement {

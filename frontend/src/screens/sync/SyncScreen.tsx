@@ -5,13 +5,13 @@ import { useRefusals } from '../../features/sync/status';
 import { forgetScope, useStrandedScopeIds } from '../../features/sync/stranded';
 import { useSyncSummary } from '../../features/sync/summary';
 import { errorText } from '../../shared/i18n/errorText';
+import { Screen } from '../../shared/navigation/Screen';
 import { useSession } from '../../shared/session/session';
 import { Button, Card, confirm, IconTile, ListRow, Notice, Section, useAction } from '../../shared/ui';
 import { RefusedReceipts } from '../receipts/RefusedReceipts';
 import { RefusalCard } from './RefusalCard';
 import { SYNC_ICONS } from './SyncIndicator';
 import { SyncNotices } from './SyncNotices';
-import { Screen } from '../../shared/navigation/Screen';
 
 export function SyncScreen(): ReactElement {
   const { t } = useTranslation();

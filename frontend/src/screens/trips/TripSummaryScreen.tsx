@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useGroup } from '../../features/groups/queries';
 import { useToday } from '../../shared/device/useToday';
 import { useFormat } from '../../shared/i18n/format';
+import { LoadedScreen, Screen } from '../../shared/navigation/Screen';
 import { EmptyState } from '../../shared/ui';
 import { TripSummary } from './TripSummary';
-import { LoadedScreen, Screen } from '../../shared/navigation/Screen';
 
 export function TripSummaryScreen({ groupId }: { groupId: string }): ReactElement {
   const { t } = useTranslation();

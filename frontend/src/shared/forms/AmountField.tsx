@@ -1,3 +1,4 @@
+import { retypeAmount } from '@fairpenny/core/money';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
@@ -7,8 +8,8 @@ import { Column, Icon, Line, Tappable, Text } from '../ui';
 import { amountText, readAmount } from './amount';
 import { CurrencySheet } from './CurrencyRow';
 import { FieldMessage } from './TextField';
-import type { FieldProps } from './useForm';
 import { useAutoFocus } from './useAutoFocus';
+import type { FieldProps } from './useForm';
 
 /** A phone's number pad has no operators. */
 const OPERATORS = [
@@ -55,6 +56,12 @@ export function AmountField({
     IS_SUM.test(input.value) || IS_LARGE.test(input.value) ? readAmount(input.value, currency) : null;
   const shownError = focused && /[-+−*×/÷.,]$/.test(input.value) ? undefined : error;
   const restingBorder = focused ? colors.primary : colors.outlineVariant;
+
+  function changeCurrency(next: string): void {
+    input.onChangeText(retypeAmount(input.value, currency, next, format.locale));
+    onChangeCurrency?.(next);
+    onBlur?.();
+  }
 
   function append(operator: string): void {
     if (input.value) input.onChangeText(input.value.replace(/[+−×÷]$/, '') + operator);
@@ -134,8 +141,8 @@ export function AmountField({
         </Line>
       </Column>
       <FieldMessage error={shownError} />
-      {choosing && onChangeCurrency && (
-        <CurrencySheet value={currency} onChange={onChangeCurrency} onClose={() => setChoosing(false)} />
+      {choosing && (
+        <CurrencySheet value={currency} onChange={changeCurrency} onClose={() => setChoosing(false)} />
       )}
     </Column>
   );

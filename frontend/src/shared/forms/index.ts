@@ -3,7 +3,6 @@ export * from './AmountField';
 export * from './confirmDiscard';
 export * from './CurrencyRow';
 export * from './DayRow';
-export * from './FormSheet';
 export * from './SubmitButton';
 export * from './TextField';
 export * from './useForm';

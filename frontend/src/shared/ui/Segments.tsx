@@ -60,11 +60,17 @@ export function Segments<T extends string>({
 }
 
 const styles = StyleSheet.create({
-  tabs: { flexDirection: 'row', borderBottomWidth: 1 },
-  choices: { flexDirection: 'row', borderWidth: 1, borderRadius: radius.md, overflow: 'hidden' },
+  tabs: { flexDirection: 'row', flexWrap: 'wrap', borderBottomWidth: 1 },
+  choices: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderWidth: 1,
+    borderRadius: radius.md,
+    overflow: 'hidden',
+  },
   segment: {
     flexGrow: 1,
-    flexShrink: 1,
+    maxWidth: '100%',
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
     paddingHorizontal: space.xs,

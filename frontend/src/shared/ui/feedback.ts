@@ -61,3 +61,6 @@ export function useAction<Args extends unknown[]>(
   }
   return { run, busy };
 }
+
+/** A question belongs to the screen that asked it, and must not outlive a step back. */
+export const dropQuestion = (): void => useFeedback.getState().question?.answer(false);

@@ -6,11 +6,11 @@ import { liveCategories } from '../../../features/budget/budgets';
 import { budgetName, categoryIcon, categoryName } from '../../../features/budget/names';
 import { useLimits } from '../../../features/budget/views';
 import { useFormat } from '../../../shared/i18n/format';
+import { LoadedScreen, Screen } from '../../../shared/navigation/Screen';
 import { useNavigator } from '../../../shared/navigation/useNavigator';
 import { Card, IconTile, ListRow, Section } from '../../../shared/ui';
 import { MonthStepper } from '../MonthStepper';
 import { CategorySheet } from './CategorySheet';
-import { LoadedScreen, Screen } from '../../../shared/navigation/Screen';
 
 export function CategoriesScreen({
   budgetId,

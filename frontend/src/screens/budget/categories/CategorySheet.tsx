@@ -6,8 +6,9 @@ import { z } from 'zod';
 import { liveCategories, type Budget } from '../../../features/budget/budgets';
 import { deleteCategory, saveCategory, setLimit } from '../../../features/budget/categoryWrites';
 import { categoryName, monthName, SYMBOL_ICONS, symbolName } from '../../../features/budget/names';
-import { amountText, FormSheet, requireAmount, TextField, useForm } from '../../../shared/forms';
+import { amountText, requireAmount, TextField, useForm } from '../../../shared/forms';
 import { useFormat } from '../../../shared/i18n/format';
+import { FormSheet } from '../../../shared/navigation/FormSheet';
 import { useSession } from '../../../shared/session/session';
 import {
   Card,

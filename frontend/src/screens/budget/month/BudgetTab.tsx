@@ -1,26 +1,30 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Budget } from '../../../features/budget/budgets';
 import { chooseBudget, useChosenBudget } from '../../../features/budget/chosen';
 import { audienceOf, budgetIcon, budgetName } from '../../../features/budget/names';
 import { useBudgets } from '../../../features/budget/queries';
 import { useFormat } from '../../../shared/i18n/format';
+import { LoadedScreen, Screen } from '../../../shared/navigation/Screen';
 import { useNavigator } from '../../../shared/navigation/useNavigator';
 import { Chip, ChipBar, Column, IconButton, Scroller } from '../../../shared/ui';
 import { SyncIndicator } from '../../sync/SyncIndicator';
 import { MonthView } from './MonthView';
-import { LoadedScreen, Screen } from '../../../shared/navigation/Screen';
 
 function ChosenBudget({ budget, budgets }: { budget: Budget; budgets: Budget[] }): ReactElement {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const { id: budgetId } = budget;
+  const [month, setMonth] = useState<string>();
   return (
     <Screen
       title={budgetName(budget)}
       subtitle={audienceOf(budget, useFormat())}
       scrolls={false}
-      fab={{ label: t('budget.add'), onPress: () => navigator.navigate('NewTransaction', { budgetId }) }}
+      fab={{
+        label: t('budget.add'),
+        onPress: () => navigator.navigate('NewTransaction', { budgetId, month }),
+      }}
       actions={
         <>
           <SyncIndicator compact />
@@ -54,7 +58,7 @@ function ChosenBudget({ budget, budgets }: { budget: Budget; budgets: Budget[] }
         </ChipBar>
       </Column>
       <Scroller key={budgetId} clearOfFab>
-        <MonthView budgetId={budgetId} />
+        <MonthView budgetId={budgetId} monthKey={month} onStep={setMonth} />
       </Scroller>
     </Screen>
   );

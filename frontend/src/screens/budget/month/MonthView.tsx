@@ -1,21 +1,29 @@
-import { useState, type ReactElement } from 'react';
+import { sumMinor } from '@fairpenny/core/money';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMonth } from '../../../features/budget/views';
 import { useNavigator } from '../../../shared/navigation/useNavigator';
 import { Button, Card, Column, EmptyState, Loaded, Section } from '../../../shared/ui';
 import { Contributions } from '../Contributions';
-import { MonthStepper } from '../MonthStepper';
 import { MissingRates } from '../MissingRates';
+import { MonthStepper } from '../MonthStepper';
 import { EntryRow } from '../transactions/EntryRow';
 import { Alerts } from './Alerts';
 import { BudgetLinks, Shortcuts } from './BudgetLinks';
 import { CategoryBar } from './CategoryBar';
 import { ForecastCard } from './ForecastCard';
 
-export function MonthView({ budgetId }: { budgetId: string }): ReactElement {
+export function MonthView({
+  budgetId,
+  monthKey,
+  onStep,
+}: {
+  budgetId: string;
+  monthKey: string | undefined;
+  onStep(monthKey: string | undefined): void;
+}): ReactElement {
   const { t } = useTranslation();
   const navigator = useNavigator();
-  const [monthKey, setMonthKey] = useState<string>();
   return (
     <Loaded read={useMonth(budgetId, monthKey)}>
       {(report) => {
@@ -28,7 +36,7 @@ export function MonthView({ budgetId }: { budgetId: string }): ReactElement {
             <MissingRates budget={budget} currencies={report.unrated} />
             <Column gap="sm">
               <Card>
-                <MonthStepper budget={budget} month={report.month} onStep={setMonthKey} />
+                <MonthStepper budget={budget} month={report.month} onStep={onStep} />
                 {report.count + report.dueItems.length > 0 ? (
                   <ForecastCard budget={budget} report={report} />
                 ) : (
@@ -64,7 +72,7 @@ export function MonthView({ budgetId }: { budgetId: string }): ReactElement {
                     <CategoryBar
                       key={line.category?.id ?? 'none'}
                       line={line}
-                      totalMinor={report.spentMinor}
+                      totalMinor={sumMinor(lines.map(({ spentMinor }) => Math.max(0, spentMinor)))}
                       currency={budget.currency}
                       onPress={() =>
                         navigator.navigate('Transactions', {

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import type { Budget } from '../../../features/budget/budgets';
 import { addDeposit, type Pot } from '../../../features/budget/pots';
-import { AmountField, FormSheet, readAmount, requireAmount, useForm } from '../../../shared/forms';
+import { AmountField, readAmount, requireAmount, useForm } from '../../../shared/forms';
 import { useFormat } from '../../../shared/i18n/format';
+import { FormSheet } from '../../../shared/navigation/FormSheet';
 import { useSession } from '../../../shared/session/session';
 import { Notice, notifyWithUndo, Segments } from '../../../shared/ui';
 

@@ -19,13 +19,13 @@ import {
   useForm,
 } from '../../../shared/forms';
 import { useFormat } from '../../../shared/i18n/format';
+import { LoadedScreen, Screen } from '../../../shared/navigation/Screen';
+import { useLeaveGuard } from '../../../shared/navigation/useLeaveGuard';
 import { useNavigator } from '../../../shared/navigation/useNavigator';
 import { useSession } from '../../../shared/session/session';
 import { removeWithUndo } from '../../../shared/store/removeWithUndo';
 import { Card, Column, IconButton, ListRow, Money, Notice, Section, useAction } from '../../../shared/ui';
 import { suggestionText } from './suggestionText';
-import { LoadedScreen, Screen } from '../../../shared/navigation/Screen';
-import { useLeaveGuard } from '../../../shared/navigation/useLeaveGuard';
 
 const readSaved = (text: string, currency: string): number | null =>
   text.trim() ? readAmount(text, currency) : 0;

@@ -5,13 +5,13 @@ import { budgetName } from '../../../features/budget/names';
 import type { Pot } from '../../../features/budget/pots';
 import { usePots } from '../../../features/budget/views';
 import { useFormat } from '../../../shared/i18n/format';
+import { LoadedScreen, Screen } from '../../../shared/navigation/Screen';
 import { useNavigator } from '../../../shared/navigation/useNavigator';
 import { useColors } from '../../../shared/theme';
 import { Button, Card, EmptyState, IconTile, layoutStyles, Line, Text } from '../../../shared/ui';
 import { MeterRow } from '../MeterRow';
 import { DepositSheet } from './DepositSheet';
 import { suggestionText } from './suggestionText';
-import { LoadedScreen, Screen } from '../../../shared/navigation/Screen';
 
 function PotCard({ budget, pot }: { budget: Budget; pot: Pot }): ReactElement {
   const { t } = useTranslation();

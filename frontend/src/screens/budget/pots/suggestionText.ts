@@ -12,7 +12,9 @@ export function suggestionText(
 ): string | undefined {
   if (pot.savedMinor >= pot.targetMinor) return t('budget.pots.full');
   const suggestedMinor = monthlySuggestion(pot, today(), monthStartDay);
-  return suggestedMinor === null
-    ? undefined
-    : t('budget.pots.perMonth', { amount: format.money(suggestedMinor, currency) });
+  if (suggestedMinor === null) return undefined;
+  const isOverdue = pot.dueDate !== null && pot.dueDate < today();
+  return t(isOverdue ? 'budget.pots.overdue' : 'budget.pots.perMonth', {
+    amount: format.money(suggestedMinor, currency),
+  });
 }

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBudget } from '../../../features/budget/queries';
 import { addRule } from '../../../features/budget/repeatingWrites';
+import { LoadedScreen } from '../../../shared/navigation/Screen';
 import { useSession } from '../../../shared/session/session';
 import { blankTerms } from '../terms';
 import { RuleEditor } from './RuleEditor';
-import { LoadedScreen } from '../../../shared/navigation/Screen';
 
 export function NewRuleScreen({ budgetId }: { budgetId: string }): ReactElement {
   const { t } = useTranslation();

@@ -11,11 +11,11 @@ import {
 } from '../../../features/budget/repeatingWrites';
 import { useOccurrence } from '../../../features/budget/views';
 import { useFormat } from '../../../shared/i18n/format';
+import { LoadedScreen } from '../../../shared/navigation/Screen';
 import { useSession } from '../../../shared/session/session';
 import { Card, ListRow, Sheet } from '../../../shared/ui';
 import { termsValuesOf } from '../terms';
 import { RuleEditor } from './RuleEditor';
-import { LoadedScreen } from '../../../shared/navigation/Screen';
 
 const REACHES = [
   { name: 'thisOne', icon: 'calendar-today', change: changeThisOne },

@@ -7,10 +7,10 @@ import { budgetName, categoryIcon } from '../../../features/budget/names';
 import type { Series } from '../../../features/budget/repeating';
 import { useSeries } from '../../../features/budget/views';
 import { useFormat } from '../../../shared/i18n/format';
+import { LoadedScreen, Screen } from '../../../shared/navigation/Screen';
 import { useNavigator } from '../../../shared/navigation/useNavigator';
 import { Card, EmptyState, IconTile, ListRow, Section } from '../../../shared/ui';
 import { EntryAmount } from '../transactions/EntryRow';
-import { LoadedScreen, Screen } from '../../../shared/navigation/Screen';
 
 function SeriesRow({ budget, series: { id, rule, next } }: { budget: Budget; series: Series }): ReactElement {
   const { t } = useTranslation();

@@ -7,14 +7,14 @@ import { budgetName } from '../../../features/budget/names';
 import type { RuleDetails } from '../../../features/budget/repeatingWrites';
 import { useToday } from '../../../shared/device/useToday';
 import { DayRow, SubmitButton, useForm } from '../../../shared/forms';
+import { Screen } from '../../../shared/navigation/Screen';
+import { useLeaveGuard } from '../../../shared/navigation/useLeaveGuard';
 import { useNavigator } from '../../../shared/navigation/useNavigator';
 import { useSession } from '../../../shared/session/session';
 import { ChoiceRow, Notice, SwitchRow } from '../../../shared/ui';
 import { offerNotifications } from '../offerNotifications';
 import { readTerms, termsSchema, type TermsValues } from '../terms';
 import { TermsFields } from '../TermsFields';
-import { Screen } from '../../../shared/navigation/Screen';
-import { useLeaveGuard } from '../../../shared/navigation/useLeaveGuard';
 
 interface RuleEditorProps {
   title: string;

@@ -8,6 +8,7 @@ import type { Series } from '../../../features/budget/repeating';
 import { setSkipped, stopSeries } from '../../../features/budget/repeatingWrites';
 import { useOneSeries } from '../../../features/budget/views';
 import { useFormat } from '../../../shared/i18n/format';
+import { LoadedScreen, Screen } from '../../../shared/navigation/Screen';
 import { useNavigator } from '../../../shared/navigation/useNavigator';
 import { useSession } from '../../../shared/session/session';
 import {
@@ -23,7 +24,6 @@ import {
   Section,
   useAction,
 } from '../../../shared/ui';
-import { LoadedScreen, Screen } from '../../../shared/navigation/Screen';
 
 function OccurrenceRow({ item }: { item: PlannedItem }): ReactElement {
   const { t } = useTranslation();

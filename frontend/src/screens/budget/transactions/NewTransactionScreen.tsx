@@ -4,16 +4,22 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Budget } from '../../../features/budget/budgets';
 import { monthName } from '../../../features/budget/names';
-import { useSeries } from '../../../features/budget/views';
 import type { Series } from '../../../features/budget/repeating';
+import { useSeries } from '../../../features/budget/views';
 import { addTransactions, undoMatch, type NewTransaction } from '../../../features/budget/writes';
 import { useFormat } from '../../../shared/i18n/format';
+import { LoadedScreen } from '../../../shared/navigation/Screen';
 import { useSession } from '../../../shared/session/session';
 import { notify } from '../../../shared/ui';
 import { TransactionEditor } from './TransactionEditor';
-import { LoadedScreen } from '../../../shared/navigation/Screen';
 
-export function NewTransactionScreen({ budgetId }: { budgetId: string }): ReactElement {
+export function NewTransactionScreen({
+  budgetId,
+  month: monthOnView,
+}: {
+  budgetId: string;
+  month?: string;
+}): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { store } = useSession();
@@ -29,7 +35,7 @@ export function NewTransactionScreen({ budgetId }: { budgetId: string }): ReactE
           run: () => store.edit((edit) => undoMatch(edit, row)),
         },
       );
-    } else if (month.key !== monthOf(today(), monthStartDay).key) {
+    } else if (month.key !== (monthOnView ?? monthOf(today(), monthStartDay).key)) {
       notify(t('budget.addedTo', { month: monthName(month, format) }));
     }
   }

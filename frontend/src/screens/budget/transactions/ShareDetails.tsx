@@ -6,13 +6,13 @@ import type { Entry } from '../../../features/budget/entries';
 import { budgetName, payerName } from '../../../features/budget/names';
 import { useGroup } from '../../../features/groups/queries';
 import { useFormat } from '../../../shared/i18n/format';
+import { Screen } from '../../../shared/navigation/Screen';
 import { useNavigator } from '../../../shared/navigation/useNavigator';
 import { useSession } from '../../../shared/session/session';
 import { Button, Card, ChoiceRow, Column, ListRow, Money, Text, useAction } from '../../../shared/ui';
 import { ShareRouteRow } from '../../households/ShareRouteRow';
 import { categoryChoices } from '../choices';
 import { MissingRates } from '../MissingRates';
-import { Screen } from '../../../shared/navigation/Screen';
 
 /** A share follows its expense, so only its category can be changed here. */
 export function ShareDetails({

@@ -11,6 +11,8 @@ import type { NewTransaction } from '../../../features/budget/writes';
 import { useDayRate } from '../../../features/rates/useDayRate';
 import { SubmitButton, TextField, useForm } from '../../../shared/forms';
 import { useFormat } from '../../../shared/i18n/format';
+import { Screen } from '../../../shared/navigation/Screen';
+import { useLeaveGuard } from '../../../shared/navigation/useLeaveGuard';
 import { useNavigator } from '../../../shared/navigation/useNavigator';
 import { ChoiceRow, IconButton, ListRow, useAction } from '../../../shared/ui';
 import { budgetChoices } from '../choices';
@@ -19,8 +21,6 @@ import { blankTerms, readTerms, termsSchema, termsValuesOf } from '../terms';
 import { TermsFields } from '../TermsFields';
 import { ConversionField, type RateValues, type StandingRate } from './Conversion';
 import { authorName } from './EntryRow';
-import { Screen } from '../../../shared/navigation/Screen';
-import { useLeaveGuard } from '../../../shared/navigation/useLeaveGuard';
 
 interface Values extends RateValues {
   note: string;

@@ -14,13 +14,13 @@ import {
   type Transaction,
 } from '../../../features/budget/writes';
 import { useFormat } from '../../../shared/i18n/format';
+import { LoadedScreen, Screen } from '../../../shared/navigation/Screen';
 import { useNavigator } from '../../../shared/navigation/useNavigator';
 import { useSession } from '../../../shared/session/session';
 import { Card, Notice, notify, notifyWithUndo, useAction } from '../../../shared/ui';
 import { EntryRow } from './EntryRow';
 import { ShareDetails } from './ShareDetails';
 import { TransactionEditor } from './TransactionEditor';
-import { LoadedScreen, Screen } from '../../../shared/navigation/Screen';
 
 interface Subject {
   budget: Budget;

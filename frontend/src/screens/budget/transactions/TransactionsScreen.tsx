@@ -9,12 +9,12 @@ import { monthNamed, useEntries, useSums } from '../../../features/budget/views'
 import { useToday } from '../../../shared/device/useToday';
 import { readAmount } from '../../../shared/forms';
 import { useFormat } from '../../../shared/i18n/format';
+import { LoadedScreen, Screen } from '../../../shared/navigation/Screen';
 import { useNavigator } from '../../../shared/navigation/useNavigator';
 import { Button, Column, EmptyState, Loaded, SearchField, Text } from '../../../shared/ui';
+import { LongList } from '../../../shared/ui/LongList';
 import { EntryRow } from './EntryRow';
 import { Filters, type FilterParams } from './Filters';
-import { LoadedScreen, Screen } from '../../../shared/navigation/Screen';
-import { LongList } from '../../../shared/ui/LongList';
 
 /** Keeps a pasted page within what one SQL statement can hold. */
 const LONGEST_SEARCH = 200;

@@ -4,6 +4,9 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { AmountField, FieldMessage, SubmitButton, TextField } from '../../../shared/forms';
+import { useFormat } from '../../../shared/i18n/format';
+import { Screen } from '../../../shared/navigation/Screen';
+import { useLeaveGuard } from '../../../shared/navigation/useLeaveGuard';
 import { Column, useFeedback } from '../../../shared/ui';
 import type { EditorReceipts } from '../../receipts/useEditorReceipts';
 import { Conversion } from './Conversion';
@@ -13,9 +16,7 @@ import { ProblemLine } from './ProblemLine';
 import { problemText } from './problemText';
 import { RateField } from './RateField';
 import { useExpenseForm, type ExpenseFormOptions } from './useExpenseForm';
-import { DAY_RATE, type ExpenseValues } from './values';
-import { Screen } from '../../../shared/navigation/Screen';
-import { useLeaveGuard } from '../../../shared/navigation/useLeaveGuard';
+import { inCurrency, type ExpenseValues } from './values';
 
 interface ExpenseEditorProps extends ExpenseFormOptions, DetailOptions {
   title: string;
@@ -43,6 +44,7 @@ export function ExpenseEditor({
   ...options
 }: ExpenseEditorProps): ReactElement {
   const { t } = useTranslation();
+  const { locale } = useFormat();
   const form = useExpenseForm(options);
   const { values, reading, group } = form;
   const description = useRef<TextInput>(null);
@@ -73,7 +75,7 @@ export function ExpenseEditor({
         <AmountField
           label={t('common.amount')}
           currency={values.currency}
-          onChangeCurrency={(currency) => currency !== values.currency && form.set({ currency, ...DAY_RATE })}
+          onChangeCurrency={(currency) => form.set(inCurrency(values, currency, locale))}
           autoFocus={!options.initialValues.amount}
           onSubmitEditing={() => description.current?.focus()}
           {...form.field('amount')}

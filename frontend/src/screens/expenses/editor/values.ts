@@ -1,6 +1,6 @@
 import type { Day } from '@fairpenny/core/dates';
 import { splitAmong, type DatedExpense, type SplitTerms } from '@fairpenny/core/expenses';
-import { toMinor, toTypedAmount, toTypedDecimal } from '@fairpenny/core/money';
+import { retypeAmount, toMinor, toTypedAmount, toTypedDecimal } from '@fairpenny/core/money';
 import type { SplitMode } from '@fairpenny/core/splitting';
 import type { field, GroupCategory } from '@fairpenny/core/tables';
 import type { Group } from '../../../features/groups/queries';
@@ -126,4 +126,23 @@ export function copiedValues(group: Group, expense: DatedExpense, date: Day, loc
 export function peopleFor(group: Group, { paidBy, parts, splitMode }: ExpenseValues): Group['members'] {
   const named = { ...parts[splitMode], ...(typeof paidBy === 'string' ? oneEach([paidBy]) : paidBy) };
   return group.members.filter(({ id, active }) => active || id in named);
+}
+
+/** What a new currency changes beside the amount itself. */
+export function inCurrency(
+  { currency: from, paidBy, parts }: ExpenseValues,
+  currency: string,
+  locale: string,
+): Partial<ExpenseValues> {
+  if (currency === from) return {};
+  const retyped = (texts: Texts): Texts =>
+    Object.fromEntries(
+      Object.entries(texts).map(([id, text]) => [id, retypeAmount(text, from, currency, locale)]),
+    );
+  return {
+    currency,
+    ...DAY_RATE,
+    paidBy: typeof paidBy === 'string' ? paidBy : retyped(paidBy),
+    parts: parts.exact ? { ...parts, exact: retyped(parts.exact) } : parts,
+  };
 }

@@ -71,6 +71,7 @@ function Toolbar({
 /** Shows receipts on the whole screen, on black in either theme. */
 export function Viewer(props: ViewerProps): ReactNode {
   const { receipts, description, index, onIndex, onClose } = props;
+  const dark = useTheme(THEMES.dark);
   const { t } = useTranslation();
   const session = useSession();
   const { top, bottom } = useSafeAreaInsets();
@@ -95,7 +96,6 @@ export function Viewer(props: ViewerProps): ReactNode {
     ),
   }));
 
-  const dark = useTheme(THEMES.dark);
   return (
     <Modal
       transparent

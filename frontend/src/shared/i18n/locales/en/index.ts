@@ -17,8 +17,8 @@ import people from './people.json';
 import receipts from './receipts.json';
 import settings from './settings.json';
 import settling from './settling.json';
-import sync from './sync.json';
 import splitwise from './splitwise.json';
+import sync from './sync.json';
 import trips from './trips.json';
 import validation from './validation.json';
 

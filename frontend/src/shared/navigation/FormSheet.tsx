@@ -1,12 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
+import { confirmDiscard, SubmitButton, type Form } from '../forms';
 import { Sheet } from '../ui';
-import { SubmitButton } from './SubmitButton';
-import type { Form } from './useForm';
-import { confirmDiscard } from './confirmDiscard';
+import { useLeaveGuard } from './useLeaveGuard';
 
 interface FormSheetProps {
   title: string;
-  form: Pick<Form<object>, 'submit' | 'submitting' | 'failure' | 'dirty'>;
+  form: Pick<Form<object>, 'submit' | 'submitting' | 'failure' | 'dirty' | 'isUnderWay'>;
   submitLabel?: string;
   onClose(): void;
   children: ReactNode;
@@ -14,6 +13,7 @@ interface FormSheetProps {
 
 /** A sheet with a form's button at its foot. It asks before it drops what was typed. */
 export function FormSheet({ title, form, submitLabel, onClose, children }: FormSheetProps): ReactElement {
+  useLeaveGuard(form);
   async function close(): Promise<void> {
     if (!form.dirty || (await confirmDiscard())) onClose();
   }

@@ -10,6 +10,7 @@ import { maxBy, sumBy } from './tally';
 import { SCALE } from './text/amounts';
 import { findCurrency } from './text/currency';
 import { linesOf, type TextRun } from './text/lines';
+import { withoutPageNumber } from './text/pageNumbers';
 import { tokenize, type TokenLine } from './text/tokens';
 import { joinWrappedDates } from './text/wrappedDates';
 import { currenciesOf } from './vocabulary/currencies';
@@ -98,7 +99,7 @@ export function parseStatement(
   pages: readonly TextRun[][],
   { currency: assumed }: ReadOptions = {},
 ): Statement {
-  const words = joinWrappedDates(pages.flatMap(linesOf));
+  const words = joinWrappedDates(pages.map(linesOf).flatMap(withoutPageNumber));
   const likely = findCurrency(words, assumed) ?? assumed;
   const lines = tokenize(words, minorDigits(likely ?? HUNDREDTHS));
 

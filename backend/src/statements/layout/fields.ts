@@ -29,6 +29,8 @@ export interface Fields {
   movement?: Movement;
   balance?: AmountToken;
   text: Token[];
+  /** Whether it is the first line under a row of column labels. */
+  opensTable?: boolean;
 }
 
 // How far a figure may stand to the right or to the left of its label, in font sizes.

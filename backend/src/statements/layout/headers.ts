@@ -48,8 +48,14 @@ function splitTight(cell: Word[]): Word[][] {
   return isList && hasPair && !textOf(cell).includes('/') ? cell.map((word) => [word]) : [cell];
 }
 
+/** A currency in brackets belongs to the label before it, however wide the blank between them. */
+function closeUpUnit(token: Token, index: number, line: readonly Token[]): Token {
+  const isUnit = /^\(.+\)$/.test(token.text) && unitsIn([token]).length > 0;
+  return isUnit && roleOf(fold(line[index - 1]?.text ?? '')) === 'amount' ? { ...token, gap: 0 } : token;
+}
+
 function labelsOn(line: TokenLine | undefined): Column[] {
-  const all = cellsOf(line?.words ?? []);
+  const all = cellsOf(line?.words.map(closeUpUnit) ?? []);
   // A box beside the table can put a caption and its figure on the same line.
   const figureAt = all.findIndex((cell) => cell.some(isFigure));
   const cells = figureAt < 0 ? all : all.slice(0, Math.max(0, figureAt - 1));
@@ -132,12 +138,31 @@ function headerAround(lines: readonly TokenLine[], index: number, earliest: numb
   return namesRows && isClear && columns.some(holdsMoney) ? { columns, start, end } : null;
 }
 
+/** Where labels sit on staggered baselines, their lower halves can pass for a header without a date. */
+function isRestOf(upper: Header, lower: Header, lines: readonly TokenLine[]): boolean {
+  const isDated = ({ columns }: Header): boolean => columns.some(({ role }) => role === 'date');
+  return (
+    isDated(upper) &&
+    !isDated(lower) &&
+    drop(lines[upper.end - 1], lines[lower.start]) <= 2 * MAX_LINE_STEP &&
+    !lines.slice(upper.end, lower.start).some(({ words }) => words.some(isFigure))
+  );
+}
+
+function extend(upper: Header, lower: Header): void {
+  const added = lower.columns.filter((label) => upper.columns.every((column) => overlap(column, label) <= 0));
+  upper.columns = [...upper.columns, ...added].sort((a, b) => a.left - b.left);
+  upper.end = lower.end;
+}
+
 /** The rows of column labels in a statement, in order. A label may wrap over several lines. */
 export function findHeaders(lines: readonly TokenLine[]): Header[] {
   const headers: Header[] = [];
   for (let index = 0; index < lines.length;) {
-    const header = headerAround(lines, index, headers.at(-1)?.end ?? 0);
-    if (header) headers.push(header);
+    const last = headers.at(-1);
+    const header = headerAround(lines, index, last?.end ?? 0);
+    if (header && last && isRestOf(last, header, lines)) extend(last, header);
+    else if (header) headers.push(header);
     index = header?.end ?? index + 1;
   }
   return headers;

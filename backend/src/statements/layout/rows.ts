@@ -30,6 +30,8 @@ export const isRow = (entry: Entry): entry is PrintedRow => 'movement' in entry;
 
 /** How many lines a date may stand above its amount. */
 const DATE_REACH = 8;
+/** How many lines a summary may take from its opening to its closing balance. */
+const BOX_LINES = 8;
 
 /** Some statements print the date under the description. Moves each up to its amount's line. */
 function liftDates(lines: readonly Fields[]): readonly Fields[] {
@@ -67,7 +69,8 @@ function judge(row: Draft, fields: Fields, model: Draft | undefined, hasEnded: b
   if (isInText) return { doubt: 'stray', included: false };
   if (isDated && !hasEnded) return {};
   if (isDated) {
-    const fits = isInColumn && overlap(row.date, model.date) > 0;
+    // The next account's table may set its columns elsewhere.
+    const fits = (fields.opensTable ?? false) || (isInColumn && overlap(row.date, model.date) > 0);
     return { doubt: fits ? 'afterEnd' : 'stray', included: fits };
   }
   const fits = isInColumn && !hasEnded && (fields.text.length > 0 || row.balance !== undefined);
@@ -83,6 +86,12 @@ function dropDetails(rows: Draft[]): void {
   const undated = rows.filter((row) => row.doubt === 'undated');
   if (repeats === 0 || repeats * 4 < undated.length || undated.some((row) => row.balance)) return;
   for (const row of undated) row.included = false;
+}
+
+/** With no date from an opening balance down to a closing one, the amounts between them are totals. */
+function isSummaryBox(lines: readonly Fields[]): boolean {
+  const end = lines.findIndex(({ text }) => balanceKindOf(labelOf(text)) === 'closing');
+  return end > 0 && !lines.slice(0, end).some(({ date }) => date);
 }
 
 function entriesOf(table: Table): Entry[] {
@@ -101,7 +110,16 @@ function entriesOf(table: Table): Entry[] {
     // Words for a carry-over also mean a transfer or a fare.
     const isCarriedRow = kind === 'carried' && date && movement;
     const statesBalance = kind && !isCarriedRow && (summarises || !(date ?? balance));
-    if (date) day = { date, index, isTaken: summarises && !movement };
+    // A wrapped row has its amount beside the value date, some lines below its own date.
+    const isValueDate =
+      date &&
+      movement &&
+      day?.isTaken === false &&
+      model &&
+      overlap(day.date, model.date) > 0 &&
+      date.left > day.date.right &&
+      index - day.index <= DATE_REACH;
+    if (date && !isValueDate) day = { date, index, isTaken: summarises && !movement };
 
     if (movement && day && !statesBalance && table.section !== 'ignored') {
       const first = day.isTaken || index - day.index > DATE_REACH ? index : day.index;
@@ -126,7 +144,9 @@ function entriesOf(table: Table): Entry[] {
     found.push(...balances);
     const last = rows.at(-1);
     if (balances.length > 0) {
-      hasEnded = balances.at(-1)?.kind === 'closing';
+      const stated = balances.at(-1)?.kind;
+      hasEnded =
+        stated === 'closing' || (stated === 'opening' && isSummaryBox(lines.slice(index, index + BOX_LINES)));
       if (day) day.isTaken = true;
     } else if (balance && last && !hintsAtSummary(label) && drop(lines[last.last]?.line, fields.line) < 3) {
       last.balance ??= balance.amount;

@@ -1,5 +1,6 @@
 import { chunk, groupBy } from '@fairpenny/core/collections';
 import { isCurrency } from '@fairpenny/core/money';
+import { joinCentredFigures } from '../text/centredFigures';
 import { unitsIn } from '../text/currency';
 import { cellsOf, drop, textOf } from '../text/lines';
 import { isMoney, type TokenLine } from '../text/tokens';
@@ -21,6 +22,8 @@ interface Block {
   section?: Section;
   columns: Column[];
   lines: TokenLine[];
+  /** Whether its labels are printed above it, rather than kept from the block before. */
+  isLabelled?: boolean;
 }
 
 /** How many lines of notes may stand between a heading and its column labels. */
@@ -52,7 +55,7 @@ function blocksOf(lines: readonly TokenLine[], found: readonly Header[]): Block[
   let block: Block = { columns: [], lines: [] };
   const blocks = [block];
   const open = (section: Section | undefined, columns: Column[]): void => {
-    block = { section, columns, lines: [] };
+    block = { section, columns, lines: [], isLabelled: columns !== block.columns };
     blocks.push(block);
   };
   let lastRow: TokenLine | undefined;
@@ -92,17 +95,18 @@ function panelsOf(columns: Column[]): Column[][] {
     : [columns];
 }
 
-function readBlock({ columns, lines }: Block, currency?: string): Fields[] {
+function readBlock({ columns, lines, isLabelled }: Block, currency?: string): Fields[] {
   const panels = panelsOf(columns);
   const edgeOf = (index: number, line: TokenLine): number =>
     index === 0 ? -Infinity : (panels[index]?.[0]?.left ?? Infinity) - line.size;
   return [...groupBy(lines, (line) => line.page).values()].flatMap((page) =>
     panels.flatMap((panel, index) =>
-      page.map((line) => {
+      page.map((line): Fields => {
         const words = line.words.filter(
           ({ left }) => left >= edgeOf(index, line) && left < edgeOf(index + 1, line),
         );
-        return fieldsUnder({ ...line, words }, panel, currency);
+        const opensTable = line === lines[0] && isLabelled;
+        return { ...fieldsUnder({ ...line, words }, panel, currency), opensTable };
       }),
     ),
   );
@@ -130,7 +134,8 @@ export function labelledTables(lines: readonly TokenLine[], currency?: string): 
 /** Reads the statement by the shape of its rows alone. */
 export function unlabelledTables(lines: readonly TokenLine[]): Table[] {
   const labels = new Set(findHeaders(lines).flatMap(({ start, end }) => lines.slice(start, end)));
-  const blocks = blocksOf(lines.filter((line) => !labels.has(line)).flatMap(splitUnlabelled), []);
+  const body = joinCentredFigures(lines.filter((line) => !labels.has(line)));
+  const blocks = blocksOf(body.flatMap(splitUnlabelled), []);
   const read = unlabelledReader(blocks.flatMap((block) => (block.section === 'ignored' ? [] : block.lines)));
   return blocks.map(({ section, lines: own }) => ({ section, lines: own.map(read) }));
 }

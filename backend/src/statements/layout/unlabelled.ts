@@ -1,5 +1,5 @@
 import { maxBy, most, neighbours } from '../tally';
-import { overlap, startsCell, textOf, type Span } from '../text/lines';
+import { cellsOf, overlap, startsCell, textOf, type Span } from '../text/lines';
 import {
   isDate,
   isMoney,
@@ -10,18 +10,28 @@ import {
 } from '../text/tokens';
 import { fold } from '../vocabulary/phrases';
 import { isSummary } from '../vocabulary/summaries';
+import { isWeekday } from '../vocabulary/weekdays';
+import { labelOf } from './balances';
 import { detachedMark, withoutFiller, type Fields, type Movement } from './fields';
 
 /** Whether two figures share a column, flush right or flush left. */
 export const isAligned = (a: Span, b: Span, tolerance: number): boolean =>
   Math.abs(a.right - b.right) <= tolerance || Math.abs(a.left - b.left) <= tolerance;
 
-/** A row number may come first. */
+/** A row number or a weekday may come first. */
 const leadsWithDate = ({ words: [first, second] }: TokenLine): boolean =>
-  Boolean(first?.date ?? (first?.amount?.bare && second?.date));
+  Boolean(first?.date ?? (second?.date && (first?.amount?.bare ?? isWeekday(first?.text ?? ''))));
+
+/** A first cell such as "1 May to 31 May" dates the statement, not a row. */
+function leadsWithPeriod({ words }: TokenLine): boolean {
+  const [from, link, to, ...rest] = cellsOf(words)[0] ?? [];
+  return (
+    Boolean(from?.date && !link?.date && to?.date) && rest.length === 0 && labelOf(words.slice(3)) === ''
+  );
+}
 
 const datesOn = (line: TokenLine): DateToken[] =>
-  line.words.filter(
+  (leadsWithPeriod(line) ? [] : line.words).filter(
     (token, index): token is DateToken =>
       isDate(token) && (startsCell(token) || (index <= 2 && leadsWithDate(line) && !!line.words[1]?.date)),
   );
@@ -94,8 +104,9 @@ export function unlabelledReader(lines: readonly TokenLine[]): (line: TokenLine)
     const sign = balance && detached?.mark === 'minus' ? undefined : detached;
     const used = new Set<Token | undefined>([...dates, ...figures, sign?.token]);
     const text = withoutFiller(line.words.filter((token) => !used.has(token)));
-    // With no label to vouch for them, figures without words are a summary.
-    if (!moved || text.length === 0) return { line, date: dates[0], balance, text };
+    // With no label to vouch for them, figures without words are a summary. A cheque has only its number.
+    const isDescribed = labelOf(text) !== '' || text.length === 1 || text.length === 2;
+    if (!moved || !isDescribed || leadsWithPeriod(line)) return { line, date: dates[0], balance, text };
     const amount = { ...moved.amount, mark: moved.amount.mark ?? sign?.mark };
     const movement = { ...moved, amount, side: amount.mark ? undefined : sideOf(moved), underLabel: false };
     return { line, date: dates[0], movement, balance, text };

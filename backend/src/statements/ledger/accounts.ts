@@ -39,7 +39,8 @@ const balancesOf = (checkpoints: readonly Checkpoint[], ...kinds: BalanceKind[])
 function possibleBounds(account: Run, announced: readonly bigint[], isLast: boolean): Bounds[] {
   const { before, postings, after } = account;
   const next = after.findIndex(({ kind }) => kind === 'opening');
-  const own = isLast || next < 0 ? after : after.slice(0, next);
+  // With no balance above the rows, the summary below them is theirs and not the next account's.
+  const own = isLast || next < 0 || before.length === 0 ? after : after.slice(0, next);
   const openings = [
     ...balancesOf(before, 'opening').reverse(),
     ...balancesOf(own, 'opening'),

@@ -3,6 +3,7 @@ import type { TokenLine } from '../text/tokens';
 import { settleAccounts, type Bounds } from './accounts';
 import { resolveDates } from './calendar';
 import { balanceOf, isPosting, type LedgerItem, type Posting } from './postings';
+import { dropRecaps } from './recaps';
 import { isNewestFirst, runsBackwards, settleRunningBalances } from './runningBalances';
 import { directionReader, isPrintedAsDebt } from './signs';
 
@@ -37,6 +38,7 @@ export function buildLedger(
     return [{ date, description, magnitude, balance, doubt, included, ...directionOf(entry) }];
   });
 
+  dropRecaps(items);
   const postings = items.filter(isPosting);
   const oldestFirst = isNewestFirst(postings) ? items.toReversed() : items;
   if (runsBackwards(oldestFirst.filter(isPosting))) {

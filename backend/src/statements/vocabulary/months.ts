@@ -1,7 +1,9 @@
 import { fold } from './phrases';
 
 // Where two languages share an abbreviation, the earlier one wins.
-const LOCALES = 'en en-GB de de-AT fr es it pt nl sv da nb fi is pl cs sk hu ro tr id el ru'.split(' ');
+export const LOCALES = 'en en-GB de de-AT fr es it pt nl sv da nb fi is pl cs sk hu ro tr id el ru'.split(
+  ' ',
+);
 const UNOFFICIAL: [string, number][] = [
   ['fev', 2],
   ['mrz', 3],

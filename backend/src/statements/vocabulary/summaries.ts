@@ -5,16 +5,18 @@ const OPENING = `opening balance, beginning balance, starting balance, start bal
   previous account balance, previous closing balance, alter kontostand, alter saldo, anfangssaldo,
   anfangsbestand, saldovortrag, vorsaldo, ancien solde, solde précédent, solde initial, solde d'ouverture,
   solde de départ, saldo anterior, saldo inicial, fatura anterior, saldo iniziale, saldo precedente, beginsaldo,
-  vorig saldo, oud saldo, ingående saldo, föregående saldo, inngående saldo, forrige saldo, forrige utskrift,
-  startsaldo, primosaldo, tidligere saldo, alkusaldo, saldo początkowe, saldo poprzednie, saldo otwarcia,
-  počáteční zůstatek, nyitó egyenleg, sold inițial, saldo awal, 前月残高, 期初余额, 上期結餘`;
+  vorig openstaand saldo, vorig saldo, oud saldo, ingående saldo, föregående saldo, inngående saldo,
+  forrige saldo, forrige utskrift, startsaldo, primosaldo, tidligere saldo, alkusaldo, saldo początkowe,
+  saldo poprzednie, saldo otwarcia, počáteční zůstatek, nyitó egyenleg, sold inițial, saldo awal, 前月残高, 期初余额,
+  上期結餘`;
 
 const CLOSING = `closing balance, ending balance, end balance, new balance, final balance, statement balance,
   outstanding balance, total amount due, total desta fatura, total a pagar, importe a pagar, rechnungsbetrag,
   neuer kontostand, neuer saldo, endsaldo, schlusssaldo, endbestand, nouveau solde, solde final,
   solde de clôture, solde de fermeture, saldo final, saldo actual, nuevo saldo, saldo atual, saldo finale,
-  nuovo saldo, eindsaldo, nieuw saldo, utgående saldo, ny saldo, nytt saldo, slutsaldo, ultimosaldo, loppusaldo,
-  saldo końcowe, saldo zamknięcia, konečný zůstatek, záró egyenleg, sold final, saldo akhir, 期末余额, 期末結餘`;
+  nieuw openstaand saldo, nuovo saldo, eindsaldo, nieuw saldo, utgående saldo, ny saldo, nytt saldo, slutsaldo,
+  ultimosaldo, loppusaldo, saldo końcowe, saldo zamknięcia, konečný zůstatek, záró egyenleg, sold final,
+  saldo akhir, 期末余额, 期末結餘`;
 
 const CARRIED = `brought forward, carried forward, balance forward, carried over, b/f, c/f, b/fwd, c/fwd,
   übertrag, vortrag, report, à reporter, reporté, suma y sigue, suma anterior, riporto, a riportare,

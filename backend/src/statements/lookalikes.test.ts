@@ -140,3 +140,27 @@ test('a Dutch card bill states outstanding balances', () => {
     03 mrt     Bakker                 12,50 Af`);
   expect(statement.balanceCheck).toEqual({ openingMinor: -1000, closingMinor: -2250, addsUp: true });
 });
+
+test('an identical row after an interim balance is kept when the next balance needs it', () => {
+  const statement = parseText(`
+    Date         Details            Debit       Credit
+                 Opening balance                100.00
+    03/03/2025   Tram                2.50
+                 Balance                         97.50
+    ~~~
+    Date         Details            Debit       Credit
+    03/03/2025   Tram                2.50
+                 Closing balance                 95.00`);
+  expect(datesAndAmounts(statement)).toEqual(['2025-03-03 -250', '2025-03-03 -250']);
+});
+
+test('with no labels, billed amounts after foreign ones are not taken for a balance', () => {
+  const statement = parseText(`
+    Card statement
+    13 Mar 2025   Bakery        1.20        12.50
+    14 Mar 2025   Club          3.85        40.00
+    15 Mar 2025   Ferry         7.00        72.80
+    16 Mar 2025   Museum        9.00        93.60
+    17 Mar 2025   Kiosk                     15.00`);
+  expect(statement.rows.map((row) => row.amountMinor)).toEqual([-1250, -4000, -7280, -9360, -1500]);
+});

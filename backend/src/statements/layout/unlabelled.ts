@@ -52,11 +52,20 @@ function figuresOn({ words }: TokenLine): AmountToken[] {
   );
 }
 
+/** Whether the last figure ever moves from one row to the next by an amount on either. */
+const runsOn = (rows: AmountToken[][]): boolean =>
+  neighbours(rows).some((pair) => {
+    const [a = 0n, b = 0n] = pair.map((figures) => figures.at(-1)?.amount.magnitude);
+    const amounts = pair.flatMap((figures) => figures.slice(0, -1));
+    return amounts.some(({ amount }) => [a - b, b - a, a + b].includes(amount.magnitude));
+  });
+
 /** A balance never stands alone on a row, whereas a billed amount after a foreign one usually does. */
 function findBalanceColumn(rows: AmountToken[][]): Span | undefined {
   const pairs = rows.filter((figures) => figures.length > 1);
   const column = pairs[pairs.length >> 1]?.at(-1);
-  if (!column || pairs.length >= rows.length * 0.8) return column;
+  if (!column || (pairs.length >= rows.length * 0.8 && runsOn(pairs)) || pairs.length === rows.length)
+    return column;
   const singles = rows.filter((figures) => figures.length === 1).flat();
   return startsCell(column) && !most(singles, (single) => overlap(single, column) > 0) ? column : undefined;
 }

@@ -1,5 +1,5 @@
 import { today } from '@fairpenny/core/dates';
-import { drawText, pdfOf, SMALL_STATEMENT } from '../../backend/src/statements/test/pdf';
+import { drawText, pdfOf, SMALL_STATEMENT } from '../support/statements/pdf';
 import { expenseDraft } from '../../dev/drafts';
 import { addTransactions } from '../../frontend/src/features/budget/writes';
 import { readBudget } from '../../frontend/src/features/budget/budgets';

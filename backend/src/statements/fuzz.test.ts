@@ -2,8 +2,8 @@ import { hasCode } from '@fairpenny/core/errors';
 import { LIMITS } from '@fairpenny/core/limits';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { parseText } from './test/pages';
-import { SMALL_STATEMENT } from './test/pdf';
+import { parseText } from '../../../test/support/statements/pages';
+import { SMALL_STATEMENT } from '../../../test/support/statements/pdf';
 
 const fragment = fc.oneof(
   fc.constantFrom(

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { datesAndAmounts, parseText } from './test/pages';
+import { datesAndAmounts, parseText } from '../../../test/support/statements/pages';
 
 // Every layout holds the same account: 1,000.00 at the start, then these rows.
 const ROWS = ['2025-03-03 -1250', '2025-03-03 -4000', '2025-03-14 210000'];

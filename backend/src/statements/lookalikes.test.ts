@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { parseStatement } from './parse';
-import { datesAndAmounts, pagesOf, parseText } from './test/pages';
+import { datesAndAmounts, pagesOf, parseText } from '../../../test/support/statements/pages';
 
 const ROWS = ['2025-03-03 -1250', '2025-03-03 -4000', '2025-03-14 210000'];
 const BALANCES = { openingMinor: 100000, closingMinor: 304750, addsUp: true };

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { parseStatement } from './parse';
-import { datesAndAmounts, pagesOf, parseText } from './test/pages';
+import { datesAndAmounts, pagesOf, parseText } from '../../../test/support/statements/pages';
 
 const amounts = (text: string, currency?: string) =>
   parseText(text, { currency }).rows.map((row) => row.amountMinor);

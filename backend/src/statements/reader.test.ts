@@ -3,7 +3,7 @@ import { LIMITS } from '@fairpenny/core/limits';
 import { expect, test } from 'vitest';
 import { parseStatement } from './parse';
 import { createStatementReader } from './reader';
-import { drawText, pdfOf, SMALL_STATEMENT } from './test/pdf';
+import { drawText, pdfOf, SMALL_STATEMENT } from '../../../test/support/statements/pdf';
 import { readPdfText } from './text/pdfText';
 
 const [PAGE = ''] = drawText(SMALL_STATEMENT);

@@ -5,7 +5,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { answerError } from '../http/errors';
 import type { Services } from '../services';
 import { statementRoutes } from './routes';
-import { drawText, pdfOf, SMALL_STATEMENT } from './test/pdf';
+import { drawText, pdfOf, SMALL_STATEMENT } from '../../../test/support/statements/pdf';
 
 const PDF = pdfOf(drawText(SMALL_STATEMENT.replaceAll('£', '$')));
 const app = Fastify().setValidatorCompiler(validatorCompiler).setErrorHandler(answerError);

@@ -1,6 +1,6 @@
 import type { ReadOptions, Statement } from '@fairpenny/core/api/statements';
-import { parseStatement } from '../parse';
-import type { TextRun } from '../text/lines';
+import { parseStatement } from '../../../backend/src/statements/parse';
+import type { TextRun } from '../../../backend/src/statements/text/lines';
 
 const SIZE = 10;
 const LETTER_WIDTH = 6;

@@ -159,6 +159,16 @@ describe('in a scope of their own, a user', () => {
     },
   );
 
+  it('cannot hide behind a rule', async () => {
+    const id = randomUUID();
+    await push(
+      neighbour,
+      changeOf('expenses', neighbours.group.id, id, SAMPLES.expenses(neighbours.group), { op: 'generate' }),
+    );
+    const { activities } = (await ana.transport.pull({})).rows;
+    expect(activities.filter(({ refId }) => refId === id)).toMatchObject([{ updatedBy: neighbour.userId }]);
+  });
+
   it("cannot change another member's comment, user or bank account, or add a stranger", async () => {
     const { id, memberIds, rowIds } = neighbours.group;
     const later = { updatedAt: Date.now() + 1000 };

@@ -4,11 +4,12 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { expenseDraft } from '../../dev/drafts';
 import { freePort } from '../../dev/freePort';
 import { postComment } from '../../frontend/src/features/comments/writes';
+import { depart } from '../../frontend/src/features/people/writes';
 import { readTotals } from '../../frontend/src/features/settling/memberTotals';
 import { fetchReceipt, postReceipt } from '../../frontend/src/shared/photos/transfer';
 import { createTestDatabase } from '../support/database';
 import { describeImage, noisyPhoto } from '../support/images';
-import { accept, invite, spend, syncAll } from '../support/membership';
+import { accept, invite, placesIn, spend, syncAll } from '../support/membership';
 import { devicesOn, rowsOf } from '../support/people';
 import { spawnRelease, startReleaseServer } from '../support/releaseServer';
 import { test as base, expect, shown } from './fixtures';
@@ -136,6 +137,7 @@ test('after an old backup is restored, devices bring back what they hold', async
     await spend(ana, group, 300),
   ];
   const [dan, eve] = [await server.signUp('Dan'), await server.signUp('Eve')];
+  const left = await server.groupOf([ana, ben], { name: 'Faro' });
   await syncAll(ana, ben);
   let backup;
   await server.restart(
@@ -148,6 +150,7 @@ test('after an old backup is restored, devices bring back what they hold', async
   await postComment(ben.store, kept, 'Was this with the tip?');
   const later = await server.groupOf([ana, ben], { name: 'Porto' });
   await spend(ben, later, 400);
+  await depart(ana.store, (await placesIn(ana, left))[1]);
   await join();
   await syncAll(ana, ben, dan);
   await spend(dan, group, 500);
@@ -170,6 +173,7 @@ test('after an old backup is restored, devices bring back what they hold', async
     await syncAll(dan, ben, ana);
 
     await expect(server.signIn(eve)).rejects.toMatchObject({ code: 'wrong_credentials' });
+    expect(await placesIn(ben, left)).toEqual([]);
     const fresh = await server.signIn(ana);
     await fresh.sync();
     const amounts = (await rowsOf(fresh, 'expenses'))

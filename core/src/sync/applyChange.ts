@@ -80,7 +80,15 @@ function activitiesOf(
   if (row && kind) {
     const before = kind === 'edited' || kind === 'recovered' ? current : undefined;
     activities.push(
-      activityFor({ id, kind, table, before, after: row, actorId: isByRule(change) ? null : actorId, at }),
+      activityFor({
+        id,
+        kind,
+        table,
+        before,
+        after: row,
+        at,
+        ...(isByRule(change) ? { actorId: null, senderId: actorId } : { actorId }),
+      }),
     );
   }
   return activities;

@@ -8,6 +8,8 @@ export interface Happening {
   after: Row;
   /** Null when a rule or the server acted. */
   actorId: string | null;
+  /** Whose device ran the rule, so that nobody can pass an entry of their own off as nobody's. */
+  senderId?: string;
   at: number;
 }
 
@@ -22,7 +24,16 @@ function snapshotOf(table: TableName, row: Row): Record<string, unknown> {
 }
 
 /** The feed entry for something that happened to a row. With a `before`, it keeps both states whole. */
-export function activityFor({ id, kind, table, before, after, actorId, at }: Happening): Row<'activities'> {
+export function activityFor({
+  id,
+  kind,
+  table,
+  before,
+  after,
+  actorId,
+  senderId,
+  at,
+}: Happening): Row<'activities'> {
   return {
     id,
     scopeId: after.scopeId,
@@ -31,7 +42,7 @@ export function activityFor({ id, kind, table, before, after, actorId, at }: Hap
     createdAt: at,
     createdBy: actorId,
     updatedAt: at,
-    updatedBy: null,
+    updatedBy: senderId ?? null,
     kind,
     refTable: table,
     refId: after.id,

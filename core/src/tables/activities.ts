@@ -12,7 +12,10 @@ export type ActivityKind = (typeof ACTIVITY_KINDS)[number];
 const snapshot = z.record(z.string(), z.unknown());
 
 export const activityTables = {
-  /** The feed and each row's history. `createdBy` is who acted, or null when a rule or the server did. */
+  /**
+   * The feed and each row's history. `createdBy` is who acted, or null when a rule or the server did. For a
+   * rule, `updatedBy` is whose device ran it.
+   */
   activities: defineTable({
     scopes: ['group', 'household', 'user'],
     schema: z.object({

@@ -42,7 +42,10 @@ export function describeActivity(activity: Activity, context: WordingContext): D
   const { kind, createdBy, after } = activity;
   const wording = wordingOf(activity.refTable);
   const member = placeOf(createdBy, context.members);
-  const nobody = t(createdBy ? 'common.someone' : 'common.appName');
+  const sender = placeOf(activity.updatedBy, context.members);
+  const nobody = sender
+    ? t('activity.byRule', { name: sender.name })
+    : t(createdBy ? 'common.someone' : 'common.appName');
   const actor: Actor =
     createdBy === context.userId
       ? { actor: t('common.you'), context: 'me' }

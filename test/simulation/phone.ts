@@ -5,8 +5,6 @@ import { callServer } from '../../frontend/src/shared/api/http';
 import { Store } from '../../frontend/src/shared/store/store';
 import { syncOnce } from '../../frontend/src/shared/sync/engine';
 
-class Crash extends Error {}
-
 /** A headless device with a clock that can be wrong, a network that can fail, and a battery that can die. */
 export async function createPhone(world, open) {
   const { random, sabotage } = world;
@@ -16,7 +14,7 @@ export async function createPhone(world, open) {
   const powered =
     (run) =>
     async (...args) => {
-      if (phone.statementsLeft-- <= 0) throw new Crash();
+      if (phone.statementsLeft-- <= 0) throw new Error('The battery died');
       return run(...args);
     };
   const sqlite = { ...disk, query: powered(disk.query), execute: powered(disk.execute) };
@@ -61,8 +59,9 @@ export async function createPhone(world, open) {
         () => undefined,
         (error) => error,
       );
+      const crashed = phone.statementsLeft < 0;
       phone.statementsLeft = Infinity;
-      if (error instanceof Crash) await restart();
+      if (crashed) await restart();
       else if (hasCode(error, 'unauthorized')) await signInAgain();
       else if (
         error &&

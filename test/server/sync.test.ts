@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { expenseDraft } from '../../dev/drafts';
 import { restoreFromHistory } from '../../frontend/src/features/activity/writes';
+import { depart } from '../../frontend/src/features/people/writes';
 import { readTotals } from '../../frontend/src/features/settling/memberTotals';
 import { syncOnce } from '../../frontend/src/shared/sync/engine';
 import { pushAll } from '../../frontend/src/shared/sync/push';
-import { syncAll } from '../support/membership';
+import { accept, invite, placesIn, refusalsOf, syncAll } from '../support/membership';
 import { rowsOf } from '../support/people';
 import { serverForTests } from '../support/server';
 
@@ -112,6 +113,19 @@ describe('push', () => {
       { error: { code: 'currency_changed' }, changes: [{ payload: { amountMinor: 3000, currency: 'EUR' } }] },
     ]);
     expect(await readTotals(ben.store.db, group.id)).toMatchObject([{ shareMinor: 0 }, { shareMinor: 0 }]);
+  });
+
+  it('undoes what a removed user entered, even if they are back before their next pull', async () => {
+    const { ana, ben, group, expense } = await pair();
+    await save(ben, expenseDraft(group, 900));
+    await save(ben, { ...expense, description: 'Lunch' });
+    await depart(ana.store, (await placesIn(ana, group))[1]);
+    await ana.sync();
+    await pushAll(ben.store, ben.transport);
+    await accept(ben, await invite(ana, group.id), group.memberIds[1]);
+
+    expect(await rowsOf(ben, 'expenses')).toEqual(await rowsOf(ana, 'expenses'));
+    expect(await refusalsOf(ben)).toEqual(['no_access', 'no_access']);
   });
 
   it('applies rows that were saved together all or not at all', async () => {

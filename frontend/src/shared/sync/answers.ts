@@ -2,7 +2,7 @@ import type { Change, ChangeResult } from '@fairpenny/core/api/sync';
 import { groupBy } from '@fairpenny/core/collections';
 import { AppError } from '@fairpenny/core/errors';
 import { activityIdOf, isByRule, keyOf } from '@fairpenny/core/sync';
-import { definitionOf } from '@fairpenny/core/tables';
+import { definitionOf, type Row } from '@fairpenny/core/tables';
 import { anyOf } from '../database/bulk';
 import type { Store } from '../store/store';
 import type { Transaction } from '../store/transaction';
@@ -89,6 +89,11 @@ async function undoUnreported(transaction: Transaction, answered: Answered[]): P
     .execute();
 }
 
+function mayBeInFeed({ table, baseVersion, payload }: Change): boolean {
+  const { history } = definitionOf(table);
+  return history !== undefined && !(baseVersion === null && history.arrivesQuietly?.(payload as Row));
+}
+
 /** Takes answered changes out of the outbox, up to the place `through`, and undoes those that did not count. */
 export async function settle(store: Store, answered: Answered[], through: number): Promise<void> {
   await store.transact(async (transaction) => {
@@ -103,7 +108,7 @@ export async function settle(store: Store, answered: Answered[], through: number
 
     await undoUnreported(transaction, answered);
 
-    const unrecorded = answered.filter(({ result }) => !result.recorded);
+    const unrecorded = answered.filter(({ change, result }) => !result.recorded && mayBeInFeed(change));
     await transaction.discard(
       'activities',
       unrecorded.map(({ change }) => ({

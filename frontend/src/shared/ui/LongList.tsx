@@ -17,6 +17,9 @@ interface LongListProps<T> {
   topKey?: string;
 }
 
+/** In pixels. Every row beyond the screen is drawn again with each change. */
+const DRAWN_AHEAD = 160;
+
 // New rows appear at the top, where they must push the others down and not hide above them.
 const STAY_AT_TOP = { disabled: true };
 
@@ -36,6 +39,7 @@ export function LongList<T extends { id: string }>({
     <FlashList
       ref={list}
       data={items}
+      drawDistance={DRAWN_AHEAD}
       keyExtractor={(item) => item.id}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}

@@ -33,7 +33,7 @@ export interface ExpenseValues {
 }
 
 /** A rate belongs to its currency, so a new currency starts from these again. */
-export const DAY_RATE = { rateMode: 'day', rate: null, charged: '' } as const;
+const DAY_RATE = { rateMode: 'day', rate: null, charged: '' } as const;
 
 export const oneEach = (memberIds: readonly string[]): Texts =>
   Object.fromEntries(memberIds.map((id) => [id, '1']));

@@ -8,6 +8,7 @@ const suggestions = new Suggestions(
     'Weekly shop': 'groceries',
     'Coffee beans': 'groceries',
     'Taxi fund': 'general',
+    '🍕 night': 'dining',
   }).map(([description, categoryId]) => ({ description, categoryId })),
   { transport: 'taxi fähre', dining: 'coffee dinner' },
 );
@@ -17,6 +18,7 @@ it.each([
   ['han ho', ['Hotel Hanoi']],
   ['Weekly shop', []],
   ['(.*', []],
+  ['🍕', ['🍕 night']],
 ])('completes "%s"', (typed, expected) => {
   expect(suggestions.descriptions(typed).map((habit) => habit.description)).toEqual(expected);
 });

@@ -33,12 +33,14 @@ export class Suggestions {
     );
   }
 
-  /** The habits in which each typed word begins a word, other than the very text. */
+  /** The habits in which each typed word begins a word, or that hold a typed symbol, other than the very text. */
   descriptions(typed: string): Habit[] {
-    const beginnings = foldedWords(typed);
+    const text = typed.trim();
+    const beginnings = foldedWords(text);
     return this.habits.filter(
       ({ description, words }) =>
-        description !== typed.trim() &&
+        description !== text &&
+        (beginnings.length > 0 || description.includes(text)) &&
         beginnings.every((beginning) => words.some((word) => word.startsWith(beginning))),
     );
   }

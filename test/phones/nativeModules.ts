@@ -1,4 +1,4 @@
-// Jest has no phone. These are the libraries' own published stand-ins, and Node's equivalents where one has none.
+// Jest has no phone. These are the libraries' own published stand-ins, and small ones of ours where a library has none.
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -18,7 +18,14 @@ jest.mock('expo-linking', () => ({
   useLinkingURL: () => null,
 }));
 jest.mock('expo-notifications', () => ({
-  ...jest.requireActual('expo-notifications'),
+  AndroidImportance: { HIGH: 6 },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
+  addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
   getLastNotificationResponse: () => null,
   getPermissionsAsync: async () => ({ status: 'granted' }),
 }));

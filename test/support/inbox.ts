@@ -10,10 +10,11 @@ export async function startInbox() {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
-    async onData(stream, { envelope }, done) {
-      const { subject, text, html } = await PostalMime.parse(await buffer(stream));
-      mail.push({ to: envelope.rcptTo[0].address, subject, text, html });
-      done();
+    onData(stream, { envelope }, done) {
+      buffer(stream)
+        .then((message) => PostalMime.parse(message))
+        .then(({ subject, text, html }) => mail.push({ to: envelope.rcptTo[0].address, subject, text, html }))
+        .then(() => done(), done);
     },
   });
   // A server that is killed while it sends resets the connection.

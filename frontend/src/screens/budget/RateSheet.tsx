@@ -25,7 +25,7 @@ interface RateSheetProps {
 export function RateSheet({ text, from, to, onSave, ...sheet }: RateSheetProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const offered = rateText(useDayRate({ from, to, day: useToday() })?.rate ?? '');
+  const offered = rateText(useDayRate({ from, to, day: useToday() })?.rate);
   const form = useForm({
     initialValues: { typed: null as string | null },
     schema: z.object({

@@ -6,4 +6,5 @@ import { currentFormat } from '../../shared/i18n/format';
 export const readRate = (text: string): string | null =>
   field.rate.safeParse(parseTypedDecimal(text, currentFormat().locale)).data ?? null;
 
-export const rateText = (rate: string): string => toTypedDecimal(rate, currentFormat().locale);
+export const rateText = (rate: string | null | undefined): string =>
+  rate ? toTypedDecimal(rate, currentFormat().locale) : '';

@@ -25,6 +25,7 @@ export function useAnchoredScroll(): AnchoredScroll {
   const markerRef = useRef<View>(null);
   const anchor = useRef<Anchor>(null);
   const sizes = useRef({ content: 0, viewport: 0, offset: 0, aim: 0 });
+  const isMeasuring = useRef(false);
   const [isAtEnd, setIsAtEnd] = useState(true);
 
   const hold = useCallback(() => {
@@ -32,12 +33,14 @@ export function useAnchoredScroll(): AnchoredScroll {
       const end = sizes.current.content - sizes.current.viewport;
       const aim = Math.max(0, Math.min(offset, end));
       sizes.current.aim = aim;
+      isMeasuring.current = false;
       setIsAtEnd(aim > end - END_ZONE);
       if (anchor.current) ref.current?.scrollTo({ y: aim, animated: false });
     }
-    if (anchor.current === 'marker' && markerRef.current && contentRef.current)
+    if (anchor.current === 'marker' && markerRef.current && contentRef.current) {
+      isMeasuring.current = true;
       markerRef.current.measureLayout(contentRef.current, (_, top) => aimAt(top - ABOVE_MARKER));
-    else aimAt(anchor.current === 'end' ? Infinity : sizes.current.offset);
+    } else aimAt(anchor.current === 'end' ? Infinity : sizes.current.offset);
   }, []);
 
   function resize(part: 'content' | 'viewport', height: number): void {
@@ -51,7 +54,8 @@ export function useAnchoredScroll(): AnchoredScroll {
     const { content, viewport, aim, offset: previous } = sizes.current;
     sizes.current.offset = offset;
     const isOwnMove = Math.abs(offset - aim) < Math.max(SLACK, Math.abs(previous - aim));
-    if (anchor.current && isOwnMove) return;
+    // The tail of the scroll that led to a tap must not undo what the tap asked for.
+    if (anchor.current && (isOwnMove || isMeasuring.current)) return;
     const atEnd = offset > content - viewport - END_ZONE;
     anchor.current = atEnd ? 'end' : null;
     sizes.current.aim = offset;

@@ -58,7 +58,7 @@ function initialValuesOf(budget: Budget, entry?: Entry): Values {
     ...(entry ? termsValuesOf(entry, budget) : blankTerms(budget)),
     note: entry?.note ?? '',
     budgetId: budget.id,
-    typedRates: hasTypedRate ? { [entry.currency]: rateText(entry.rate ?? '') } : {},
+    typedRates: hasTypedRate ? { [entry.currency]: rateText(entry.rate) } : {},
   };
 }
 

@@ -58,7 +58,10 @@ test('the list shows each expense with your part, and a payment as unsent until 
   await expect(page).toHaveURL(/\/expenses\//);
 });
 
-test('a long list goes on to its oldest entry', async ({ server, open }) => {
+test('a long list goes on to its oldest entry, and keeps its place and size behind another screen', async ({
+  server,
+  open,
+}) => {
   const { ana, group } = await flat(server);
   const drafts = Array.from({ length: 100 }, (_, days) =>
     expenseDraft(group, 300, { date: plusDays(today(), -days) }),
@@ -69,8 +72,14 @@ test('a long list goes on to its oldest entry', async ({ server, open }) => {
   await row(page, 'Café Ōsaka').hover();
   await expect(async () => {
     await page.mouse.wheel(0, 5000);
-    await expect(row(page, 'Power bill')).toBeVisible({ timeout: 500 });
+    await expect(row(page, 'Power bill')).toBeInViewport({ timeout: 500 });
   }).toPass();
+
+  await row(page, 'Power bill').click();
+  await expect(shown(page, 'Winter rate')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(row(page, 'Power bill')).toBeInViewport();
+  expect(await row(page, / paid /).count()).toBeLessThan(40);
 });
 
 test('search and filters narrow the list, and outlast a reload', async ({ server, open }) => {

@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { Activity, useEffect, useRef, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { FAB_CLEARANCE, space } from '../theme';
 import { Section } from './Card';
@@ -35,35 +36,39 @@ export function LongList<T extends { id: string }>({
 }: LongListProps<T>): ReactElement {
   const list = useRef<FlashListRef<T>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [topKey]);
+  // A browser gives a screen further down the stack no size. With rows of no height, the list would draw them all.
+  const isAway = !useIsFocused() && Platform.OS === 'web';
   return (
-    <FlashList
-      ref={list}
-      data={items}
-      drawDistance={DRAWN_AHEAD}
-      keyExtractor={(item) => item.id}
-      ListHeaderComponent={header}
-      ListEmptyComponent={empty}
-      onEndReached={onEndReached}
-      onEndReachedThreshold={2}
-      maintainVisibleContentPosition={STAY_AT_TOP}
-      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-      renderItem={({ item, index }) => {
-        const heading = headingOf?.(item);
-        const previous = items[index - 1];
-        return (
-          <>
-            {heading && (!previous || headingOf?.(previous) !== heading) ? (
-              <View style={styles.heading}>
-                <Section title={heading} />
-              </View>
-            ) : null}
-            {renderItem(item)}
-          </>
-        );
-      }}
-    />
+    <Activity mode={isAway ? 'hidden' : 'visible'}>
+      <FlashList
+        ref={list}
+        data={items}
+        drawDistance={DRAWN_AHEAD}
+        keyExtractor={(item) => item.id}
+        ListHeaderComponent={header}
+        ListEmptyComponent={empty}
+        onEndReached={onEndReached}
+        onEndReachedThreshold={2}
+        maintainVisibleContentPosition={STAY_AT_TOP}
+        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        renderItem={({ item, index }) => {
+          const heading = headingOf?.(item);
+          const previous = items[index - 1];
+          return (
+            <>
+              {heading && (!previous || headingOf?.(previous) !== heading) ? (
+                <View style={styles.heading}>
+                  <Section title={heading} />
+                </View>
+              ) : null}
+              {renderItem(item)}
+            </>
+          );
+        }}
+      />
+    </Activity>
   );
 }
 

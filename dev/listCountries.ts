@@ -1,5 +1,5 @@
 // Writes the country names that the app offers, from the Unicode CLDR data in Node, which Hermes does not have.
-import { LANGUAGES } from '@fairpenny/core/api/auth';
+import { LANGUAGES } from '@fairpenny/core/languages';
 import countryToCurrency from 'country-to-currency';
 import { writeAppData } from './writeAppData';
 

@@ -10,4 +10,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// The About screen carries the licences. One accented name in a comment would double the script's size in memory.
+config.transformer.minifierConfig.output.comments = false;
+
 module.exports = config;

@@ -1,4 +1,5 @@
-import { CODE_MINUTES, type CodePurpose, type Language } from '@fairpenny/core/api/auth';
+import { CODE_MINUTES, type CodePurpose } from '@fairpenny/core/api/auth';
+import type { Language } from '@fairpenny/core/languages';
 import type { Letter } from '../mail/compose';
 import { sendLetter, sendUnawaited } from '../mail/send';
 import type { Services } from '../services';

@@ -1,4 +1,4 @@
-import type { Language } from '@fairpenny/core/api/auth';
+import type { Language } from '@fairpenny/core/languages';
 import { INVITE_DAYS } from '@fairpenny/core/api/invites';
 import { compose } from '../mail/compose';
 import type { Message } from '../mail/messenger';

@@ -1,4 +1,4 @@
-import type { Language } from '@fairpenny/core/api/auth';
+import type { Language } from '@fairpenny/core/languages';
 import escapeHtml from 'escape-html';
 import type { Message } from './messenger';
 

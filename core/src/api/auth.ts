@@ -1,10 +1,8 @@
 import { z } from 'zod';
+import { LANGUAGES } from '../languages';
 import { field, profileFields } from '../tables';
 
 const PASSWORD_MIN_LENGTH = 8;
-
-export const LANGUAGES = ['en', 'de'] as const;
-export type Language = (typeof LANGUAGES)[number];
 
 /** A browser sends this header to get its refresh token as an HttpOnly cookie and not in the body. */
 export const COOKIE_SESSION_HEADER = 'x-cookie-session';

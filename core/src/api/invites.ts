@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { field } from '../tables';
-import { LANGUAGES } from './auth';
+import { language } from './auth';
 
 export const INVITE_DAYS = 14;
 
@@ -18,7 +18,7 @@ export const inviteRequest = scopeRequest.extend({ memberId: field.id.nullable()
 
 export const mailInviteRequest = inviteRequest.extend({
   email: field.email,
-  language: z.enum(LANGUAGES).default('en'),
+  language: language.default('en'),
 });
 
 export const inviteResponse = z.object({ url: z.string(), expiresAt: field.moment });

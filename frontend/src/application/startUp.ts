@@ -20,12 +20,12 @@ export interface StartUp {
 
 /** The signed-in app is a bundle of its own, so that a first visit loads only what signing in needs. */
 async function openDeviceData(adapters: Adapters, account: Account): Promise<Stage> {
-  if (!(await adapters.instanceLock.acquire())) return 'elsewhere';
+  const { instanceLock, databases } = adapters;
   const [sqlite, { startSignedInApp }] = await Promise.all([
-    adapters.databases.open(databaseNameOf(account.userId)),
+    instanceLock.acquire().then((isOurs) => (isOurs ? databases.open(databaseNameOf(account.userId)) : null)),
     import('./SignedInApp'),
   ]);
-  return { app: await startSignedInApp(adapters, account, sqlite) };
+  return sqlite ? { app: await startSignedInApp(adapters, account, sqlite) } : 'elsewhere';
 }
 
 /** Loads the texts, the database and the app's code side by side, ahead of React and without the server. */

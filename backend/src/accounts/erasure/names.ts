@@ -1,4 +1,4 @@
-import type { Language } from '@fairpenny/core/api/auth';
+import type { Language } from '@fairpenny/core/languages';
 import type { Member } from '@fairpenny/core/members';
 
 export interface Person {

@@ -1,4 +1,4 @@
-import type { Language } from '@fairpenny/core/api/auth';
+import type { Language } from '@fairpenny/core/languages';
 
 export const GUIDES: Record<Language, string> = {
   en: `Your data from Fairpenny

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGroup } from '../../features/groups/queries';
+import { useEntries } from '../../features/ledger/queries';
 import { usePlan } from '../../features/settling/queries';
 import { LoadedScreen, Screen } from '../../shared/navigation/Screen';
 import { useNavigator } from '../../shared/navigation/useNavigator';
@@ -30,7 +31,8 @@ export function GroupScreen({
   // An address can name any tab.
   const [tab, setTab] = useState(TABS.find((name) => name === wanted) ?? 'expenses');
   useTrailingParam('tab', tab, wanted ?? 'expenses');
-  // Read ahead, so that the Balances tab and Settle up open whole.
+  // Read ahead, so that the list arrives with the group, and the Balances tab and Settle up open whole.
+  useEntries(groupId);
   usePlan(groupId);
   const addExpense = {
     label: t('groups.addExpense'),

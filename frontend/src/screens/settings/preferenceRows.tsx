@@ -1,4 +1,4 @@
-import { LANGUAGES } from '@fairpenny/core/api/auth';
+import { LANGUAGES } from '@fairpenny/core/languages';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { chooseLanguage } from '../../features/account/requests';

@@ -1,4 +1,4 @@
-import { LANGUAGES, type Language } from '@fairpenny/core/api/auth';
+import { LANGUAGES, type Language } from '@fairpenny/core/languages';
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';

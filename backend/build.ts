@@ -16,6 +16,7 @@ await build({
     main: 'main.ts',
     parserProcess: 'src/statements/parserProcess.ts',
     pdfProcess: 'src/photos/pdfProcess.ts',
+    drawingProcess: 'src/photos/drawingProcess.ts',
     afterRestore: 'afterRestore.ts',
   },
   outdir,

@@ -90,8 +90,36 @@ test('a failed upload shows as not uploaded to others, until Retry sends it', as
 
   await button(other, 'Hotel').click();
   await expect(button(other, 'Download')).toBeEnabled();
-  const received = String(await download(other, 'Open PDF'));
+  const received = String(await download(other));
   expect([received.slice(0, 5), received.includes(images.SECRET)]).toEqual(['%PDF-', false]);
+});
+
+test('a PDF shows its pages once it is uploaded, offline too, and is still saved as a PDF', async ({
+  server,
+  open,
+}) => {
+  const { ana, path } = await dinner(server);
+  const page = await open(ana, path);
+  await expect(button(page, 'Add receipt')).toBeVisible();
+  await goOffline(page);
+  await pick(page, 'Choose a PDF or file', {
+    'Hotel.pdf': images.invoicePdf(),
+    'Huge.pdf': images.undrawablePdf(),
+  });
+  await button(page, 'Hotel, Waiting to upload').click();
+  expect(String(await download(page, 'Open PDF'))).toMatch(/^%PDF-/);
+  await goOnline(page);
+  await expect(picture(page, 'Hotel')).toHaveJSProperty('naturalWidth', 1240);
+  expect(String(await download(page))).toMatch(/^%PDF-/);
+  await button(page, 'Close').click();
+  await button(page, 'Huge').click();
+  expect(String(await download(page, 'Open PDF'))).toMatch(/^%PDF-/);
+
+  await goOffline(page);
+  await page.reload();
+  await expect(button(page, 'Hotel').locator('img')).toHaveJSProperty('naturalWidth', 288);
+  await button(page, 'Hotel').click();
+  await expect(picture(page, 'Hotel')).toHaveJSProperty('naturalWidth', 1240);
 });
 
 test('a 12 MB photo and a till roll are taken together, and a broken file is named', async ({
@@ -160,10 +188,34 @@ test('the viewer swipes, zooms, and deletes with Undo', async ({ server, open })
   await button(page, 'Delete receipt').click();
   await expect(heading(page, 'Receipt')).toBeVisible();
   await button(page, 'Undo').click();
+  await button(page, 'Previous receipt').click();
   await expect(heading(page, 'Receipt 1 of 2')).toBeVisible();
   expect(await images.describeImage(await download(page))).toMatchObject({ top: 'red' });
   await gesture((done) => [[195, 250 + 300 * done]]);
   await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('a double tap deletes one receipt, another viewer stays on its own, and Back closes it', async ({
+  server,
+  open,
+}) => {
+  const { ana, ben, group, path, addReceipt } = await dinner(server);
+  for (const colour of ['red', 'green', 'blue']) await addReceipt(images.photo(colour));
+  const [page, other] = [await open(ana, path), await open(ben, `/groups/${group.id}`)];
+  await button(other, /Dinner/).click();
+  await button(other, 'Receipt 2').click();
+  await button(page, 'Receipt 1').click();
+  await button(page, 'Delete receipt').dblclick({ delay: 60 });
+  await expect(heading(other, 'Receipt 1 of 2')).toBeVisible();
+  expect(await images.describeImage(await download(other))).toMatchObject({ top: 'green' });
+
+  await other.goBack();
+  await expect(other.getByRole('dialog')).toHaveCount(0);
+  await expect(button(other, /^Receipt \d/)).toHaveCount(2);
+  await expect(other).toHaveURL(path);
+  await other.goBack();
+  await expect(other).toHaveURL(`/groups/${group.id}`);
+  await expect(button(other, 'Add expense')).toBeVisible();
 });
 
 test('a stranger and a removed member are refused a receipt, and an unsent one can still be saved', async ({

@@ -106,6 +106,11 @@ describe('a receipt', () => {
     const response = await ana.api.authorized((headers) => fetch(`${server.url}/photos/${key}`, { headers }));
     expect(response.headers.get('content-type')).toBe('application/pdf');
     expect(await response.text()).toMatch(/^%PDF-/);
+    const pages = await ana.api.authorized((headers) =>
+      fetch(`${server.url}/photos/${key}/pages`, { headers }),
+    );
+    expect((await pages.blob()).type).toBe('image/jpeg');
+    expect(await refusal(download(await server.signUp('Eve'), key, 'pages'))).toBe('no_access');
   });
 
   it('that is oversized or no picture is refused, and can still get a good file', async () => {

@@ -1,5 +1,5 @@
 import { deflateSync } from 'node:zlib';
-import { PDFDocument, PDFName, PDFRawStream, PDFString } from '@cantoo/pdf-lib';
+import { degrees, PDFDocument, PDFName, PDFRawStream, PDFString, rgb } from '@cantoo/pdf-lib';
 import sharp from 'sharp';
 import { extractText } from 'unpdf';
 import { describe, expect, it } from 'vitest';
@@ -59,6 +59,32 @@ describe('a PDF', () => {
     });
     const [, { contents }] = photoIn(await PDFDocument.load(await cleanPdf(sent)));
     expect(await describeImage(contents)).toMatchObject({ width: 800, hasMetadata: false });
+  });
+
+  it('is drawn upright, up to its fourth page', async () => {
+    const pdf = await PDFDocument.create();
+    for (const color of [rgb(1, 0, 0), rgb(0, 1, 0), rgb(0, 1, 0), rgb(0, 0, 1), rgb(0, 1, 0)]) {
+      const page = pdf.addPage([200, 400]);
+      page.drawRectangle({ width: 200, height: 400, color });
+      page.setRotation(degrees(90));
+    }
+    const { full, pages, thumbnail } = await cleanReceipt(await pdf.save());
+    expect(await describeImage(pages)).toEqual({ ...images.UPRIGHT_AND_BARE, width: 1240, height: 2552 });
+    expect(await describeImage(thumbnail)).toMatchObject({ width: 288, height: 360, top: 'red' });
+    expect((await PDFDocument.load(full)).getPageCount()).toBe(5);
+  });
+
+  it('is drawn with its text, though it brings no font', async () => {
+    const pdf = await PDFDocument.create();
+    pdf.addPage([100, 30]).drawText('240.00', { x: 5, y: 5 });
+    const { channels } = await sharp((await cleanReceipt(await pdf.save())).pages).stats();
+    expect(channels[0].mean).toBeLessThan(240);
+  });
+
+  it('that is too much to draw is kept without pictures', async () => {
+    const { full, ...rest } = await cleanReceipt(await images.undrawablePdf());
+    expect(rest).toEqual({ kind: 'pdf' });
+    expect((await PDFDocument.load(full)).getPageCount()).toBe(1);
   });
 
   it('that is locked against editing is taken, and one that needs a password is not', async () => {

@@ -82,10 +82,20 @@ export async function invoicePdf(alter?) {
   return Buffer.from(await pdf.save({ useObjectStreams: false }));
 }
 
+const packedSpaces = () =>
+  buffer(Readable.from(Array(600).fill(Buffer.alloc(2 ** 20, ' '))).pipe(createDeflate({ level: 1 })));
+
+/** Its page unpacks to 600 MB, which only drawing it brings about. */
+export const undrawablePdf = () =>
+  invoicePdf(async ({ context }, page) =>
+    page.node.addContentStream(
+      context.register(context.stream(await packedSpaces(), { Filter: 'FlateDecode' })),
+    ),
+  );
+
 /** A small PDF whose objects unpack to 600 MB. */
 export async function pdfBomb() {
-  const spaces = Readable.from(Array(600).fill(Buffer.alloc(2 ** 20, ' ')));
-  const packed = await buffer(spaces.pipe(createDeflate({ level: 1 })));
+  const packed = await packedSpaces();
   const head = `%PDF-1.7\n1 0 obj\n<< /Type /ObjStm /N 1 /First 4 /Filter /FlateDecode /Length ${packed.length} >>\nstream\n`;
   return Buffer.concat([Buffer.from(head), packed, Buffer.from('\nendstream\nendobj\n%%EOF')]);
 }

@@ -1,5 +1,5 @@
 import { AppError } from '@fairpenny/core/errors';
-import { storedSize, type Variant } from '@fairpenny/core/receipts';
+import { storedSize } from '@fairpenny/core/receipts';
 import sharp from 'sharp';
 
 /** A few kilobytes can declare billions of pixels. The app itself sends at most 15 million. */
@@ -11,7 +11,7 @@ const THUMBNAIL = { width: 288, height: 360, position: 'top' };
 sharp.cache(false);
 
 /** Encodes the pixels afresh, upright and on white. Nothing else of the file survives. */
-export async function cleanImage(bytes: Uint8Array): Promise<Record<Variant, Uint8Array>> {
+export async function cleanImage(bytes: Uint8Array): Promise<{ full: Uint8Array; thumbnail: Uint8Array }> {
   try {
     const image = sharp(bytes, { limitInputPixels: MAX_PIXELS, autoOrient: true });
     const full = await image

@@ -2,7 +2,7 @@ import multipart from '@fastify/multipart';
 import { uploadQuery, uploadResponse } from '@fairpenny/core/api/photos';
 import { AppError } from '@fairpenny/core/errors';
 import { LIMITS } from '@fairpenny/core/limits';
-import { receiptTooLarge, STORED_FORMATS } from '@fairpenny/core/receipts';
+import { formatOf, receiptTooLarge } from '@fairpenny/core/receipts';
 import { z } from 'zod';
 import { uploadedFile } from '../http/uploadedFile';
 import type { Routes } from '../services';
@@ -14,7 +14,8 @@ const OPEN_UPLOADS_PER_USER = 10;
 
 const DOWNLOADS = [
   ['/photos/:key', 'full', 'Fetch a receipt, as JPEG or PDF'],
-  ['/photos/:key/thumbnail', 'thumbnail', "Fetch a receipt photo's thumbnail"],
+  ['/photos/:key/thumbnail', 'thumbnail', "Fetch a receipt's thumbnail"],
+  ['/photos/:key/pages', 'pages', "Fetch a PDF receipt's first pages, as one JPEG"],
 ] as const;
 
 export const photoRoutes: Routes = async (app, services) => {
@@ -56,7 +57,7 @@ export const photoRoutes: Routes = async (app, services) => {
       { schema: { summary, params: z.object({ key: z.string() }) } },
       async ({ userId, params }, reply) => {
         const { stream, byteCount, kind } = await openReceipt(services, userId, params.key, variant);
-        const { mimeType, extension } = STORED_FORMATS[kind];
+        const { mimeType, extension } = formatOf(kind, variant);
         return reply
           .type(mimeType)
           .header('content-length', byteCount)

@@ -9,7 +9,7 @@ export interface PhotoTables {
     /** Whose quota it counts against. Null once that account has been deleted. */
     uploaderId: string | null;
     kind: ReceiptKind;
-    /** With the thumbnail. */
+    /** Of all its variants. */
     byteCount: number;
     /** Whether its receipt has been deleted. */
     deleted: boolean;

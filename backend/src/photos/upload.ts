@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { UploadTarget } from '@fairpenny/core/api/photos';
 import { AppError } from '@fairpenny/core/errors';
+import { VARIANTS } from '@fairpenny/core/receipts';
 import type { ReceiptKind, Row } from '@fairpenny/core/tables';
 import type { Services } from '../services';
 import type { Work } from '../sync/work';
@@ -18,8 +19,8 @@ export async function storeFile(
   scopeId: string,
   bytes: Uint8Array,
 ): Promise<{ storageKey: string; kind: ReceiptKind }> {
-  const { kind, full, thumbnail } = await cleanReceipt(bytes);
-  const byteCount = full.length + (thumbnail?.length ?? 0);
+  const { kind, ...files } = await cleanReceipt(bytes);
+  const byteCount = Object.values(files).reduce((sum, content) => sum + content.length, 0);
   const key = randomUUID();
   await transact(async (work) => {
     await work.enter(scopeId, userId);
@@ -38,8 +39,7 @@ export async function storeFile(
       .execute();
   });
   try {
-    await photoStore.write(key, 'full', full);
-    if (thumbnail) await photoStore.write(key, 'thumbnail', thumbnail);
+    for (const variant of VARIANTS) if (files[variant]) await photoStore.write(key, variant, files[variant]);
   } catch (error) {
     // Otherwise each retry against a full disk would use up more of the user's quota.
     await transact((work) => removeStored(work.db, photoStore, [key]));

@@ -1,14 +1,21 @@
 import type { ReceiptKind } from '../tables';
 
-/** Only an image has a thumbnail. */
-export const VARIANTS = ['full', 'thumbnail'] as const;
+/** `pages` is a picture of a PDF's first pages. A PDF that could not be drawn has nothing but `full`. */
+export const VARIANTS = ['full', 'thumbnail', 'pages'] as const;
 export type Variant = (typeof VARIANTS)[number];
 
-/** What a receipt is stored as, whatever it was picked as. */
-export const STORED_FORMATS = {
+export const DRAWN_PAGES = 4;
+
+const STORED_FORMATS = {
   image: { mimeType: 'image/jpeg', extension: 'jpg' },
   pdf: { mimeType: 'application/pdf', extension: 'pdf' },
 } as const satisfies Record<ReceiptKind, object>;
+
+/** What a receipt is stored as, whatever it was picked as. */
+export const formatOf = (
+  kind: ReceiptKind,
+  variant: Variant = 'full',
+): { mimeType: string; extension: string } => STORED_FORMATS[variant === 'full' ? kind : 'image'];
 
 const JPEG_PNG_OR_WEBP = /^(\xff\xd8\xff|\x89PNG|RIFF[^]{4}WEBP)/;
 

@@ -1,5 +1,5 @@
 import { AppError } from '@fairpenny/core/errors';
-import { STORED_FORMATS, type Variant } from '@fairpenny/core/receipts';
+import { formatOf, type Variant } from '@fairpenny/core/receipts';
 import type { Row } from '@fairpenny/core/tables';
 import { anyOf } from '../../shared/database/bulk';
 import type { PhotoTables } from '../../shared/database/schema/photos';
@@ -59,7 +59,8 @@ async function findHeld(
       .returning(['fileName', 'variant'])
       .execute(),
   );
-  for (const { fileName } of [variant, 'full'].flatMap((wanted) =>
+  const fitting = row.kind === 'image' ? [variant, 'full'] : [variant];
+  for (const { fileName } of fitting.flatMap((wanted) =>
     entries.filter((entry) => entry.variant === wanted),
   )) {
     const uri = await photoFiles.uriOf(fileName);
@@ -79,7 +80,7 @@ export async function loadReceiptFile(
   if (!row.storageKey) throw new AppError('not_found');
 
   const content = await fetchReceipt(device.api, row.storageKey, variant);
-  const fileName = `${row.storageKey}-${variant}.${STORED_FORMATS[row.kind].extension}`;
+  const fileName = `${row.storageKey}-${variant}.${formatOf(row.kind, variant).extension}`;
   await keepFile(device, { fileName, groupId: row.scopeId, photoId: row.id, variant }, content);
   return openHeld(device, fileName);
 }

@@ -1,4 +1,4 @@
-import { STORED_FORMATS } from '@fairpenny/core/receipts';
+import { formatOf } from '@fairpenny/core/receipts';
 import { shareFile } from '../../shared/device/shareFile';
 import type { Device, StagedReceipt } from './files';
 
@@ -9,7 +9,7 @@ export async function shareReceipt(
   { photoFiles }: Device,
   { fileName, kind, name }: StagedReceipt,
 ): Promise<void> {
-  const { mimeType, extension } = STORED_FORMATS[kind];
+  const { mimeType, extension } = formatOf(kind);
   const stem = [...name].slice(0, NAME_CHARACTERS).join('').trim();
   await shareFile({ name: `${stem}.${extension}`, mimeType, content: await photoFiles.read(fileName) });
 }

@@ -1,6 +1,6 @@
 import { AppError } from '@fairpenny/core/errors';
 import { LIMITS } from '@fairpenny/core/limits';
-import { kindOfContent, pdfName, receiptTooLarge, STORED_FORMATS } from '@fairpenny/core/receipts';
+import { formatOf, kindOfContent, pdfName, receiptTooLarge } from '@fairpenny/core/receipts';
 import { randomUUID } from 'expo-crypto';
 import type { PickedFile } from '../../shared/photos/pick';
 import { readPicked, shrinkToJpeg } from '../../shared/photos/pickedContent';
@@ -22,7 +22,7 @@ export async function stageReceipt(
   const kind = kindOfContent(original) ?? 'image';
   const content = kind === 'pdf' ? original : await shrinkToJpeg(uri, JPEG_QUALITY).catch(refuse);
 
-  const fileName = `${randomUUID()}.${STORED_FORMATS[kind].extension}`;
+  const fileName = `${randomUUID()}.${formatOf(kind).extension}`;
   await keepFile(device, { fileName, groupId: null, photoId: null, variant: 'full' }, content);
   return { fileName, kind, name: kind === 'pdf' ? pdfName(name) : '' };
 }

@@ -28,3 +28,15 @@ export function useReceiptFile(receipt: Receipt, variant: Variant, wanted = true
   }, [error, refetch, session]);
   return { data, error, refetch };
 }
+
+/** Null for a PDF that the server has not drawn, or whose picture cannot be fetched. */
+export function useReceiptPicture(
+  receipt: Receipt,
+  size: 'thumbnail' | 'full',
+  wanted = true,
+): Loading<HeldFile> | null {
+  const isPdf = receipt.kind === 'pdf';
+  const mayExist = !isPdf || Boolean(receipt.row?.storageKey);
+  const picture = useReceiptFile(receipt, isPdf && size === 'full' ? 'pages' : size, wanted && mayExist);
+  return isPdf && (!mayExist || picture.error) ? null : picture;
+}

@@ -1,14 +1,16 @@
 import { LIMITS } from '@fairpenny/core/limits';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import type { Receipt } from '../../features/receipts/receipts';
 import { Card, Column, IconButton, Line, ListRow, Section, useAction } from '../../shared/ui';
+import { DOUBLE_TAP_MS } from '../../shared/ui/doubleTap';
 import { ProblemNotices, UploadNotices } from './notices';
 import { ReceiptTile } from './ReceiptTile';
 import { askSourceOnIos, SourceSheet } from './SourceSheet';
 import { AddTile, PreparingTile } from './tiles';
 import { useAdding, type AddingHandlers } from './useAdding';
+import { useViewed } from './useViewed';
 import { Viewer, type ViewerSubject } from './viewer/Viewer';
 
 interface ReceiptPanelProps extends AddingHandlers, ViewerSubject {
@@ -21,9 +23,12 @@ export function ReceiptPanel({ mode, onAdd, onBusy, onRemove, ...subject }: Rece
   const { t } = useTranslation();
   const { receipts } = subject;
   const adding = useAdding(receipts.length, { onAdd, onBusy });
-  const remove = useAction(onRemove);
-  const [viewed, setViewed] = useState<number | null>(null);
-  if (viewed !== null && receipts.length === 0) setViewed(null);
+  const remove = useAction(async (receipt: Receipt) => {
+    await onRemove(receipt);
+    // The next receipt moves under the finger, and a double tap must not take that too.
+    await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
+  });
+  const [viewed, setViewed] = useViewed(receipts);
 
   const isEmpty = receipts.length + adding.preparing === 0;
   if (isEmpty && mode === 'readOnly') return null;
@@ -73,7 +78,7 @@ export function ReceiptPanel({ mode, onAdd, onBusy, onRemove, ...subject }: Rece
       {viewed !== null && (
         <Viewer
           {...subject}
-          index={Math.min(viewed, receipts.length - 1)}
+          index={viewed}
           onIndex={setViewed}
           onRemove={mode === 'readOnly' ? undefined : remove.run}
           onClose={() => setViewed(null)}

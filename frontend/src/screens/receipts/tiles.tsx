@@ -3,9 +3,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { isElsewhere, type Receipt } from '../../features/receipts/receipts';
-import { useReceiptFile } from '../../features/receipts/useReceiptFile';
+import { useReceiptPicture } from '../../features/receipts/useReceiptFile';
 import { radius, space, useColors } from '../../shared/theme';
-import { Icon, Tappable, Text, type IconName, type Tone } from '../../shared/ui';
+import { Icon, layoutStyles, Line, Tappable, Text, type IconName, type Tone } from '../../shared/ui';
 
 function Frame({ children }: { children: ReactNode }): ReactElement {
   const colors = useColors();
@@ -34,26 +34,41 @@ function Sign({ icon, text, tone }: { icon: IconName; text: string; tone?: Tone 
   );
 }
 
-/** A photo that has been seen small is fetched whole too, so that it opens at once, and offline. */
+/** At this size, one invoice looks much like another. */
+function PdfCaption({ name }: { name: string }): ReactElement {
+  return (
+    <Line gap="xs" pad="xs" style={[styles.caption, { backgroundColor: useColors().surfaceVariant }]}>
+      <Icon name="file-pdf-box" size={16} tone="accent" />
+      <Text variant="labelSmall" numberOfLines={1} maxFontSizeMultiplier={1.2} style={layoutStyles.shrink}>
+        {name}
+      </Text>
+    </Line>
+  );
+}
+
+/** A picture that has been seen small is fetched whole too, so that it opens at once, and offline. */
 export function Thumbnail({ receipt, children }: { receipt: Receipt; children?: ReactNode }): ReactElement {
   const { t } = useTranslation();
-  const { data, error } = useReceiptFile(receipt, 'thumbnail', receipt.kind === 'image');
-  useReceiptFile(receipt, 'full', Boolean(data));
+  const picture = useReceiptPicture(receipt, 'thumbnail');
+  useReceiptPicture(receipt, 'full', Boolean(picture?.data));
 
   function content(): ReactNode {
     if (isElsewhere(receipt))
       return <Sign icon="cloud-clock-outline" text={t('receipts.states.elsewhere')} />;
-    if (receipt.kind === 'pdf') return <Sign icon="file-pdf-box" tone="accent" text={receipt.name} />;
-    if (error) return <Sign icon="cloud-off-outline" text={t('receipts.notLoaded')} />;
-    if (!data) return <Icon name="image-outline" size={26} />;
+    if (!picture) return <Sign icon="file-pdf-box" tone="accent" text={receipt.name} />;
+    if (picture.error) return <Sign icon="cloud-off-outline" text={t('receipts.notLoaded')} />;
+    if (!picture.data) return <Icon name="image-outline" size={26} />;
     return (
-      <Image
-        source={{ uri: data.uri }}
-        accessibilityLabel=""
-        contentPosition="top"
-        cachePolicy="memory"
-        style={StyleSheet.absoluteFill}
-      />
+      <>
+        <Image
+          source={{ uri: picture.data.uri }}
+          accessibilityLabel=""
+          contentPosition="top"
+          cachePolicy="memory"
+          style={StyleSheet.absoluteFill}
+        />
+        {receipt.kind === 'pdf' && <PdfCaption name={receipt.name} />}
+      </>
     );
   }
 
@@ -99,5 +114,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   add: { borderStyle: 'dashed' },
+  caption: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   text: { maxWidth: '94%' },
 });

@@ -34,7 +34,7 @@ export function postReceipt(
 
 export async function fetchReceipt(api: Api, storageKey: string, variant: Variant): Promise<Uint8Array> {
   const content = await api.call<ArrayBuffer>({
-    url: variant === 'full' ? `/photos/${storageKey}` : `/photos/${storageKey}/thumbnail`,
+    url: variant === 'full' ? `/photos/${storageKey}` : `/photos/${storageKey}/${variant}`,
     responseType: 'arraybuffer',
     timeout: DOWNLOAD_TIMEOUT_MS,
   });

@@ -19,7 +19,7 @@ const GLIDE = { duration: 220 };
 
 interface PagerProps {
   /** A page can be zoomed once the size of its picture is known. */
-  pages: { id: string; size: Size | undefined; content: ReactNode }[];
+  pages: { id: string; size: Size | undefined; hasSmallPrint: boolean; content: ReactNode }[];
   index: number;
   onIndex(index: number): void;
   onDismiss(): void;
@@ -122,7 +122,7 @@ export default function Pager(props: PagerProps): ReactElement {
         onLayout={({ nativeEvent: { layout } }) => setFrame({ width: layout.width, height: layout.height })}
       >
         <Animated.View style={[layoutStyles.grow, { width: width * pages.length }, trackStyle]}>
-          {pages.map(({ id, size, content }, place) => {
+          {pages.map(({ id, size, hasSmallPrint, content }, place) => {
             if (width === 0 || Math.abs(place - index) > 1) return null;
             const fitted = size ? fitContainer(size.width / size.height, frame) : frame;
             return (
@@ -134,7 +134,7 @@ export default function Pager(props: PagerProps): ReactElement {
                 <ResumableZoom
                   ref={place === index ? current : undefined}
                   extendGestures
-                  maxScale={size ? maxZoom(size, fitted, frame) : 1}
+                  maxScale={size ? maxZoom(size, fitted, frame, hasSmallPrint) : 1}
                   tapsEnabled={Boolean(size)}
                   pinchEnabled={Boolean(size)}
                   onOverPanning={followDrag}

@@ -5,7 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { HeldFile } from '../../../features/receipts/files';
 import { isElsewhere, type Receipt } from '../../../features/receipts/receipts';
-import { useReceiptFile } from '../../../features/receipts/useReceiptFile';
+import { useReceiptFile, useReceiptPicture } from '../../../features/receipts/useReceiptFile';
 import { errorText } from '../../../shared/i18n/errorText';
 import { Button, Column, IconTile, layoutStyles, Spinner, Text, type IconName } from '../../../shared/ui';
 
@@ -46,7 +46,9 @@ interface ReceiptPageProps {
 
 export function ReceiptPage({ receipt, label, active, onSize, onShare }: ReceiptPageProps): ReactElement {
   const { t } = useTranslation();
-  const { data: file, error, refetch } = useReceiptFile(receipt, 'full', active);
+  const picture = useReceiptPicture(receipt, 'full', active);
+  const original = useReceiptFile(receipt, 'full', active);
+  const { data: file, error, refetch } = picture ?? original;
 
   if (isElsewhere(receipt))
     return (
@@ -64,7 +66,7 @@ export function ReceiptPage({ receipt, label, active, onSize, onShare }: Receipt
       </Message>
     );
   }
-  if (receipt.kind === 'pdf') {
+  if (!picture) {
     return (
       <Message icon="file-pdf-box" title={label}>
         <Button

@@ -1,9 +1,10 @@
 import { placeOf, type Member } from '@fairpenny/core/members';
-import type { Size } from '@fairpenny/core/receipts';
+import { DRAWN_PAGES, type Size } from '@fairpenny/core/receipts';
+import { usePreventRemove } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal } from 'react-native';
+import { Modal, Platform } from 'react-native';
 import { ThemeProvider, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Receipt } from '../../../features/receipts/receipts';
@@ -79,12 +80,15 @@ export function Viewer(props: ViewerProps): ReactNode {
   const share = useAction<Parameters<Share>>(({ kind, name }, { fileName }) =>
     shareReceipt(session, { fileName, kind, name: name || t('receipts.fileName', { description }) }),
   );
+  // A browser's Back goes to the screen beneath, where a phone's goes to the modal.
+  usePreventRemove(Platform.OS === 'web', onClose);
   const current = receipts[index];
   if (!current) return null;
 
   const pages = receipts.map((receipt, position) => ({
     id: receipt.id,
     size: sizes[receipt.id],
+    hasSmallPrint: receipt.kind === 'pdf',
     content: (
       <ReceiptPage
         receipt={receipt}
@@ -111,6 +115,13 @@ export function Viewer(props: ViewerProps): ReactNode {
           style={{ backgroundColor: THEMES.dark.colors.ink, paddingTop: top, paddingBottom: bottom }}
         >
           <Toolbar {...props} receipt={current} onShare={share.run} />
+          {current.kind === 'pdf' && sizes[current.id] && (
+            <Column padX="lg" padY="xs">
+              <Text variant="bodySmall" tone="muted" align="center">
+                {t('receipts.preview', { name: labelOf(current, index + 1), pages: DRAWN_PAGES })}
+              </Text>
+            </Column>
+          )}
           <Pager pages={pages} index={index} onIndex={onIndex} onDismiss={onClose} />
         </Column>
         <FeedbackLayer />

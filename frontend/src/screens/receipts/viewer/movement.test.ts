@@ -8,9 +8,10 @@ it('zooms around a point, within bounds', () => {
   expect(zoomed(whole, 0.5).scale).toBe(1);
 });
 
-it('lets a till roll fill the width', () => {
+it('lets a till roll fill the width, and four pages of a PDF be read', () => {
   const frame = { width: 400, height: 600 };
-  expect(maxZoom({ width: 1000, height: 6000 }, { width: 100, height: 600 }, frame)).toBe(4);
+  expect(maxZoom({ width: 1000, height: 6000 }, { width: 100, height: 600 }, frame, false)).toBe(4);
+  expect(maxZoom({ width: 1200, height: 7200 }, { width: 100, height: 600 }, frame, true)).toBe(12);
 });
 
 it('takes a long drag or a flick, and not a nudge or a change of mind', () => {

@@ -27,9 +27,9 @@ const DECISIVE_DISTANCE = 110;
 /** A flick counts as if it went on for this long. */
 const MOMENTUM_SECONDS = 0.15;
 
-/** A double tap goes straight to this, so a till roll then fills the screen's width. */
-export const maxZoom = (image: Size, fitted: Size, frame: Size): number =>
-  Math.max(USUAL_ZOOM, Math.min(frame.width, image.width) / fitted.width);
+/** A double tap goes straight to this. A till roll then fills the screen's width, and small print has every pixel. */
+export const maxZoom = (image: Size, fitted: Size, frame: Size, hasSmallPrint: boolean): number =>
+  Math.max(USUAL_ZOOM, (hasSmallPrint ? image.width : Math.min(frame.width, image.width)) / fitted.width);
 
 /** Keeps the point `around` where it is. */
 export function zoomed(

@@ -1,3 +1,4 @@
+import { fold } from '@fairpenny/core/text';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
@@ -37,10 +38,10 @@ export function ChoiceSheet<T extends string | number | null>({
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const searchable = choices.length >= SEARCHABLE_FROM;
-  const wanted = search.trim().toLowerCase();
-  const isExact = ({ detail }: Choice<T>): number => Number(detail?.toLowerCase() === wanted);
+  const wanted = fold(search.trim());
+  const isExact = ({ detail }: Choice<T>): number => Number(detail !== undefined && fold(detail) === wanted);
   const shown = choices
-    .filter(({ label, detail = '' }) => `${label} ${detail}`.toLowerCase().includes(wanted))
+    .filter(({ label, detail = '' }) => fold(`${label} ${detail}`).includes(wanted))
     .sort((a, b) => isExact(b) - isExact(a));
 
   return (

@@ -4,11 +4,13 @@ import { Animated, KeyboardAvoidingView, Modal, Platform, StyleSheet, View } fro
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space, useColors } from '../theme';
 import { IconButton } from './Button';
+import { useJustOpened } from './doubleTap';
 import { useFeedback } from './feedback';
 import { FeedbackLayer } from './FeedbackLayer';
 import { Column, layoutStyles, Line } from './layout';
 import { Scroller } from './Page';
 import { Text } from './Text';
+import { useSheetStacking } from './useSheetStacking';
 
 const RISE = { distance: 48, milliseconds: 140 };
 
@@ -23,11 +25,22 @@ interface SheetProps {
   footer?: ReactNode;
 }
 
+/** Takes the second tap of a double tap, which would close the sheet or pick whatever rose under the finger. */
+function Shield(): ReactNode {
+  const keepsFocus = Platform.OS === 'web' && { onMouseDown: (event: Event) => event.preventDefault() };
+  return (
+    useJustOpened() && (
+      <View {...keepsFocus} onStartShouldSetResponder={() => true} style={StyleSheet.absoluteFill} />
+    )
+  );
+}
+
 /** A bottom sheet. It is open for as long as it is rendered. A sheet opened from it is rendered inside it. */
 export function Sheet({ title, onClose, children, scrolls = true, tall, footer }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const { top, bottom } = useSafeAreaInsets();
+  const { modalProps, isReady } = useSheetStacking();
   const [translateY] = useState(() => new Animated.Value(RISE.distance));
   useEffect(() => {
     Animated.timing(translateY, {
@@ -52,6 +65,7 @@ export function Sheet({ title, onClose, children, scrolls = true, tall, footer }
       navigationBarTranslucent
       aria-label={title}
       onRequestClose={onClose}
+      {...modalProps}
     >
       <View
         onStartShouldSetResponder={() => true}
@@ -72,7 +86,7 @@ export function Sheet({ title, onClose, children, scrolls = true, tall, footer }
             </Text>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </Line>
-          {scrolls ? <Scroller>{children}</Scroller> : children}
+          {isReady && (scrolls ? <Scroller>{children}</Scroller> : children)}
           {footer && (
             <Column gap="sm" padX="lg" padY="sm">
               {footer}
@@ -80,6 +94,7 @@ export function Sheet({ title, onClose, children, scrolls = true, tall, footer }
           )}
         </Animated.View>
       </KeyboardAvoidingView>
+      <Shield />
       <FeedbackLayer />
     </Modal>
   );

@@ -73,6 +73,12 @@ test('a comment keeps its text whole, and can be edited, deleted and brought bac
   await expect(bubbles(page)).toContainText(`${text} ok`);
 });
 
+test('a right-to-left comment stays so behind a mention', async ({ server, open }) => {
+  const { ana, ben, say, path } = await dinnerForTwo(server);
+  await say(ben, '@Ana هل البقشيش مشمول؟');
+  await expect(shown(await open(ana, path), 'البقشيش')).toHaveCSS('direction', 'rtl');
+});
+
 test('a long thread opens at what is new, and does not pull a reader away', async ({ server, open }) => {
   const { ana, ben, expense, say, path } = await dinnerForTwo(server);
   for (let number = 1; number <= 60; number += 1)

@@ -6,6 +6,9 @@ import { memberOf } from '../../features/groups/names';
 import type { Group } from '../../features/groups/queries';
 import { notifyError, Text } from '../../shared/ui';
 
+const STARTS_RIGHT_TO_LEFT = /^\P{L}*[\u0590-\u08ff]/u;
+const RIGHT_TO_LEFT_MARK = '\u200f';
+
 /** A browser gets a real link, which its keyboard and its menu know how to handle. */
 const opening = (href: string): object =>
   Platform.OS === 'web'
@@ -39,9 +42,11 @@ function Linked({ text }: { text: string }): ReactNode {
   );
 }
 
+/** The writer's own words set the direction, and not a name that they mention first. */
 export function CommentText({ comment, group }: { comment: Comment; group: Group }): ReactElement {
   return (
     <Text variant="bodyLarge">
+      {STARTS_RIGHT_TO_LEFT.test(comment.text) && RIGHT_TO_LEFT_MARK}
       {partsOf(comment, (memberId) => memberOf(group, memberId).name).map(({ text, memberId }, index) =>
         memberId ? (
           <Text key={index} variant="titleMedium" tone="accent">

@@ -55,7 +55,7 @@ test('Acceptance 12: a deleted account cannot sign in, and leaves a placeholder 
   await expect(shown(other, /\bAna\b/)).toHaveCount(0);
 });
 
-test('two-factor is set up from its QR, asked for at sign-in, recovered and turned off', async ({
+test('two-factor is set up from its QR despite a lost reply, asked for at sign-in, recovered and turned off', async ({
   server,
   open,
 }) => {
@@ -68,6 +68,9 @@ test('two-factor is set up from its QR, asked for at sign-in, recovered and turn
   const firstCode = appCode(secret);
   await input(page, 'Password').fill(ana.password);
   await input(page, '6-digit code').fill(firstCode);
+  await page.route('**/totp/enable', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await button(page, 'Turn on').click();
+  await expect(shown(page, 'The server cannot be reached')).toBeVisible();
   await button(page, 'Turn on').click();
   const recoveryCodes = (await text(await downloadBy(page, 'Save as file'))).match(/^\w{4}-\w{4}-\w{4}$/gm);
   await expect(page.getByRole('listitem')).toHaveText(recoveryCodes);
@@ -93,6 +96,7 @@ test('two-factor is set up from its QR, asked for at sign-in, recovered and turn
   await input(page, 'Password').fill(ana.password);
   await button(page, 'Continue').click();
   await button(page, 'I have saved them').click();
+  await button(page.getByRole('dialog'), 'I have saved them').click();
   await expect(shown(page, '10 unused codes left')).toBeVisible();
 
   await button(page, 'Turn off two-factor sign-in').click();
@@ -106,7 +110,8 @@ test('address, name, country and password are changed, and the download shows it
   open,
 }) => {
   const ana = await server.signUp('Ana');
-  const page = await open(ana, '/settings/account');
+  const page = await open(ana, '/settings');
+  await button(page, /^Account/).click();
   const moved = { ...ana, email: `new.${ana.email}` };
   await button(page, `E-mail ${ana.email}`).click();
   await input(page, 'E-mail').fill(moved.email);
@@ -121,16 +126,26 @@ test('address, name, country and password are changed, and the download shows it
 
   await button(page, 'Name Ana').click();
   await input(page, 'Your name').fill('Ana Silva');
+  await page.goBack();
+  await button(page, 'Keep editing').click();
   await button(page, 'Save').click();
   await button(page, 'Country Germany').click();
-  await page.getByRole('dialog').getByLabel('Search').fill('portu');
+  await page.getByRole('searchbox').fill('turkiye');
+  await expect(page.getByRole('radio')).toHaveText(['Türkiye']);
+  await page.getByRole('searchbox').fill('portu');
   await page.getByRole('radio', { name: 'Portugal' }).click();
 
   await button(page, 'Change password').click();
   await input(page, 'Current password').fill(ana.password);
   await input(page, 'New password').fill('another long password');
+  await page.route('**/account/password', (route) =>
+    button(page, 'Back')
+      .click()
+      .then(() => route.continue()),
+  );
   await button(page, 'Save').click();
   await expect(shown(page, 'Password changed')).toBeVisible();
+  await expect(button(page, 'Change password')).toBeVisible();
   await expect(server.signIn(moved)).rejects.toMatchObject({ code: 'wrong_credentials' });
 
   const zip = await JSZip.loadAsync(await buffer(await downloadBy(page, /^Download all my data/)));

@@ -4,6 +4,7 @@ import type {
   TwoFactorSetup,
   TwoFactorStatus,
 } from '@fairpenny/core/api/account';
+import { hasCode } from '@fairpenny/core/errors';
 import { useQuery } from '@tanstack/react-query';
 import { useSession, type Session } from '../../shared/session/session';
 import type { Loading } from '../../shared/store/hooks';
@@ -30,10 +31,15 @@ export function useRecoveryCodesLeft(): number | undefined {
   }).data?.recoveryCodesLeft;
 }
 
-/** Gives the recovery codes. */
-export async function enableTwoFactor({ api }: Session, data: EnableTwoFactorRequest): Promise<string[]> {
-  return (await api.call<RecoveryCodesResponse>({ method: 'POST', url: '/auth/totp/enable', data }))
-    .recoveryCodes;
+/** Gives the recovery codes: new ones, if an earlier try went through and its reply was lost. */
+export function enableTwoFactor(session: Session, data: EnableTwoFactorRequest): Promise<string[]> {
+  return session.api.call<RecoveryCodesResponse>({ method: 'POST', url: '/auth/totp/enable', data }).then(
+    ({ recoveryCodes }) => recoveryCodes,
+    (error: unknown) => {
+      if (!hasCode(error, 'two_factor_already_on')) throw error;
+      return renewRecoveryCodes(session, data.password);
+    },
+  );
 }
 
 export async function renewRecoveryCodes({ api }: Session, password: string): Promise<string[]> {

@@ -23,7 +23,7 @@ export function ChangeEmailScreen(): ReactElement {
     async onSubmit(request) {
       await changeEmail(session, request);
       notify(t('account.email.changed', { email: request.email }));
-      navigator.goBack();
+      if (navigator.isFocused()) navigator.goBack();
     },
   });
   useLeaveGuard(form);

@@ -22,7 +22,7 @@ export function ChangePasswordScreen(): ReactElement {
     async onSubmit(request) {
       await changePassword(session, request);
       notify(t('account.password.changed'));
-      navigator.goBack();
+      if (navigator.isFocused()) navigator.goBack();
     },
   });
   useLeaveGuard(form);

@@ -2,9 +2,10 @@ import { profileFields } from '@fairpenny/core/tables';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { updateProfile, useProfile } from '../../features/account/profile';
-import { confirmDiscard, SubmitButton, TextField, useForm } from '../../shared/forms';
+import { TextField, useForm } from '../../shared/forms';
+import { FormSheet } from '../../shared/navigation/FormSheet';
 import { useSession } from '../../shared/session/session';
-import { ListRow, Sheet } from '../../shared/ui';
+import { ListRow } from '../../shared/ui';
 
 const schema = profileFields.pick({ displayName: true });
 
@@ -17,11 +18,8 @@ function NameSheet({ onClose }: { onClose(): void }): ReactElement {
     schema,
     onSubmit: (changes) => updateProfile(store, changes).then(onClose),
   });
-  async function close(): Promise<void> {
-    if (!form.dirty || (await confirmDiscard())) onClose();
-  }
   return (
-    <Sheet title={t('account.changeName')} onClose={close} footer={<SubmitButton form={form} />}>
+    <FormSheet title={t('account.changeName')} form={form} onClose={onClose}>
       <TextField
         autoFocus
         label={t('auth.name')}
@@ -31,7 +29,7 @@ function NameSheet({ onClose }: { onClose(): void }): ReactElement {
         onSubmitEditing={form.submit}
         {...form.field('displayName')}
       />
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '../../features/account/profile';
@@ -14,26 +14,33 @@ export function RecoveryCodes({ codes, onDone }: { codes: string[]; onDone(): vo
   const navigator = useNavigator();
   const { email } = useProfile();
   const name = t('account.recovery.fileName');
+  const [isTaken, setIsTaken] = useState(false);
+  const copy = useAction(() => copyText(codes.join('\n')).then(() => setIsTaken(true)));
   const save = useAction(() =>
     shareFile({
       name: `${name}.txt`,
       mimeType: 'text/plain',
       content: [name, email, '', ...codes, ''].join('\n'),
-    }),
+    }).then(() => setIsTaken(true)),
   );
-  usePreventRemove(true, async ({ data }) => {
-    const kept = await confirm({
+  const askIfKept = (): Promise<boolean> =>
+    confirm({
       title: t('account.recovery.leaveTitle'),
       text: t('account.recovery.shownOnce'),
       confirmLabel: t('account.recovery.kept'),
     });
-    if (kept) navigator.dispatch(data.action);
+  usePreventRemove(true, async ({ data }) => {
+    if (await askIfKept()) navigator.dispatch(data.action);
   });
+  // The button lies where the one that asked for the codes lay, so an impatient second tap lands on it.
+  async function finish(): Promise<void> {
+    if (isTaken || (await askIfKept())) onDone();
+  }
 
   return (
     <Screen
       title={t('account.recovery.title')}
-      footer={<Button label={t('account.recovery.kept')} onPress={onDone} />}
+      footer={<Button label={t('account.recovery.kept')} onPress={() => void finish()} />}
     >
       <Text variant="bodyLarge">{t('account.recovery.intro')}</Text>
       <Card padded>
@@ -60,7 +67,7 @@ export function RecoveryCodes({ codes, onDone }: { codes: string[]; onDone(): vo
           icon="content-copy"
           label={t('account.recovery.copy')}
           style={styles.action}
-          onPress={() => void copyText(codes.join('\n'))}
+          onPress={copy.run}
         />
         <Button
           kind="soft"

@@ -19,7 +19,7 @@ export function TwoFactorOn({ onCodes }: { onCodes(codes: string[]): void }): Re
     await disableTwoFactor(session, password);
     close();
     notify(t('account.twoFactor.turnedOff'));
-    navigator.goBack();
+    if (navigator.isFocused()) navigator.goBack();
   }
 
   return (

@@ -1,4 +1,5 @@
-import type { CodePurpose, Language } from '@fairpenny/core/api/auth';
+import type { CodePurpose } from '@fairpenny/core/api/auth';
+import type { Language } from '@fairpenny/core/languages';
 import type { Generated } from 'kysely';
 
 export interface AccountTables {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { formatCursors } from '@fairpenny/core/api/sync';
 import JSZip from 'jszip';
 import { describe, expect, it } from 'vitest';
-import { photo } from '../support/images';
+import { invoicePdf } from '../support/images';
 import { serverForTests } from '../support/server';
 import { changeOf, createWorld, SAMPLES, SECRET } from './world';
 
@@ -34,7 +34,7 @@ const expense = changeOf('expenses', group.id, expenseId, SAMPLES.expenses(group
 await ana.transport.push({
   changes: [expense, ...[photoId, unsentPhotoId].map((id) => changeOf('photos', group.id, id, receipt))],
 });
-const file = await photo();
+const file = await invoicePdf();
 const { storageKey: key } = await (
   await send(ana, 'POST /photos', { query: { groupId: group.id, photoId }, file })
 ).json();
@@ -85,6 +85,7 @@ const OWN = [
 const GUARDED = {
   'GET /photos/{key}': { params: { key } },
   'GET /photos/{key}/thumbnail': { params: { key } },
+  'GET /photos/{key}/pages': { params: { key } },
   'POST /photos': { query: { groupId: group.id, photoId: unsentPhotoId }, file },
   'POST /invites': { body: { scopeId: group.id } },
   'POST /invites/mail': { body: { scopeId: group.id, email: 'guest@example.com' } },

@@ -74,6 +74,13 @@ describe('a PDF', () => {
     expect((await PDFDocument.load(full)).getPageCount()).toBe(5);
   });
 
+  it('of long pages has fewer of them drawn, at full width', async () => {
+    const pdf = await PDFDocument.create();
+    for (let count = 0; count < 4; count++) pdf.addPage([200, 1200]);
+    const { pages } = await cleanReceipt(await pdf.save());
+    expect(await describeImage(pages)).toMatchObject({ width: 1240, height: 7440 });
+  });
+
   it('is drawn with its text, though it brings no font', async () => {
     const pdf = await PDFDocument.create();
     pdf.addPage([100, 30]).drawText('240.00', { x: 5, y: 5 });

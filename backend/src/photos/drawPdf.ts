@@ -7,11 +7,13 @@ import sharp, { type OverlayOptions } from 'sharp';
 /** A4 at 150 dots an inch. */
 const WIDTH = 1240;
 const GAP = 24;
+/** No page begins further down, so that long ones stay legible and fit in memory. */
+const LOWEST_TOP = 6500;
 
 async function stackPages(pdf: PDFiumDocument): Promise<Uint8Array> {
   const pages: OverlayOptions[] = [];
   let top = 0;
-  for (let index = 0; index < Math.min(pdf.getPageCount(), DRAWN_PAGES); index++) {
+  for (let index = 0; index < Math.min(pdf.getPageCount(), DRAWN_PAGES) && top <= LOWEST_TOP; index++) {
     const page = pdf.getPage(index);
     const { originalWidth, originalHeight } = page.getOriginalSize();
     const size = storedSize({ width: WIDTH, height: (WIDTH * originalHeight) / originalWidth });

@@ -178,6 +178,49 @@ describe('a share sent to a household', () => {
     expect(await totals()).toEqual([4000, 0]);
   });
 
+  it('counts once on its own device at every step before a sync, and as the server has it afterwards', async () => {
+    const { ana, ben, group, home, expense } = await dinner();
+    const inHousehold = async (device) =>
+      (await rowsOf(device, 'transactions')).filter(({ scopeId }) => scopeId === home);
+    const steps = [
+      [() => route(ben, group, home), 0, 5000],
+      [() => save(ben, expenseDraft(group, 600)), 0, 5300],
+      [() => save(ben, { ...expense, ...expenseDraft(group, 8000) }), 0, 4300],
+      [() => route(ben, group, ben.userId), 4300, 0],
+      [() => route(ben, group, home), 0, 4300],
+      [() => ben.store.edit((edit) => edit.remove('expenses', [expense])), 0, 300],
+    ];
+    for (const [step, own, shared] of steps) {
+      await step();
+      expect([await spent(ben), await spent(ben, home)]).toEqual([own, shared]);
+      const idsBefore = (await budgetOn(ben, home).entries()).map(({ id }) => id);
+      await syncAll(ben, ana);
+      expect(await budgetOn(ben, home).entries()).toMatchObject(
+        idsBefore.map((id) => ({ id, isUnsent: false })),
+      );
+      expect(new Set(await inHousehold(ben))).toEqual(new Set(await inHousehold(ana)));
+    }
+  });
+
+  it('keeps the rate that the server gave it while an edit is unsent', async () => {
+    const { ana, home } = await couple(server);
+    const trip = await server.groupOf([ana, 'Chi'], { currency: 'USD' });
+    await route(ana, trip, home);
+    const expense = await save(ana, expenseDraft(trip, 1000));
+    await ana.sync();
+    await save(ana, { ...expense, ...expenseDraft(trip, 2000) });
+    expect(await spent(ana, home)).toBe(800);
+  });
+
+  it('is gone again when the server refuses its expense', async () => {
+    const { ben, group, home } = await sent();
+    await leave(ben, group.id);
+    await save(ben, expenseDraft(group, 600));
+    expect(await spent(ben, home)).toBe(5300);
+    await ben.sync();
+    expect([await spent(ben), await spent(ben, home)]).toEqual([0, 5000]);
+  });
+
   it('stays with the household when its owner leaves, while later ones count in their own budget', async () => {
     const { ana, ben, group, home, totals } = await sent();
     await leave(ben, home);

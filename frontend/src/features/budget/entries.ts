@@ -6,11 +6,14 @@ import { sql, type RawBuilder } from 'kysely';
 import { anyOf } from '../../shared/database/bulk';
 import type { Db } from '../../shared/database/open';
 import type { Budget } from './budgets';
+import { UNSENT_MARK } from './unsentShares';
 
 export type Entry = Row<'transactions'> & {
   category: Category | null;
   /** In the budget's currency. Null while it needs a rate. */
   valueMinor: number | null;
+  /** A share that co-owners do not see like this until the next sync. */
+  isUnsent: boolean;
 };
 
 /** Null asks for those without a category, or for the joint account's. */
@@ -54,7 +57,12 @@ function selectEntries(db: Db, budget: Budget, { id, from, to, categoryId, payer
         .on('filing.deleted', '=', false),
     )
     .where('entry.scopeId', '=', budget.id);
-  if (id) return query.where('entry.id', '=', id);
+  if (budget.household)
+    query = query.where(
+      sql<boolean>`(entry.source != 'group' or not exists (
+        select 1 from transactions where scopeId = entry.scopeId and id = entry.id || ${UNSENT_MARK}))`,
+    );
+  if (id) return query.where('entry.id', 'in', [id, id + UNSENT_MARK]);
 
   // A posting that a person has edited is never retracted, and yet a charge may have taken its place.
   query = query.where('entry.deleted', '=', false).where(
@@ -103,6 +111,8 @@ export async function readEntries(
   }
   return (await query.execute()).map(({ filedUnder, ...row }) => ({
     ...row,
+    id: row.id.replace(UNSENT_MARK, ''),
+    isUnsent: row.id.endsWith(UNSENT_MARK),
     category: row.isTransfer ? null : resolveCategory(budget.categories, filedUnder),
     valueMinor: valueOf(row, budget),
   }));

@@ -13,8 +13,9 @@ import type { Row } from '@fairpenny/core/tables';
 import { sql } from 'kysely';
 import type { Db } from '../../shared/database/open';
 import type { Deriver, Store } from '../../shared/store/store';
-import type { Transaction } from '../../shared/store/transaction';
+import type { RowKey, Transaction } from '../../shared/store/transaction';
 import { findRates } from '../rates/lookup';
+import { expensesHeardOf, standInsFor, UNSENT_MARK } from './unsentShares';
 
 async function readSharer(transaction: Transaction, groupId: string): Promise<Sharer | undefined> {
   const { db, userId } = transaction;
@@ -41,15 +42,27 @@ async function readSharer(transaction: Transaction, groupId: string): Promise<Sh
   return { ...place, userId, routeSteps, householdIds: new Set(households.map(({ id }) => id)), leftBehind };
 }
 
-function readDerivedIds({ db, userId }: Transaction, groupId: string): Promise<{ id: string }[]> {
-  return db
+function readDerivedKeys({ db, userId }: Transaction, groupId: string): Promise<RowKey[]> {
+  const ofGroup = db
     .selectFrom('transactions')
-    .select('id')
+    .select(['scopeId', 'id'])
+    .where(sql<boolean>`share is not null and share ->> 'groupId' = ${groupId}`);
+  return ofGroup
     .where('scopeId', '=', userId)
-    .where(sql<boolean>`share is not null and share ->> 'groupId' = ${groupId}`)
     .whereRef('id', '=', 'sourceRef')
+    .unionAll(
+      ofGroup
+        .where('scopeId', 'in', db.selectFrom('households').select('households.id'))
+        .whereRef('id', '!=', 'sourceRef'),
+    )
     .execute();
 }
+
+/** Wherever the device may have put a share. */
+const keysOf = (id: string, { userId, householdIds }: Sharer): RowKey[] => [
+  { scopeId: userId, id },
+  ...[...householdIds].map((scopeId) => ({ scopeId, id: id + UNSENT_MARK })),
+];
 
 /** Without `only`, all of the group's shares are derived afresh. */
 async function deriveGroup(
@@ -63,7 +76,7 @@ async function deriveGroup(
     await readSharer(transaction, groupId),
   ];
   let shares: Row<'transactions'>[] = [];
-  let earlier = only ? [] : await readDerivedIds(transaction, groupId);
+  let earlier = only ? [] : await readDerivedKeys(transaction, groupId);
   if (profile && sharer) {
     const expenses = only
       ? [...new Map(only.map(({ before, after }) => [(after ?? before)?.id, after])).values()].flatMap(
@@ -71,16 +84,17 @@ async function deriveGroup(
         )
       : await db.selectFrom('expenses').select(SHARED_FIELDS).where('scopeId', '=', groupId).execute();
     const target = { budgetId: userId, currency: profile.baseCurrency, payerId: null };
-    shares = await sharesIn(target, sharer, expenses, (needs) => findRates(db, needs));
+    const own = await sharesIn(target, sharer, expenses, (needs) => findRates(db, needs));
+    shares = own.concat(await standInsFor(transaction, sharer, expenses));
     if (only)
       earlier = only.flatMap(({ before }) =>
-        before ? { id: shareIdOf(groupId, before.id, sharer.memberId) } : [],
+        before ? keysOf(shareIdOf(groupId, before.id, sharer.memberId), sharer) : [],
       );
   }
-  const current = new Set(shares.map((share) => share.id));
+  const current = new Set(shares.map(({ scopeId, id }) => scopeId + id));
   await transaction.discard(
     'transactions',
-    earlier.filter(({ id }) => !current.has(id)).map(({ id }) => ({ id, scopeId: userId })),
+    earlier.filter(({ scopeId, id }) => !current.has(scopeId + id)),
   );
   await transaction.put('transactions', shares);
 }
@@ -117,7 +131,8 @@ async function groupsToRedo(
 export const deriveShares: Deriver = async (transaction, changes) => {
   const redone = await groupsToRedo(transaction, changes);
   for (const groupId of redone) await deriveGroup(transaction, groupId);
-  for (const [groupId, inGroup] of groupBy(changesTo('expenses', changes), (change) => change.scopeId)) {
+  const touched = changesTo('expenses', changes).concat(await expensesHeardOf(transaction, changes));
+  for (const [groupId, inGroup] of groupBy(touched, (change) => change.scopeId)) {
     if (!redone.has(groupId)) await deriveGroup(transaction, groupId, inGroup);
   }
 };

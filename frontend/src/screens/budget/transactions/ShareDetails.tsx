@@ -9,7 +9,7 @@ import { useFormat } from '../../../shared/i18n/format';
 import { Screen } from '../../../shared/navigation/Screen';
 import { useNavigator } from '../../../shared/navigation/useNavigator';
 import { useSession } from '../../../shared/session/session';
-import { Button, Card, ChoiceRow, Column, ListRow, Money, Text, useAction } from '../../../shared/ui';
+import { Button, Card, ChoiceRow, Column, ListRow, Money, Notice, Text, useAction } from '../../../shared/ui';
 import { ShareRouteRow } from '../../households/ShareRouteRow';
 import { categoryChoices } from '../choices';
 import { MissingRates } from '../MissingRates';
@@ -35,7 +35,10 @@ export function ShareDetails({
   const refile = useAction((categoryId: string) =>
     store.edit((edit) => refileShare(edit, entry, categoryId)),
   );
-  const rateLine = rate && format.rate(rate, currency, entry.convertedCurrency);
+  const ownRate = currency !== budget.currency && budget.rates[currency];
+  const rateLine = rate
+    ? format.rate(rate, currency, entry.convertedCurrency)
+    : ownRate && format.rate(ownRate, currency, budget.currency);
 
   return (
     <Screen
@@ -68,6 +71,7 @@ export function ShareDetails({
           </Text>
         ) : null}
       </Column>
+      {entry.isUnsent && <Notice icon="timer-sand" text={t('budget.share.unsent')} />}
       <MissingRates budget={budget} currencies={valueMinor === null ? [entry.convertedCurrency] : []} />
       <Card>
         <ChoiceRow

@@ -3,6 +3,8 @@ import { STARTING_IDS } from '@fairpenny/core/budgeting';
 import { plusDays, startOf, today } from '@fairpenny/core/dates';
 import { expenseDraft } from '../../dev/drafts';
 import { savePot } from '../../frontend/src/features/budget/pots';
+import { changeCurrency } from '../../frontend/src/features/budget/settings';
+import { updateTransaction } from '../../frontend/src/features/budget/writes';
 import { budgetOn, couple } from '../support/budgets';
 import { addTransaction, choose } from './budgetSteps';
 import { button, expect, goOffline, goOnline, input, shown, test } from './fixtures';
@@ -88,4 +90,61 @@ test('A household is made, gets shares and a moved transaction, and is exported,
   await expect(button(page, /Spent €15.00/)).toBeVisible();
   await button(page, 'Undo').click();
   await expect(button(page, /Spent €35.00/)).toBeVisible();
+});
+
+test('An open editor neither relabels an amount nor overrules what a co-owner changes meanwhile', async ({
+  server,
+  open,
+}) => {
+  const { ana, ben, home } = await couple(server);
+  const budget = await budgetOn(ben, home).read();
+  const [ramen] = await budgetOn(ben, home).add({
+    description: 'Ramen',
+    amountMinor: -1000,
+    currency: 'JPY',
+    typedRate: '0.01',
+  });
+  await ben.store.edit((edit) =>
+    savePot(edit, budget, { name: 'Sofa', targetMinor: 60_000, savedMinor: 0, dueDate: null }),
+  );
+  await ben.sync();
+  const page = await open(ana, '/budget');
+  await button(page, 'Our home').click();
+
+  /** Ben's change reaches Ana's device before she saves. */
+  async function saveAfter(news, change) {
+    const pulled = page.waitForResponse(
+      async (response) =>
+        response.url().includes('/sync/pull') && (await response.text()).includes(`"${news}"`),
+    );
+    const stored = pulled.then(() => page.waitForRequest(/sync\/wait/));
+    await ben.store.edit(change);
+    await ben.sync();
+    await stored;
+    await button(page, 'Save').click();
+  }
+  const saveAfterDoubling = (currency) =>
+    saveAfter(currency, (edit) => changeCurrency(edit, home, currency, '2'));
+
+  await button(page, /^Ramen/).click();
+  await expect(input(page, 'Description')).toHaveValue('Ramen');
+  await saveAfter('Udon', (edit) => updateTransaction(edit, ramen, { description: 'Udon' }));
+
+  await button(page, /^Udon/).click();
+  await input(page, 'Note').fill('Lunch');
+  await saveAfterDoubling('GBP');
+  await expect(button(page, /Spent £20.00/)).toBeVisible();
+
+  await button(page, 'Edit limits').click();
+  await button(page, 'Groceries').click();
+  await input(page, 'Monthly limit (GBP)').fill('100');
+  await saveAfterDoubling('USD');
+  await expect(button(page, 'Groceries US$200.00')).toBeVisible();
+
+  await button(page, 'Back').click();
+  await button(page, 'Pots').click();
+  await button(page, 'Add money to Sofa').click();
+  await input(page, 'Amount').fill('30');
+  await saveAfterDoubling('CAD');
+  await expect(button(page, /^Sofa CA\$60.00/)).toBeVisible();
 });

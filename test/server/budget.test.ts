@@ -18,7 +18,7 @@ import {
   setSkipped,
   stopSeries,
 } from '../../frontend/src/features/budget/repeatingWrites';
-import { changeCurrency } from '../../frontend/src/features/budget/settings';
+import { changeCurrency, setMonthStartDay } from '../../frontend/src/features/budget/settings';
 import { postAllDue } from '../../frontend/src/features/budget/upkeep';
 import { removeTransactions, undoMatch, updateTransaction } from '../../frontend/src/features/budget/writes';
 import { budgetOn, syncAll } from '../support/budgets';
@@ -77,6 +77,20 @@ describe('a month', () => {
     await ana.sync();
     expect(await limits()).toEqual([undefined, 100, 300, undefined, undefined]);
     expect(await rowsOf(ana, 'refusals')).toEqual([]);
+  });
+
+  it('keeps its limits when a later start day makes it begin in the month before', async () => {
+    const { ana, mine, edit } = await person();
+    await edit((e) => setLimit(e, ana.userId, groceries, '2090-02', 100));
+    await edit((e) => setLimit(e, ana.userId, groceries, '2090-04', 200));
+    await edit((e) => setMonthStartDay(e, ana.userId, 25, '2090-02-08'));
+    await ana.sync();
+    const limitOn = async (day) => (await mine.month(day)).lines[0]?.limitMinor;
+    expect(await Promise.all(['2090-01-08', '2090-02-08', '2090-04-30'].map(limitOn))).toEqual([
+      undefined,
+      100,
+      200,
+    ]);
   });
 
   it("moves a deleted category's transactions, even one entered offline, until it is restored", async () => {
@@ -144,7 +158,13 @@ it('converts on a change of currency, also what another device entered meanwhile
     { targetMinor: 96_000, savedMinor: 1600 },
   ]);
 
+  const yen = await mine.read();
+  const [pot] = await readPots(ana.store.db, yen);
+  await edit((e) => savePot(e, yen, { ...pot, name: 'Tandem' }, pot));
   await edit((e) => changeCurrency(e, ana.userId, 'EUR', '0.007'));
+  expect(await readPots(ana.store.db, await mine.read())).toMatchObject([
+    { name: 'Tandem', targetMinor: 60_000, savedMinor: 1000 },
+  ]);
   expect((await mine.month()).lines).toMatchObject([{ spentMinor: 4001, limitMinor: 10_000 }]);
 });
 

@@ -44,7 +44,7 @@ it("counts a transaction once when a co-owner's later edit overrules its move", 
   expect([await budgetOn(ana).spent(), await budgetOn(ana, home).spent()]).toEqual([0, 2500]);
 });
 
-it('counts both a deposit and a corrected amount that were made offline', async () => {
+it('counts both a deposit and a corrected amount that were made offline, and keeps a new name', async () => {
   const { ana, ben, home } = await couple(server);
   const budget = await budgetOn(ana, home).read();
   await ana.store.edit((edit) =>
@@ -52,10 +52,12 @@ it('counts both a deposit and a corrected amount that were made offline', async 
   );
   await syncAll(ana, ben);
   const [pot] = await readPots(ana.store.db, budget);
+  await ben.store.edit((edit) => savePot(edit, budget, { ...pot, name: 'Couch' }, pot));
+  await syncAll(ben, ana);
   await ana.store.edit((edit) => savePot(edit, budget, { ...pot, savedMinor: 1500 }, pot));
   await ben.store.edit((edit) => addDeposit(edit, budget, pot.row.id, 3000));
   await syncAll(ana, ben);
-  expect(await readPots(ben.store.db, budget)).toMatchObject([{ savedMinor: 4500 }]);
+  expect(await readPots(ben.store.db, budget)).toMatchObject([{ name: 'Couch', savedMinor: 4500 }]);
 });
 
 it('tells a co-owner once when a category passes its limit', async () => {

@@ -1,8 +1,9 @@
 import { limitIdOf, limitsIn, type Category, type CategoryKind } from '@fairpenny/core/budgeting';
 import { LIMITS } from '@fairpenny/core/limits';
-import type { Row } from '@fairpenny/core/tables';
+import type { Content, Row } from '@fairpenny/core/tables';
 import type { Draft, Edit } from '../../shared/store/edit';
 import { liveCategories, requireBudget } from './budgets';
+import { readLimitRows } from './month';
 import { saveChangeTo } from './rowWrites';
 
 const keyOf = (name: string): string => name.trim().toLowerCase();
@@ -70,38 +71,45 @@ export async function deleteCategory(
   return row;
 }
 
-/** Applies from that budget month onward, over any change that was made for a later one. Null lifts the limit. */
+type Limit = Content<'categoryLimits'> & { scopeId: string };
+
+function saveLimit(edit: Edit, limits: readonly Limit[], limit: Limit): Promise<unknown> {
+  const { scopeId, categoryId, month } = limit;
+  const { limitMinor = null, currency = limit.currency } = limitsIn(limits, month).get(categoryId) ?? {};
+  return saveChangeTo(
+    edit,
+    'categoryLimits',
+    { scopeId, id: limitIdOf(categoryId, month), categoryId, month, limitMinor, currency },
+    { limitMinor: limit.limitMinor, currency: limit.currency },
+  );
+}
+
+/**
+ * Applies from that budget month onward, over any change that was made for a later one. Null lifts the limit.
+ * `typedIn` is the currency that the person saw, which a co-owner may have changed since.
+ */
 export async function setLimit(
   edit: Edit,
-  budgetId: string,
+  scopeId: string,
   categoryId: string,
   month: string,
   limitMinor: number | null,
+  typedIn?: string,
 ): Promise<void> {
-  const { currency } = await requireBudget(edit, budgetId);
-  const limits = await edit.db
-    .selectFrom('categoryLimits')
-    .selectAll()
-    .where((where) => where.and({ scopeId: budgetId, categoryId, deleted: false }))
-    .execute();
-  const soFar = limitsIn(limits, month).get(categoryId) ?? { limitMinor: null, currency };
-  await saveChangeTo(
-    edit,
-    'categoryLimits',
-    {
-      scopeId: budgetId,
-      id: limitIdOf(categoryId, month),
-      categoryId,
-      month,
-      limitMinor: soFar.limitMinor,
-      currency: soFar.currency,
-    },
-    { limitMinor, currency },
-  );
+  const currency = typedIn ?? (await requireBudget(edit, scopeId)).currency;
+  const limits = await readLimitRows(edit.db, scopeId);
+  await saveLimit(edit, limits, { scopeId, categoryId, month, limitMinor, currency });
   await edit.remove(
     'categoryLimits',
-    limits.filter((limit) => limit.month > month),
+    limits.filter((limit) => limit.categoryId === categoryId && limit.month > month),
   );
+}
+
+/** Lets the limits that begin in one month begin in an earlier one. */
+export async function advanceLimits(edit: Edit, budgetId: string, from: string, to: string): Promise<void> {
+  const limits = await readLimitRows(edit.db, budgetId);
+  for (const limit of limits)
+    if (limit.month === from) await saveLimit(edit, limits, { ...limit, month: to });
 }
 
 /** Files a share under another category than its expense's. */

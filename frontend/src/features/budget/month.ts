@@ -13,6 +13,7 @@ import {
   type Totals,
 } from '@fairpenny/core/budgeting';
 import { groupBy } from '@fairpenny/core/collections';
+import type { Row } from '@fairpenny/core/tables';
 import type { Db } from '../../shared/database/open';
 import { findRates } from '../rates/lookup';
 import { liveCategories, type Budget } from './budgets';
@@ -37,17 +38,21 @@ export interface MonthReport extends Spending {
   forecastMinor: number;
 }
 
+export function readLimitRows(db: Db, scopeId: string): Promise<Row<'categoryLimits'>[]> {
+  return db
+    .selectFrom('categoryLimits')
+    .selectAll()
+    .where((where) => where.and({ scopeId, deleted: false }))
+    .execute();
+}
+
 /** By category, in the budget's currency. */
 export async function readLimits(
   db: Db,
   budget: Budget,
   { key }: BudgetMonth,
 ): Promise<Record<string, number | null>> {
-  const rows = await db
-    .selectFrom('categoryLimits')
-    .selectAll()
-    .where((where) => where.and({ scopeId: budget.id, deleted: false }))
-    .execute();
+  const rows = await readLimitRows(db, budget.id);
   return Object.fromEntries(
     [...limitsIn(rows, key)].map(([categoryId, { limitMinor, currency }]) => [
       categoryId,

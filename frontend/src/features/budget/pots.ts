@@ -59,7 +59,7 @@ export async function readPots(db: Db, budget: Budget): Promise<Pot[]> {
 /** A negative amount takes money out. */
 export function addDeposit(
   edit: Edit,
-  { id: scopeId, currency }: Budget,
+  { id: scopeId, currency }: Pick<Budget, 'id' | 'currency'>,
   potId: string,
   amountMinor: number,
 ): Promise<Deposit> {
@@ -73,14 +73,13 @@ export async function savePot(
   { name, targetMinor, dueDate, savedMinor }: PotDetails,
   seen?: Pot,
 ): Promise<Row<'pots'>> {
-  const row = await edit.save('pots', {
-    ...seen?.row,
-    scopeId: budget.id,
-    name,
-    targetMinor,
-    dueDate,
-    currency: budget.currency,
-  });
+  // A target that was left alone stays in the currency that it was typed in.
+  const kept = targetMinor === seen?.targetMinor ? seen.row : undefined;
+  const target = kept ?? { targetMinor, currency: budget.currency };
+  const row =
+    kept?.name === name && kept.dueDate === dueDate
+      ? kept
+      : await edit.save('pots', { ...seen?.row, ...target, scopeId: budget.id, name, dueDate });
   const difference = savedMinor - (seen?.savedMinor ?? 0);
   if (difference !== 0) await addDeposit(edit, budget, row.id, difference);
   return row;

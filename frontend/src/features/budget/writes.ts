@@ -27,11 +27,13 @@ export type Transaction = Row<'transactions'>;
 export type NewTransaction = Pick<Transaction, 'date' | 'amountMinor'> &
   Partial<Charge & Pick<Transaction, 'note' | 'sourceRef'>> & {
     source?: 'manual' | 'import' | 'bank';
-    /** Into the budget's currency, in place of the day's rate. Null goes back to the day's. */
+    /** In place of the day's rate. Null goes back to the day's. */
     typedRate?: string | null;
+    /** Left out, it is the budget's currency. */
+    typedRateInto?: string;
   };
 
-function typedConversion(charge: Charge, { currency }: Budget, rate: string): Conversion {
+function typedConversion(charge: Charge, currency: string, rate: string): Conversion {
   const conversion = conversionOf(charge, currency, { rate, rateKind: 'typed' });
   if (conversion.rateKind === 'missing') throw new AppError('amount_too_large');
   return conversion;
@@ -70,14 +72,14 @@ async function draftsFor(
       .map((rule) => [rule.seriesId, rule]),
   );
   return converted.map((charge, index) => {
-    const typedRate = entries[index]?.typedRate;
+    const { typedRate, typedRateInto = budget.currency } = entries[index] ?? {};
     const found = recognised[index] ?? UNRECOGNISED;
     const rule = found.seriesId ? rules.get(found.seriesId) : undefined;
     return Object.assign(
       charge,
       found,
       rule && filedLike(rule, charge),
-      typedRate ? typedConversion(charge, budget, typedRate) : {},
+      typedRate ? typedConversion(charge, typedRateInto, typedRate) : {},
     );
   });
 }
@@ -185,7 +187,7 @@ export async function moveTransaction(
     source: row.source === 'import' || row.source === 'bank' ? row.source : ('manual' as const),
     categoryId: twinOf(resolveCategory(from.categories, entry.categoryId), to),
     payerId: to.myMemberId,
-    typedRate: from.currency === to.currency ? changes.typedRate : null,
+    typedRate: (changes.typedRateInto ?? from.currency) === to.currency ? changes.typedRate : null,
   };
   const [draft] = await draftsFor(edit, to, [moved]);
 

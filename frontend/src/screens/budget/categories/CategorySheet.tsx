@@ -32,7 +32,7 @@ interface CategorySheetProps {
   onClose(): void;
 }
 
-function schemaFor(budget: Budget, category?: Category) {
+function schemaFor(budget: Budget, currency: string, category?: Category) {
   const others = liveCategories(budget).filter(({ id }) => id !== category?.id);
   const isFree = (name: string): boolean =>
     (category && name === categoryName(category)) ||
@@ -48,9 +48,7 @@ function schemaFor(budget: Budget, category?: Category) {
       // A starting category that keeps its name goes on following each reader's language.
       details: { ...details, name: category?.starter && name === symbolName(category.starter) ? '' : name },
       limit:
-        details.kind === 'spend' && limit.trim()
-          ? requireAmount(context, 'limit', limit, budget.currency)
-          : null,
+        details.kind === 'spend' && limit.trim() ? requireAmount(context, 'limit', limit, currency) : null,
     }));
 }
 
@@ -58,25 +56,27 @@ export function CategorySheet({
   budget,
   month,
   category,
-  limitMinor,
   onClose,
+  ...props
 }: CategorySheetProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { store, notifications } = useSession();
   const [deleting, setDeleting] = useState(false);
+  // A co-owner may change either while the sheet is open.
+  const [{ currency, limitMinor }] = useState({ currency: budget.currency, limitMinor: props.limitMinor });
   const form = useForm({
     initialValues: {
       name: category ? categoryName(category) : '',
       kind: category?.kind ?? 'spend',
       symbol: category?.symbol ?? 'tag',
-      limit: limitMinor ? amountText(limitMinor, budget.currency) : '',
+      limit: limitMinor ? amountText(limitMinor, currency) : '',
     },
-    schema: schemaFor(budget, category),
+    schema: schemaFor(budget, currency, category),
     async onSubmit({ details, limit }) {
       await store.edit(async (edit) => {
         const id = await saveCategory(edit, budget.id, details, category);
-        if (limit !== limitMinor) await setLimit(edit, budget.id, id, month.key, limit);
+        if (limit !== limitMinor) await setLimit(edit, budget.id, id, month.key, limit, currency);
       });
       onClose();
       if (limit && budget.household) offerNotifications(notifications, 'limits');
@@ -114,7 +114,7 @@ export function CategorySheet({
       />
       {kind === 'spend' && (
         <TextField
-          label={t('budget.categories.limitIn', { currency: budget.currency })}
+          label={t('budget.categories.limitIn', { currency })}
           hint={t('budget.categories.limitHint', { month: monthName(month, format) })}
           inputMode="decimal"
           onSubmitEditing={form.submit}

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { valueOf } from '@fairpenny/core/budgeting';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import type { Budget } from '../../../features/budget/budgets';
@@ -23,10 +24,12 @@ export function DepositSheet({
   const { t } = useTranslation();
   const format = useFormat();
   const { store } = useSession();
-  const { currency } = budget;
+  // What is typed stays in the currency that the sheet opened with, even if a co-owner changes it.
+  const [{ currency }] = useState(budget);
   const initialValues = { amount: '', direction: 'add' as (typeof DIRECTIONS)[number] };
   const overdraws = ({ amount, direction }: typeof initialValues): boolean =>
-    direction === 'take' && (readAmount(amount, currency) ?? 0) > pot.savedMinor;
+    direction === 'take' &&
+    (valueOf({ amountMinor: readAmount(amount, currency) ?? 0, currency }, budget) ?? 0) > pot.savedMinor;
   const form = useForm({
     initialValues,
     schema: z
@@ -35,7 +38,12 @@ export function DepositSheet({
       .transform(({ amount }, context) => requireAmount(context, 'amount', amount, currency)),
     async onSubmit(sizeMinor, { direction }) {
       const deposit = await store.edit((edit) =>
-        addDeposit(edit, budget, pot.row.id, direction === 'add' ? sizeMinor : -sizeMinor),
+        addDeposit(
+          edit,
+          { id: budget.id, currency },
+          pot.row.id,
+          direction === 'add' ? sizeMinor : -sizeMinor,
+        ),
       );
       onClose();
       notifyWithUndo(t(`budget.pots.${direction}Done`, { amount: format.money(sizeMinor, currency) }), () =>
@@ -62,7 +70,7 @@ export function DepositSheet({
       {overdraws(form.values) && (
         <Notice
           kind="error"
-          text={t('budget.pots.holdsOnly', { amount: format.money(pot.savedMinor, currency) })}
+          text={t('budget.pots.holdsOnly', { amount: format.money(pot.savedMinor, budget.currency) })}
         />
       )}
     </FormSheet>

@@ -30,12 +30,14 @@ import { suggestionText } from './suggestionText';
 const readSaved = (text: string, currency: string): number | null =>
   text.trim() ? readAmount(text, currency) : 0;
 
-const schemaFor = (currency: string) =>
+/** Two people who took money out offline may have overdrawn a pot, which must not bar other changes to it. */
+const schemaFor = (currency: string, pot?: Pot) =>
   z
     .object({ name: field.name, target: z.string(), saved: z.string(), dueDate: field.day.nullable() })
     .transform(({ target, saved, ...details }, context) => {
       const savedMinor = readSaved(saved, currency);
-      if (savedMinor === null) context.addIssue({ code: 'custom', path: ['saved'], message: 'amount' });
+      if (savedMinor !== 0 && savedMinor !== pot?.savedMinor)
+        requireAmount(context, 'saved', saved, currency);
       return {
         ...details,
         savedMinor: savedMinor ?? 0,
@@ -58,7 +60,7 @@ function PotEditor({ budget, pot }: { budget: Budget; pot?: Pot }): ReactElement
       saved: pot ? amountText(pot.savedMinor, currency) : '',
       dueDate: pot?.dueDate ?? null,
     },
-    schema: schemaFor(currency),
+    schema: schemaFor(currency, opened.pot),
     onSubmit: (details) =>
       store.edit((edit) => savePot(edit, opened.budget, details, opened.pot)).then(navigator.goBack),
   });

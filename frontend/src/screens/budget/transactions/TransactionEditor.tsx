@@ -1,5 +1,6 @@
 import type { Charge } from '@fairpenny/core/budgeting';
 import { field } from '@fairpenny/core/tables';
+import isEqual from 'fast-deep-equal';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -86,7 +87,7 @@ function useStandingRate(
 }
 
 export function TransactionEditor({
-  budget,
+  budget: current,
   entry,
   notice,
   onSave,
@@ -97,10 +98,18 @@ export function TransactionEditor({
   const navigator = useNavigator();
   const budgets = useBudgets().data ?? [];
   const [lacksRate, setLacksRate] = useState(false);
+  // A typed rate leads into the currency that the form opened with, even if a co-owner changes it.
+  const [{ currency, rates }] = useState(current);
+  const budget = { ...current, currency, rates };
+  const [initialValues] = useState(() => initialValuesOf(budget, entry));
   const form = useForm({
-    initialValues: initialValuesOf(budget, entry),
+    initialValues,
     schema: schemaFor(lacksRate, entry),
-    onSubmit: ({ details, budgetId }) => onSave(details, budgetId).then(navigator.goBack),
+    async onSubmit({ details, budgetId }, values) {
+      // Someone who only looked must not overrule what a co-owner has changed meanwhile.
+      if (!isEqual(values, initialValues)) await onSave({ ...details, typedRateInto: currency }, budgetId);
+      navigator.goBack();
+    },
   });
   const standing = useStandingRate(budget, form.values, entry);
   if (lacksRate !== (standing === null)) setLacksRate(standing === null);

@@ -152,13 +152,18 @@ test('an unclear CSV is asked about, and its signs can be put right', async ({ s
     .toEqual(['2026-01-02 Sofa -120000 EUR none', '2026-03-02 Lamp returned 105000 EUR none']);
 });
 
-test('rows go into a household, in a currency that the file does not name', async ({ server, open }) => {
+test('rows go into a household as the joint account’s, in a currency that the file does not name', async ({
+  server,
+  open,
+}) => {
   const { ana, ben, home } = await couple(server);
   const page = await open(ana, `${importPath(ana)}/preview`);
   await button(page, 'Start an import').click();
   await pickCsv(page, 'Date,Description,Amount', `${today()},Diner,-20.00`);
   await button(page, /^Import into/).click();
   await page.getByRole('radio', { checked: false }).click();
+  await button(page, 'Paid by You').click();
+  await radio(page, 'Joint account').click();
   await button(page, 'Currency EUR').click();
   await page.getByRole('dialog').locator('input').fill('USD');
   await radio(page, /USD$/).click();
@@ -167,5 +172,5 @@ test('rows go into a household, in a currency that the file does not name', asyn
   await expect.poll(() => importedBy(ben)).toEqual([`${today()} Diner -2000 USD none`]);
   await expect
     .poll(async () => (await ben.sync(), rowsOf(ben, 'transactions')))
-    .toMatchObject([{ scopeId: home, convertedCurrency: 'EUR' }]);
+    .toMatchObject([{ scopeId: home, convertedCurrency: 'EUR', payerId: null }]);
 });

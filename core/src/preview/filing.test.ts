@@ -27,11 +27,13 @@ test('each new category is created once, and a refund does not make it one for i
     { category: 'Pet care' },
     { category: 'pet-care', amountMinor: 900 },
     { category: 'Tips', amountMinor: 500 },
+    ...[-18_000, 4000, 3000].map((amountMinor) => ({ category: 'Clothing', amountMinor })),
     { category: 'Credit Card Payment', transfer: true },
   ]);
   expect(newCategoriesIn(rows)).toEqual([
     { name: 'Pet care', kind: 'spend' },
     { name: 'Tips', kind: 'income' },
+    { name: 'Clothing', kind: 'spend' },
   ]);
 });
 

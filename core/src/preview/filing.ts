@@ -63,12 +63,19 @@ export function filingSuggester(
   };
 }
 
-/** The categories to create. One is for income if most of its rows are money in. */
+/** The categories to create. One is for income if most of its rows, and most of its money, came in. */
 export function newCategoriesIn(rows: readonly FiledRow[]): { name: string; kind: CategoryKind }[] {
-  const leanings = new Map<string, number>();
+  const leanings = new Map<string, { byRows: number; byMoney: number }>();
   for (const { row, filing } of rows) {
-    if (filing.kind === 'new')
-      leanings.set(filing.name, (leanings.get(filing.name) ?? 0) + Math.sign(row.amountMinor));
+    if (filing.kind !== 'new') continue;
+    const { byRows = 0, byMoney = 0 } = leanings.get(filing.name) ?? {};
+    leanings.set(filing.name, {
+      byRows: byRows + Math.sign(row.amountMinor),
+      byMoney: byMoney + row.amountMinor,
+    });
   }
-  return [...leanings].map(([name, leaning]) => ({ name, kind: leaning > 0 ? 'income' : 'spend' }));
+  return [...leanings].map(([name, { byRows, byMoney }]) => ({
+    name,
+    kind: byRows > 0 && byMoney > 0 ? 'income' : 'spend',
+  }));
 }

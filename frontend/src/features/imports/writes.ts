@@ -12,6 +12,8 @@ const ROWS_PER_STEP = 2000;
 export interface ImportOrder {
   budgetId: string;
   origin: Source['origin'];
+  /** Whose account the rows are from, in a household. Left out, it is the user's. */
+  payerId?: NewTransaction['payerId'];
   /** Newest first. */
   rows: readonly FiledRow[];
 }
@@ -41,7 +43,7 @@ async function inSteps<T, R>(
 
 /** Stores all the rows, or none. */
 export function importRows(store: Store, order: ImportOrder, onProgress?: Progress): Promise<Imported> {
-  const { budgetId, origin, rows } = order;
+  const { budgetId, origin, payerId, rows } = order;
   return store.edit(async (edit) => {
     const { ids, created } = await ensureCategories(edit, budgetId, newCategoriesIn(rows));
     const entryOf = ({ row, filing }: FiledRow): NewTransaction => ({
@@ -50,6 +52,7 @@ export function importRows(store: Store, order: ImportOrder, onProgress?: Progre
       amountMinor: row.amountMinor,
       currency: row.currency,
       isTransfer: filing.kind === 'transfer',
+      payerId,
       source: origin,
       sourceRef: row.fingerprint,
       ...(filing.kind === 'existing' && { categoryId: filing.category.id }),

@@ -63,15 +63,14 @@ function ImportFlow({ source, budgetId, budgets }: ImportFlowProps): ReactElemen
     const undo = (): void => work.run(() => undoImport(store, imported, setFraction));
     return <ImportOutcome imported={imported} budget={budget} onUndo={undo} />;
   }
+  const order = { budgetId: budget.id, origin: source.origin, payerId: draft.payerIds[budget.id] };
   return (
     <Preview
       draft={draft}
       budget={budget}
       budgets={budgets}
       onChange={(changes) => setDraft((current) => ({ ...current, ...changes }))}
-      onImport={(rows) =>
-        work.run(() => importRows(store, { budgetId: budget.id, origin: source.origin, rows }, setFraction))
-      }
+      onImport={(rows) => work.run(() => importRows(store, { ...order, rows }, setFraction))}
     />
   );
 }

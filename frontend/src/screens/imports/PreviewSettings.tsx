@@ -2,11 +2,12 @@ import { looksFlipped } from '@fairpenny/core/preview';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Budget } from '../../features/budget/budgets';
-import { budgetIcon, budgetName } from '../../features/budget/names';
 import type { Reading, Source } from '../../features/imports/source';
 import { CurrencyRow } from '../../shared/forms';
 import { errorText } from '../../shared/i18n/errorText';
+import { useFormat } from '../../shared/i18n/format';
 import { Card, ChoiceRow, ListRow, Notice, notify, SwitchRow } from '../../shared/ui';
+import { budgetChoices, payerChoices } from '../budget/choices';
 import { BalanceNotice } from './BalanceNotice';
 import { movedTo, type DraftProps } from './draft';
 import { LeftOutRow } from './LeftOutRow';
@@ -24,7 +25,9 @@ interface PreviewSettingsProps extends DraftProps {
 /** What holds for all the rows, and what the user should know about how they were read. */
 export function PreviewSettings({ draft, budget, budgets, onChange }: PreviewSettingsProps): ReactElement {
   const { t } = useTranslation();
-  const { source, signs } = draft;
+  const format = useFormat();
+  const { source, signs, payerIds } = draft;
+  const { [budget.id]: payerId = budget.myMemberId } = payerIds;
   const { reading, dateOrder, balanceCheck, leftOut } = source;
   const suspectSigns = useMemo(() => !source.balanceCheck?.addsUp && looksFlipped(source.rows), [source]);
   const again = useFileReading((next) => {
@@ -41,16 +44,21 @@ export function PreviewSettings({ draft, budget, budgets, onChange }: PreviewSet
       <Card>
         <ChoiceRow
           title={t('imports.settings.into')}
-          choices={budgets.map((each) => ({
-            value: each.id,
-            label: budgetName(each),
-            icon: budgetIcon(each),
-          }))}
+          choices={budgetChoices(budgets, format)}
           value={budget.id}
           onChange={(budgetId) =>
             onChange(movedTo(budgets.find(({ id }) => id === budgetId) ?? budget, draft))
           }
         />
+        {budget.household && (
+          <ChoiceRow
+            icon="account-outline"
+            title={t('budget.paidBy')}
+            choices={payerChoices(budget, [payerId])}
+            value={payerId}
+            onChange={(chosen) => onChange({ payerIds: { ...payerIds, [budget.id]: chosen } })}
+          />
+        )}
         {reading && usesAssumedCurrency(source) && (
           <CurrencyRow value={reading.options.currency} onChange={(currency) => readWith({ currency })} />
         )}

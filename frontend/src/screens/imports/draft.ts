@@ -7,6 +7,8 @@ import type { Source } from '../../features/imports/source';
 export interface ImportDraft {
   source: Source;
   budgetId: string;
+  /** By household. Null is the joint account. */
+  payerIds: Record<string, string | null | undefined>;
   signs: Signs;
   ticks: Ticks;
   /** By row id. */
@@ -18,7 +20,8 @@ export interface DraftProps {
   onChange(changes: Partial<ImportDraft>): void;
 }
 
-export const NO_DECISIONS: Pick<ImportDraft, 'signs' | 'ticks' | 'filings'> = {
+export const NO_DECISIONS: Pick<ImportDraft, 'payerIds' | 'signs' | 'ticks' | 'filings'> = {
+  payerIds: {},
   signs: SIGNS_AS_READ,
   ticks: SUGGESTED_TICKS,
   filings: new Map(),

@@ -11,3 +11,9 @@ export async function choose(page, row, choice) {
   await button(page, row).click();
   await page.getByRole('radio', { name: choice }).click();
 }
+
+export async function chooseCurrency(page, row, code) {
+  await button(page, row).click();
+  await page.getByRole('searchbox').fill(code);
+  await page.getByRole('radio', { name: new RegExp(code) }).click();
+}

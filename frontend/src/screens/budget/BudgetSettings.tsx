@@ -6,6 +6,7 @@ import { changeCurrency, setMonthStartDay } from '../../features/budget/settings
 import { CurrencyRow } from '../../shared/forms';
 import { useSession } from '../../shared/session/session';
 import { Card, useAction } from '../../shared/ui';
+import { OwnRates } from './OwnRates';
 import { RateSheet } from './RateSheet';
 import { StartDayRow } from './StartDayRow';
 
@@ -18,7 +19,7 @@ export function BudgetSettingsCard({
 }): ReactElement {
   const { t } = useTranslation();
   const { store } = useSession();
-  const [wanted, setWanted] = useState<string>();
+  const [wanted, setWanted] = useState<{ from: string; to: string }>();
   const setStartDay = useAction((day: number) =>
     store.edit((edit) => setMonthStartDay(edit, budget.id, day)),
   );
@@ -30,17 +31,17 @@ export function BudgetSettingsCard({
         <CurrencyRow
           title={t('budget.settings.currency')}
           value={budget.currency}
-          onChange={(currency) => setWanted(currency === budget.currency ? undefined : currency)}
+          onChange={(currency) => setWanted({ from: budget.currency, to: currency })}
         />
       </Card>
-      {wanted ? (
+      <OwnRates budgetId={budget.id} />
+      {wanted?.from === budget.currency && wanted.to !== wanted.from ? (
         <RateSheet
-          title={t('budget.settings.convertTitle', { currency: wanted })}
+          title={t('budget.settings.convertTitle', { currency: wanted.to })}
           text={t('budget.settings.convertText')}
           submitLabel={t('budget.settings.convert')}
-          from={budget.currency}
-          to={wanted}
-          onSave={(rate) => store.edit((edit) => changeCurrency(edit, budget.id, wanted, rate))}
+          {...wanted}
+          onSave={(rate) => store.edit((edit) => changeCurrency(edit, budget.id, wanted.to, rate))}
           onClose={() => setWanted(undefined)}
         />
       ) : null}

@@ -2,10 +2,8 @@ import { groupBy } from '@fairpenny/core/collections';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Budget } from '../../features/budget/budgets';
-import { setOwnRate } from '../../features/budget/settings';
-import { useSession } from '../../shared/session/session';
 import { Notice } from '../../shared/ui';
-import { RateSheet } from './RateSheet';
+import { OwnRateSheet } from './OwnRates';
 
 /** `currencies` has one entry for each amount that is left out for want of a rate. */
 export function MissingRates({
@@ -16,7 +14,6 @@ export function MissingRates({
   currencies: readonly string[];
 }): ReactElement {
   const { t } = useTranslation();
-  const { store } = useSession();
   const [fromCurrency, setFromCurrency] = useState<string>();
   return (
     <>
@@ -29,16 +26,9 @@ export function MissingRates({
         />
       ))}
       {fromCurrency ? (
-        <RateSheet
-          title={t('budget.rates.set')}
-          text={t('budget.rates.ownText', { currency: fromCurrency })}
-          from={fromCurrency}
-          to={budget.currency}
-          onSave={(rate) =>
-            store.edit((edit) =>
-              setOwnRate(edit, budget.id, { fromCurrency, toCurrency: budget.currency, rate }),
-            )
-          }
+        <OwnRateSheet
+          budget={budget}
+          fromCurrency={fromCurrency}
           onClose={() => setFromCurrency(undefined)}
         />
       ) : null}

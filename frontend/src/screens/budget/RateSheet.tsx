@@ -17,15 +17,18 @@ interface RateSheetProps {
   submitLabel?: string;
   from: string;
   to: string;
+  /** Offered in place of today's rate. */
+  current?: string;
   onSave(rate: string): Promise<unknown>;
   onClose(): void;
 }
 
 /** Asks for a rate, and offers today's until the person types their own. */
-export function RateSheet({ text, from, to, onSave, ...sheet }: RateSheetProps): ReactElement {
+export function RateSheet({ text, from, to, current, onSave, ...sheet }: RateSheetProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const offered = rateText(useDayRate({ from, to, day: useToday() })?.rate);
+  const ofDay = useDayRate({ from, to, day: useToday() });
+  const offered = rateText(current ?? ofDay?.rate);
   const form = useForm({
     initialValues: { typed: null as string | null },
     schema: z.object({

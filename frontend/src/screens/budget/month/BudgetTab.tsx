@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Budget } from '../../../features/budget/budgets';
@@ -15,7 +16,12 @@ function ChosenBudget({ budget, budgets }: { budget: Budget; budgets: Budget[] }
   const { t } = useTranslation();
   const navigator = useNavigator();
   const { id: budgetId } = budget;
-  const [month, setMonth] = useState<string>();
+  const inRoute: { month?: string } | undefined = useRoute().params;
+  const [month, setMonth] = useState(inRoute?.month);
+  function step(key: string | undefined): void {
+    setMonth(key);
+    navigator.setParams({ month: key });
+  }
   return (
     <Screen
       title={budgetName(budget)}
@@ -58,7 +64,7 @@ function ChosenBudget({ budget, budgets }: { budget: Budget; budgets: Budget[] }
         </ChipBar>
       </Column>
       <Scroller key={budgetId} clearOfFab>
-        <MonthView budgetId={budgetId} monthKey={month} onStep={setMonth} />
+        <MonthView budgetId={budgetId} monthKey={month} onStep={step} />
       </Scroller>
     </Screen>
   );

@@ -174,3 +174,20 @@ test('rows go into a household as the joint account’s, in a currency that the 
     .poll(async () => (await ben.sync(), rowsOf(ben, 'transactions')))
     .toMatchObject([{ scopeId: home, convertedCurrency: 'EUR', payerId: null }]);
 });
+
+test("the joint account's rows are matched with a co-owner's group expenses, and with shares", async ({
+  server,
+  open,
+}) => {
+  const { ana, ben, group, home } = await couple(server);
+  await ana.store.edit((edit) => edit.save('expenses', expenseDraft(group, 10_000)));
+  await ana.sync();
+  const page = await open(ben, `/budget/${home}/import`);
+  await pickCsv(page, 'Date,Description,Amount', `${today()},TRATTORIA,-100.00`, `${today()},Dinner,-50.00`);
+  await expect(button(page, /^Dinner.*Already in “My budget”/)).toBeVisible();
+  await expect(tickOf(page, 'TRATTORIA')).toBeChecked();
+  await button(page, 'Paid by You').click();
+  await radio(page, 'Joint account').click();
+  await expect(button(page, /^TRATTORIA.*Matches “Dinner” in Lisbon/)).toBeVisible();
+  await expect(button(page, 'No rows ticked')).toBeDisabled();
+});

@@ -12,17 +12,17 @@ export interface Comparisons {
   habits: Habit[];
 }
 
-/** Shares and what a rule posted by itself are no bank lines, and an imported charge takes a posting's place. */
-const ENTERED = ['manual', 'import', 'bank'] as const;
-
-/** Every co-owner's rows in the budget, and the user's own imports into any other, so that none counts twice. */
+/**
+ * Every co-owner's rows in the budget, and the user's own imports and shares in any other, so that none counts twice.
+ * What a rule posted by itself is left out, since an imported charge takes its place.
+ */
 function readStored(db: Db, userId: string, budgetId: string, { from, to }: Period): Promise<StoredRow[]> {
   const deletedHouseholds = db.selectFrom('households').select('id').where('deleted', '=', true);
   return db
     .selectFrom('transactions')
     .select(['scopeId', 'date', 'description', 'amountMinor', 'currency', 'sourceRef as fingerprint'])
     .where('deleted', '=', false)
-    .where('source', 'in', ENTERED)
+    .where('source', '!=', 'recurring')
     .where('scopeId', 'not in', deletedHouseholds)
     .where((where) =>
       where('scopeId', '=', budgetId).or(where('createdBy', '=', userId).and('source', '!=', 'manual')),
@@ -46,15 +46,17 @@ function readHabits(db: Db, scopeId: string): Promise<Habit[]> {
     .execute();
 }
 
+/** `holderIds` are the users whose account the rows are from. */
 export async function readComparisons(
   db: Db,
   userId: string,
   budget: Pick<Budget, 'id' | 'currency'>,
   period: Period,
+  holderIds: readonly string[] = [userId],
 ): Promise<Comparisons> {
   const [stored, moves, habits] = await Promise.all([
     readStored(db, userId, budget.id, period),
-    readGroupMoves(db, userId, period, budget.currency),
+    readGroupMoves(db, holderIds, period, budget.currency),
     readHabits(db, budget.id),
   ]);
   return { stored, moves, habits };

@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import type { Db } from '../../shared/database/open';
 import { findRates } from '../rates/lookup';
 
-/** The user's place in a group. */
+/** A user's place in a group. */
 interface Place {
   scopeId: string;
   memberId: string;
@@ -61,10 +61,10 @@ async function repayments(db: Db, place: Place, { from, to }: Period): Promise<G
   });
 }
 
-/** What the user paid and got back around a period. Deleted groups count, since their shares stay in the budget. */
+/** What these users paid and got back around a period. Deleted groups count, since their shares stay in the budget. */
 export async function readGroupMoves(
   db: Db,
-  userId: string,
+  userIds: readonly string[],
   period: Period,
   budgetCurrency: string,
 ): Promise<GroupMove[]> {
@@ -73,7 +73,7 @@ export async function readGroupMoves(
     .selectFrom('members')
     .innerJoin('groups', 'groups.scopeId', 'members.scopeId')
     .select(['members.scopeId', 'members.id as memberId', 'groups.name as groupName'])
-    .where('members.userId', '=', userId)
+    .where('members.userId', 'in', userIds)
     .execute();
   const reads = places.flatMap((place) => [expensesPaid(db, place, around), repayments(db, place, around)]);
   const moves = (await Promise.all(reads)).flat();

@@ -6,13 +6,22 @@ import { useRead, type Loading } from '../../shared/store/hooks';
 import type { Budget } from '../budget/budgets';
 import { fetchRates } from '../rates/fetch';
 import { readComparisons, type Comparisons } from './comparisons';
+import type { ImportOrder } from './writes';
 
-export function useComparisons({ id, currency }: Budget, rows: readonly PreviewRow[]): Loading<Comparisons> {
+export function useComparisons(
+  { id, currency, members }: Budget,
+  rows: readonly PreviewRow[],
+  payerId: ImportOrder['payerId'],
+): Loading<Comparisons> {
   const period = periodOf(rows);
+  const holderIds =
+    payerId === undefined
+      ? undefined
+      : members.flatMap((member) => (!payerId || member.id === payerId ? (member.userId ?? []) : []));
   // A result cached by an earlier visit would show rows as new that have been imported since.
   const visit = useId();
-  return useRead(['importComparisons', visit, id, currency, period], (db, userId) =>
-    readComparisons(db, userId, { id, currency }, period),
+  return useRead(['importComparisons', visit, id, currency, period, holderIds], (db, userId) =>
+    readComparisons(db, userId, { id, currency }, period, holderIds),
   );
 }
 

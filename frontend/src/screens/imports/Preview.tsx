@@ -95,7 +95,7 @@ export function Preview(props: PreviewProps): ReactElement {
   const { budget, draft } = props;
   useRatesAhead(budget, draft.source.rows);
   return (
-    <LoadedScreen read={useComparisons(budget, draft.source.rows)}>
+    <LoadedScreen read={useComparisons(budget, draft.source.rows, draft.payerIds[budget.id])}>
       {(comparisons) => <Table {...props} comparisons={comparisons} />}
     </LoadedScreen>
   );

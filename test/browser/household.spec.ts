@@ -148,3 +148,24 @@ test('An open editor neither relabels an amount nor overrules what a co-owner ch
   await saveAfterDoubling('CAD');
   await expect(button(page, /^Sofa CA\$60.00/)).toBeVisible();
 });
+
+test('A share that is sent to the household offline counts there at once', async ({ server, open }) => {
+  const { ana, group } = await couple(server);
+  await ana.store.edit((edit) => edit.save('expenses', expenseDraft(group, 3000)));
+  await ana.sync();
+  const page = await open(ana, '/budget');
+  await button(page, /^Dinner/).click();
+  await goOffline(page);
+  await choose(page, /^My share counts in/, 'Our home');
+  await button(page, 'Save').click();
+  await expect(shown(page, /your shares count in “Our home”/)).toBeVisible();
+  await expect(shown(page, 'Add a transaction or import')).toBeVisible();
+
+  await button(page, 'Our home').click();
+  await expect(button(page, /Spent €15.00/)).toBeVisible();
+  await button(page, /^Dinner/).click();
+  await expect(shown(page, /after the next sync/)).toBeVisible();
+  await goOnline(page);
+  await expect(shown(page, /after the next sync/)).toBeHidden();
+  await expect(shown(page, '-€15.00')).toBeVisible();
+});

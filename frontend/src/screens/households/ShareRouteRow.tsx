@@ -12,7 +12,17 @@ import { DayRow, useForm } from '../../shared/forms';
 import { useFormat } from '../../shared/i18n/format';
 import { FormSheet } from '../../shared/navigation/FormSheet';
 import { useSession } from '../../shared/session/session';
-import { Card, Column, Icon, ListRow, Notice, Section, SwitchRow, type Choice } from '../../shared/ui';
+import {
+  Card,
+  Column,
+  Icon,
+  ListRow,
+  Notice,
+  notify,
+  Section,
+  SwitchRow,
+  type Choice,
+} from '../../shared/ui';
 import { budgetChoices } from '../budget/choices';
 
 type Destination = Choice<string | null>;
@@ -22,6 +32,7 @@ interface RouteSheetProps {
   destinations: Destination[];
   /** The choices made so far, oldest first. */
   history: (RouteStep & { label: string | undefined })[];
+  onSaved?(): void;
   onClose(): void;
 }
 
@@ -32,15 +43,30 @@ const schema = z
     from: everything ? FIRST_DAY : from,
   }));
 
-function RouteSheet({ group, destinations, history, onClose }: RouteSheetProps): ReactElement {
+function RouteSheet({ group, destinations, history, onSaved, onClose }: RouteSheetProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { store, userId } = useSession();
   const { budgetId: latest = userId } = history.at(-1) ?? {};
+  const since = ({ from: day }: RouteStep): string =>
+    day === FIRST_DAY
+      ? t('households.route.fromStart')
+      : t('households.route.fromDay', { day: format.day(day) });
   const form = useForm({
     initialValues: { budgetId: latest, from: today(), everything: false },
     schema,
-    onSubmit: (step) => store.edit((edit) => routeShares(edit, group.id, step)).then(onClose),
+    async onSubmit(step) {
+      await store.edit((edit) => routeShares(edit, group.id, step));
+      onClose();
+      onSaved?.();
+      const budget = destinations.find(({ value }) => value === step.budgetId)?.label;
+      notify(
+        t(step.budgetId ? 'households.route.done' : 'households.route.doneNowhere', {
+          since: since(step),
+          budget,
+        }),
+      );
+    },
   });
   const { budgetId, from, everything } = form.values;
 
@@ -84,15 +110,7 @@ function RouteSheet({ group, destinations, history, onClose }: RouteSheetProps):
         <Section title={t('households.route.soFar')}>
           <Card>
             {history.map((step) => (
-              <ListRow
-                key={step.from}
-                title={
-                  step.from === FIRST_DAY
-                    ? t('households.route.fromStart')
-                    : t('households.route.fromDay', { day: format.day(step.from) })
-                }
-                value={step.label}
-              />
+              <ListRow key={step.from} title={since(step)} value={step.label} />
             ))}
           </Card>
         </Section>
@@ -102,7 +120,11 @@ function RouteSheet({ group, destinations, history, onClose }: RouteSheetProps):
 }
 
 /** Where the user's share of a group's expenses counts. */
-export function ShareRouteRow({ group, title }: { group: Group; title?: string }): ReactElement {
+export function ShareRouteRow({
+  group,
+  title,
+  onSaved,
+}: Pick<RouteSheetProps, 'group' | 'onSaved'> & { title?: string }): ReactElement {
   const { t } = useTranslation();
   const { userId } = useSession();
   const [open, setOpen] = useState(false);
@@ -138,6 +160,7 @@ export function ShareRouteRow({ group, title }: { group: Group; title?: string }
           group={group}
           destinations={destinations}
           history={routeSteps.map(({ from }) => stepOn(from))}
+          onSaved={onSaved}
           onClose={() => setOpen(false)}
         />
       )}

@@ -93,7 +93,7 @@ export function ShareDetails({
       <Text tone="muted">{t(isMine && group === null ? 'budget.share.fixed' : 'budget.share.follows')}</Text>
       {isMine && group && (
         <Card>
-          <ShareRouteRow group={group} />
+          <ShareRouteRow group={group} onSaved={navigator.goBack} />
         </Card>
       )}
     </Screen>

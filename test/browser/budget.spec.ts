@@ -41,6 +41,9 @@ test('Acceptance 9: a pot of 600 that is due in six months suggests 100', async 
   await expect(shown(page, '€100.00 per month')).toBeVisible();
 
   await button(page, /^Bike/).click();
+  await input(page, 'Saved so far (EUR)').fill('-300');
+  await button(page, 'Save').click();
+  await expect(shown(page, /zero/)).toBeVisible();
   await input(page, 'Saved so far (EUR)').fill('300');
   await expect(shown(page, '€50.00 per month')).toBeVisible();
   await button(page, 'Save').click();
@@ -138,6 +141,7 @@ test('A foreign amount asks for its rate, and a new base currency converts at on
   await button(page, 'Add transaction').click();
   await chooseCurrency(page, 'Currency: EUR', 'MNT');
   await input(page, 'Amount').fill('40000');
+  await expect(shown(page, /^No rate is known for MNT/)).toBeVisible();
   await button(page, 'Save').click();
   await expect(shown(page, 'Enter a rate above zero.')).toBeVisible();
   await input(page, '1 MNT in EUR').fill('0.00025');

@@ -126,6 +126,31 @@ describe('changing a series', () => {
     expect(await meet('04-05')).toBe(`01-31 900, ${expected}`);
   });
 
+  it('keeps later rises when only the name or the end changes', async () => {
+    const { ana, rent, withFuture, meet } = await flat();
+    await meet('04-30');
+    const [january, , march] = await expensesOf(ana);
+    await withFuture({ ...march, ...rent(950, '03-31') }, '04-30');
+    const rule = await ruleOf(ana);
+    await ana.store.edit((edit) => saveUpcoming(edit, rent(990, '05-31'), MONTHLY, '2026-04-30', rule));
+
+    const renamed = await withFuture({ ...january, description: 'Rent' }, '04-30');
+    await withFuture(renamed, '04-30', { ...MONTHLY, endDate: '2026-06-01' });
+    expect(await meet('07-31')).toBe('01-31 900, 02-28 900, 03-31 950, 04-30 950, 05-31 990');
+    expect((await expensesOf(ana)).map(({ description }) => description).join()).toBe(
+      'Rent,Rent,Dinner,Rent,Rent',
+    );
+  });
+
+  it('carries forward one that was first changed on its own', async () => {
+    const { ana, rent, withFuture, meet } = await flat();
+    await meet('03-31');
+    const [, february] = await expensesOf(ana);
+    const draft = { ...february, ...rent(950, '02-28'), seriesId: february.seriesId };
+    await withFuture(await ana.store.edit((edit) => edit.save('expenses', draft)), '03-31');
+    expect(await meet('03-31')).toBe('01-31 900, 02-28 950, 03-31 950');
+  });
+
   it('puts right what another device posted before it heard of the change', async () => {
     const { ana, ben, rent, meet } = await flat();
     const rule = await ruleOf(ana);

@@ -3,6 +3,7 @@ import type { DatedExpense } from '@fairpenny/core/expenses';
 import { computedId } from '@fairpenny/core/ids';
 import { nextOccurrence, splitSchedule, type Schedule } from '@fairpenny/core/repeating';
 import type { Row } from '@fairpenny/core/tables';
+import isEqual from 'fast-deep-equal';
 import type { Draft, Edit } from '../../shared/store/edit';
 import { postSeries, type RepeatingExpense } from './posting';
 
@@ -13,6 +14,11 @@ type Terms = DatedExpense & { scopeId: string };
 
 /** After 28 years, weekdays and leap days fall on the same dates again. */
 const CALENDAR_CYCLE_MONTHS = 28 * 12;
+
+const LABELS = ['description', 'note', 'categoryId'] as const;
+const SUBSTANCE = ['date', 'amountMinor', 'currency', 'rate', 'splitMode', 'payers', 'shares'] as const;
+
+type Labels = Partial<Pick<Expense, (typeof LABELS)[number]>>;
 
 const startingOn = (startDate: Day, seriesId: string, repeat: Repeat): Schedule => ({
   ...repeat,
@@ -82,6 +88,28 @@ function continued(rule: RepeatingExpense, before: Expense, date: Day, repeat: R
   return firstIdOf(moved) === before.id ? moved : undefined;
 }
 
+/** The labels that an edit changes. Null if it changes the money or the date as well. */
+function newLabels(before: Expense, draft: Draft<'expenses'>): Labels | null {
+  if (SUBSTANCE.some((name) => !isEqual(before[name], draft[name]))) return null;
+  const changed = LABELS.filter((name) => before[name] !== draft[name].trim());
+  return Object.fromEntries(changed.map((name) => [name, draft[name]]));
+}
+
+/** Gives the rule, and what it has posted after that day, new labels. Each keeps its own money. */
+async function relabelAfter(edit: Edit, rule: RepeatingExpense, day: Day, labels: Labels): Promise<void> {
+  const later = await edit.db
+    .selectFrom('expenses')
+    .selectAll()
+    .where((where) => where.and({ scopeId: rule.scopeId, seriesId: rule.id, deleted: false }))
+    .where('date', '>', day)
+    .execute();
+  await edit.generate(
+    'expenses',
+    later.map((expense) => ({ ...expense, ...labels })),
+  );
+  await edit.save('repeatingExpenses', { ...rule, ...labels });
+}
+
 /**
  * "This and future": saves an expense and has its series go on like it, leaving earlier occurrences alone. An
  * expense outside any series starts one, and without `repeat` the series ends with this expense.
@@ -98,6 +126,14 @@ export async function saveWithFuture(
   const kept = rule && before && repeat ? continued(rule, before, date, repeat) : undefined;
   if (rule && before && !kept) await endSeries(edit, rule, before.date, today);
   if (!repeat) return edit.save('expenses', draft);
+
+  // A new name or end moves no cent, so it must not undo a rise that came after this expense.
+  const labels = kept && before && newLabels(before, draft);
+  if (rule && labels && (Object.keys(labels).length > 0 || repeat.endDate !== rule.endDate)) {
+    await relabelAfter(edit, { ...rule, ...repeat }, date, labels);
+    await postSeries(edit, rule, today);
+    return edit.save('expenses', draft);
+  }
 
   // Two people who each make the same expense repeat must end up with one series.
   const newSeriesId = before && !before.seriesId ? computedId(before.id, 'series') : edit.newId();

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { restoreFromHistory } from '../../frontend/src/features/activity/writes';
 import {
   addPeople,
   createGroup,
@@ -87,6 +88,29 @@ it("archives on all of the user's devices and for nobody else, and keeps the oth
 });
 
 describe('the device itself refuses', () => {
+  it('an earlier currency from the history, once there is an expense', async () => {
+    const ana = await server.signUp('Ana');
+    const group = await server.groupOf([ana, 'Ben'], { currency: 'JPY' });
+    const [row] = await rowsOf(ana, 'groups');
+    await ana.store.edit((edit) => updateGroup(edit, { ...row, currency: 'EUR' }, []));
+    await spend(ana, { ...group, currency: 'EUR' }, 3000);
+    const entry = (await rowsOf(ana, 'activities')).find(({ kind }) => kind === 'edited');
+    await expect(restoreFromHistory(ana.store, entry, entry.before)).rejects.toMatchObject({
+      code: 'currency_fixed',
+    });
+  });
+
+  it('a deleted group from the history, unless the user is in charge', async () => {
+    const [ana, ben] = [await server.signUp('Ana'), await server.signUp('Ben')];
+    await server.groupOf([ana, ben]);
+    await flip(ana, 'remove');
+    await ben.sync();
+    const entry = (await rowsOf(ben, 'activities')).find(({ kind }) => kind === 'deleted');
+    await expect(restoreFromHistory(ben.store, entry)).rejects.toMatchObject({ code: 'owner_only' });
+    await restoreFromHistory(ana.store, entry);
+    expect(await rowsOf(ana, 'groups')).toMatchObject([{ deleted: false }]);
+  });
+
   it('a 101st member', async () => {
     const { ana, group } = await dinnerFor(server);
     const guests = Array.from({ length: 98 }, (_, number) => ({ name: `Guest ${number}`, userId: null }));

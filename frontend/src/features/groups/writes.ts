@@ -46,10 +46,14 @@ export async function createGroup(
   return { groupId, memberIds: members.map((member) => member.id) };
 }
 
-export async function updateGroup(edit: Edit, group: Row<'groups'>, added: readonly Person[]): Promise<void> {
+export async function assertMayHaveCurrency(edit: Edit, group: Row<'groups'>): Promise<void> {
   const current = await edit.get('groups', group.id, group.id);
   if (group.currency !== current?.currency && (await hasEntries(edit.db, group.id)))
     throw new AppError('currency_fixed');
+}
+
+export async function updateGroup(edit: Edit, group: Row<'groups'>, added: readonly Person[]): Promise<void> {
+  await assertMayHaveCurrency(edit, group);
   await edit.save('groups', group);
   await addPeople(edit, group.id, added);
 }

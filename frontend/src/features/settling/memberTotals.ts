@@ -23,7 +23,7 @@ export function readTotals(db: Db, groupId: string): Promise<MemberTotals[]> {
     .execute();
 }
 
-function totalsAt(state: 'before' | 'after', changes: readonly RowChange[]): MemberTotals[] {
+export function totalsAt(state: 'before' | 'after', changes: readonly RowChange[]): MemberTotals[] {
   return totalsOf(
     changesTo('expenses', changes).flatMap((change) => live(change[state]) ?? []),
     changesTo('payments', changes).flatMap((change) => live(change[state]) ?? []),

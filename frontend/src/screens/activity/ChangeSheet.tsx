@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { wordingOf, type Description } from '../../features/activity/describe';
 import { useIsDeleted } from '../../features/activity/queries';
 import type { Activity } from '../../features/activity/wording';
-import { restoreFromHistory } from '../../features/activity/writes';
+import { restoreFromHistory, restoreRow } from '../../features/activity/writes';
 import { useFormat } from '../../shared/i18n/format';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { useSession } from '../../shared/session/session';
 import { Button, Card, Column, Line, notify, Sheet, Text, useAction } from '../../shared/ui';
+import { confirmConsequences } from '../settling/confirmConsequences';
 
 interface ChangeSheetProps {
   activity: Activity;
@@ -32,10 +33,13 @@ export function ChangeSheet({
   const isDeleted = useIsDeleted(activity);
   const { differences } = description;
   const mode = activity.kind === 'overruled' ? 'lost' : 'edit';
-  const state =
-    differences.length > 0 ? ((mode === 'lost' ? activity.after : activity.before) ?? undefined) : undefined;
+  // What the server did by itself, such as putting in a final rate, it would only do again.
+  const restorable = differences.length > 0 && Boolean(activity.createdBy ?? activity.updatedBy);
+  const state = restorable ? ((mode === 'lost' ? activity.after : activity.before) ?? undefined) : undefined;
 
   const restore = useAction(async () => {
+    if (!(await confirmConsequences(store, activity.scopeId, (edit) => restoreRow(edit, activity, state))))
+      return;
     await restoreFromHistory(store, activity, state);
     onClose();
     notify(t('activity.restoredDone'));

@@ -1,18 +1,18 @@
 import { today } from '@fairpenny/core/dates';
-import { totalsOf } from '@fairpenny/core/settling';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RepeatingExpense } from '../../features/expenses/posting';
-import { useExpense, type ExpenseInGroup } from '../../features/expenses/queries';
+import { useExpense, type Expense, type ExpenseInGroup } from '../../features/expenses/queries';
 import { saveWithFuture } from '../../features/expenses/series';
 import { useUpcoming } from '../../features/expenses/upcoming';
 import { useFormat } from '../../shared/i18n/format';
 import { LoadedScreen } from '../../shared/navigation/Screen';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { useSession } from '../../shared/session/session';
+import type { Edit } from '../../shared/store/edit';
 import { Notice, Segments } from '../../shared/ui';
 import { useEditorReceipts } from '../receipts/useEditorReceipts';
-import { confirmForMovedOut } from '../settling/movedOutWarning';
+import { confirmConsequences } from '../settling/confirmConsequences';
 import { DeletedNotice } from './DeletedNotice';
 import { ExpenseEditor } from './editor/ExpenseEditor';
 import type { Entry } from './editor/useExpenseForm';
@@ -38,13 +38,10 @@ function EditExpense({
 
   async function save(entry: Entry): Promise<void> {
     const draft = { ...expense, ...entry.expense, version };
-    if (!(await confirmForMovedOut(group, totalsOf([expense], []), totalsOf([draft], [])))) return;
-    await store.edit(async (edit) => {
-      const saved = await (canRepeat
-        ? saveWithFuture(edit, draft, entry.repeat, today())
-        : edit.save('expenses', draft));
-      await receipts.attach(edit, saved);
-    });
+    const write = (edit: Edit): Promise<Expense> =>
+      canRepeat ? saveWithFuture(edit, draft, entry.repeat, today()) : edit.save('expenses', draft);
+    if (!(await confirmConsequences(store, group.id, write))) return;
+    await store.edit(async (edit) => receipts.attach(edit, await write(edit)));
     navigator.goBack();
   }
 

@@ -1,4 +1,3 @@
-import { totalsOf } from '@fairpenny/core/settling';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ExpenseInGroup } from '../../features/expenses/queries';
@@ -6,7 +5,7 @@ import { useNavigator } from '../../shared/navigation/useNavigator';
 import { useSession } from '../../shared/session/session';
 import { removeWithUndo } from '../../shared/store/removeWithUndo';
 import { IconButton, useAction } from '../../shared/ui';
-import { confirmForMovedOut } from '../settling/movedOutWarning';
+import { confirmConsequences } from '../settling/confirmConsequences';
 
 export function ExpenseActions({ group, expense }: ExpenseInGroup): ReactNode {
   const { t } = useTranslation();
@@ -14,7 +13,7 @@ export function ExpenseActions({ group, expense }: ExpenseInGroup): ReactNode {
   const { store } = useSession();
   const groupId = group.id;
   const remove = useAction(async () => {
-    if (!(await confirmForMovedOut(group, totalsOf([expense], []), []))) return;
+    if (!(await confirmConsequences(store, groupId, (edit) => edit.remove('expenses', [expense])))) return;
     await removeWithUndo(store, 'expenses', expense, t('expenses.deleted'));
     navigator.goBack();
   });

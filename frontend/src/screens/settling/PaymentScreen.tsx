@@ -1,4 +1,3 @@
-import { totalsOf } from '@fairpenny/core/settling';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Group } from '../../features/groups/queries';
@@ -7,10 +6,11 @@ import type { PaymentDetails } from '../../features/settling/writes';
 import { amountText } from '../../shared/forms';
 import { LoadedScreen, Screen } from '../../shared/navigation/Screen';
 import { useSession } from '../../shared/session/session';
+import type { Edit } from '../../shared/store/edit';
 import { removeWithUndo } from '../../shared/store/removeWithUndo';
 import { Notice, useAction } from '../../shared/ui';
+import { confirmConsequences } from './confirmConsequences';
 import { DuplicateNotices } from './DuplicateNotices';
-import { confirmForMovedOut } from './movedOutWarning';
 import { PaymentEditor } from './PaymentEditor';
 import { TransferList } from './TransferList';
 
@@ -22,7 +22,10 @@ interface Subject {
 function DeletedPayment({ group, payment }: Subject): ReactElement {
   const { t } = useTranslation();
   const { store } = useSession();
-  const restore = useAction(() => store.edit((edit) => edit.restore('payments', [payment])));
+  const restore = useAction(async () => {
+    const write = (edit: Edit): Promise<void> => edit.restore('payments', [payment]);
+    if (await confirmConsequences(store, group.id, write)) await store.edit(write);
+  });
   return (
     <Screen title={t('settling.payment')} subtitle={group.name}>
       <Notice
@@ -42,13 +45,16 @@ function EditablePayment({ group, payment }: Subject): ReactElement {
   const [{ version, fromMemberId, toMemberId, date, note, amountMinor }] = useState(payment);
 
   async function save(details: PaymentDetails): Promise<boolean> {
-    if (!(await confirmForMovedOut(group, totalsOf([], [payment]), totalsOf([], [details])))) return false;
-    await store.edit((edit) => edit.save('payments', { ...payment, ...details, version }));
+    const write = (edit: Edit): Promise<Payment> =>
+      edit.save('payments', { ...payment, ...details, version });
+    if (!(await confirmConsequences(store, group.id, write))) return false;
+    await store.edit(write);
     return true;
   }
 
   async function remove(): Promise<boolean> {
-    if (!(await confirmForMovedOut(group, totalsOf([], [payment]), []))) return false;
+    if (!(await confirmConsequences(store, group.id, (edit) => edit.remove('payments', [payment]))))
+      return false;
     await removeWithUndo(store, 'payments', payment, t('settling.deleted'));
     return true;
   }

@@ -1,7 +1,7 @@
 import type { Transfer } from '@fairpenny/core/settling';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useProfile } from '../../features/account/profile';
 import { memberOf } from '../../features/groups/names';
 import type { Group } from '../../features/groups/queries';
@@ -13,6 +13,7 @@ import { QrSheet } from './QrSheet';
 import { RemindButton } from './RemindButton';
 import { TransferRow } from './TransferList';
 import { transferQr } from './transferQr';
+import type { TapShield } from './useTapShield';
 
 interface LineProps {
   group: Group;
@@ -38,8 +39,9 @@ function WhyNoQr({ group, transfer }: LineProps): ReactElement {
 export function PlanLine({
   group,
   transfer,
+  shield,
   onPay,
-}: LineProps & { onPay(details: PaymentDetails): void }): ReactElement {
+}: LineProps & { shield: TapShield; onPay(details: PaymentDetails): void }): ReactElement {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const qr = transferQr(group, transfer, useProfile());
@@ -53,30 +55,35 @@ export function PlanLine({
 
   return (
     <>
-      <Card>
-        <TransferRow verb="pays" group={group} transfer={transfer} onPress={() => onPay(transfer)} />
-        <Line wrap justify="space-between" padX="xs">
-          <Button kind="text" label={t('settling.otherAmount')} onPress={payOtherAmount} />
-          <RemindButton group={group} transfer={transfer} />
-          {qr ? (
-            <Button
-              kind="text"
-              icon="qrcode"
-              label={t('settling.qr.show')}
-              onPress={() => setShowingQr(true)}
-            />
-          ) : (
-            <WhyNoQr group={group} transfer={transfer} />
-          )}
-        </Line>
-      </Card>
+      <View style={shield.style}>
+        <Card>
+          <TransferRow verb="pays" group={group} transfer={transfer} onPress={() => onPay(transfer)} />
+          <Line wrap justify="space-between" padX="xs">
+            <Button kind="text" label={t('settling.otherAmount')} onPress={payOtherAmount} />
+            <RemindButton group={group} transfer={transfer} />
+            {qr ? (
+              <Button
+                kind="text"
+                icon="qrcode"
+                label={t('settling.qr.show')}
+                onPress={() => setShowingQr(true)}
+              />
+            ) : (
+              <WhyNoQr group={group} transfer={transfer} />
+            )}
+          </Line>
+        </Card>
+      </View>
       {showingQr && qr && (
         <QrSheet
           group={group}
           transfer={transfer}
           qr={qr}
           onPaid={() => onPay({ ...transfer, method: 'qr' })}
-          onClose={() => setShowingQr(false)}
+          onClose={() => {
+            shield.raise();
+            setShowingQr(false);
+          }}
         />
       )}
     </>

@@ -15,6 +15,7 @@ import { BalanceSheet } from './BalanceSheet';
 import { DuplicateNotices } from './DuplicateNotices';
 import { PaidLine, PlanLine } from './PlanLine';
 import { partiesKey } from './TransferList';
+import { useTapShield, type TapShield } from './useTapShield';
 import { planText } from './wording';
 
 /** A line that was paid on this screen, and the plan that it was part of. */
@@ -23,7 +24,7 @@ interface Paid {
   plan: Transfer[];
 }
 
-function Plan({ group, plan }: { group: Group; plan: Transfer[] }): ReactElement {
+function Plan({ group, plan, shield }: { group: Group; plan: Transfer[]; shield: TapShield }): ReactElement {
   const { t } = useTranslation();
   const { store } = useSession();
   const [paid, setPaid] = useState<Paid[]>([]);
@@ -33,6 +34,7 @@ function Plan({ group, plan }: { group: Group; plan: Transfer[] }): ReactElement
     const entry = { transfer, plan };
     setPaid((earlier) => [...earlier, entry]);
     notifyWithUndo(t('settling.recorded'), async () => {
+      shield.raise();
       await store.edit((edit) => edit.remove('payments', [payment]));
       setPaid((earlier) => earlier.filter((other) => other !== entry));
     });
@@ -46,7 +48,7 @@ function Plan({ group, plan }: { group: Group; plan: Transfer[] }): ReactElement
         const open = plan.find((line) => partiesKey(line) === key);
         const done = paid.findLast((entry) => partiesKey(entry.transfer) === key);
         if (open && done?.plan !== plan)
-          return <PlanLine key={key} group={group} transfer={open} onPay={pay.run} />;
+          return <PlanLine key={key} group={group} transfer={open} shield={shield} onPay={pay.run} />;
         return done && <PaidLine key={key} group={group} transfer={done.transfer} />;
       })}
       {plan.length === 0 && (
@@ -63,6 +65,7 @@ export function SettleUpScreen({ groupId }: { groupId: string }): ReactElement {
   const planRead = usePlan(groupId);
   const lines = planRead.data ?? [];
   const [explaining, setExplaining] = useState(false);
+  const shield = useTapShield();
 
   return (
     <LoadedScreen read={useGroup(groupId)}>
@@ -90,7 +93,7 @@ export function SettleUpScreen({ groupId }: { groupId: string }): ReactElement {
             )
           }
         >
-          <Loaded read={planRead}>{(plan) => <Plan group={group} plan={plan} />}</Loaded>
+          <Loaded read={planRead}>{(plan) => <Plan group={group} plan={plan} shield={shield} />}</Loaded>
           <DuplicateNotices group={group} />
           {group.me.balanceMinor !== 0 && (
             <Button
@@ -101,7 +104,14 @@ export function SettleUpScreen({ groupId }: { groupId: string }): ReactElement {
             />
           )}
           {explaining && (
-            <BalanceSheet group={group} member={group.me} onClose={() => setExplaining(false)} />
+            <BalanceSheet
+              group={group}
+              member={group.me}
+              onClose={() => {
+                shield.raise();
+                setExplaining(false);
+              }}
+            />
           )}
         </Screen>
       )}

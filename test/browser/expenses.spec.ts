@@ -32,6 +32,8 @@ test('An expense with several payers is entered, edited, deleted and restored', 
   await expect(input(page, 'Amount')).toBeFocused();
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toHaveText(['Enter an amount.', 'Please fill this in.']);
+  await input(page, 'Amount').fill('-5');
+  await expect(shown(page, 'switch on Refund')).toBeVisible();
 
   await enter(page, '12,40+8.80*2', 'Taxi');
   await pick(page, /^Paid by/, 'Several people');
@@ -147,6 +149,20 @@ test('Ending a series in the past asks before it deletes the later months', asyn
   await button(page, 'Discard').click();
   await button(page, 'Back').click();
   await expect(shown(page, 'You get back €2,400.00')).toBeVisible();
+});
+
+test('One month can be moved past the end of its series', async ({ server, open }) => {
+  const { ana, group } = await trio(server);
+  const repeat = { frequency: 'monthly', endDate: plusMonths(today(), 1) };
+  const first = await ana.store.edit((edit) =>
+    saveWithFuture(edit, expenseDraft(group, 90_000), repeat, today()),
+  );
+  await ana.store.edit((edit) => edit.save('expenses', { ...first, date: plusMonths(today(), 2) }));
+  await ana.sync();
+  const page = await open(ana, `/groups/${group.id}/expenses/${first.id}/edit`);
+  await input(page, 'Amount').fill('600');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'You lent €400.00')).toBeVisible();
 });
 
 test('Rent repeats, is changed for one month and for the future, and stops', async ({ server, open }) => {

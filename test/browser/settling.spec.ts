@@ -40,6 +40,8 @@ test('Acceptance 4: a tap records the payment, and the feed says so', async ({ s
   await expect(button(page, 'Ben €0.00')).toBeVisible();
   await tab(page, 'Activity').click();
   await expect(shown(page, 'You recorded a payment from Ben to Ana')).toBeVisible();
+  await button(page, /^You added Chi/).click();
+  await expect(button(page, 'Chi Not joined yet')).toBeVisible();
 });
 
 test('Acceptance 5: the QR holds the IBAN and the amount, offline too', async ({ server, open }) => {
@@ -79,6 +81,22 @@ test('a double tap makes one payment, and Undo takes it back', async ({ server, 
   await expect(transfers(page)).toHaveCount(2);
   await button(page, 'Back').click();
   await expect(shown(page, 'You get back US$30.00')).toBeVisible();
+});
+
+test('a double tap that uncovers a transfer does not pay it', async ({ server, open }) => {
+  const { ben, group } = await unevenGroup(server);
+  const page = await open(ben, `/groups/${group.id}`);
+  const { x, y, height } = await button(page, 'Settle up').boundingBox();
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  const tap = () => page.mouse.click(x + 20, y + height - 2);
+  await tap();
+  expect((await transfers(page).first().boundingBox()).y).toBeLessThan(y + height - 2);
+  await tap();
+  await page.clock.resume();
+
+  await button(page, 'Chi pays Ana €20.00').click();
+  await expect(transfers(page)).toHaveText([/You pay Ana/]);
 });
 
 test('a partial payment shrinks its line, and can be edited and taken back', async ({ server, open }) => {
@@ -121,6 +139,8 @@ test('a payment that both sides recorded is flagged', async ({ server, open }) =
 
   const page = await open(ben, settleUp);
   await expect(shown(page, 'likely a duplicate')).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, /Duplicate\?/).click();
   await button(page, 'Delete one').click();
   await button(page, 'Back').click();
   await expect(shown(page, 'You are settled up')).toBeVisible();

@@ -1,4 +1,6 @@
 import { groupBy } from '@fairpenny/core/collections';
+import type { TableName } from '@fairpenny/core/tables';
+import { sql } from 'kysely';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../shared/i18n/format';
@@ -11,7 +13,10 @@ export interface Directory {
   /** `names` adds what only one entry refers to. */
   contextFor(scopeId: string, names?: Record<string, string>): WordingContext;
   scopeName(scopeId: string): string | undefined;
+  rootTable(scopeId: string): TableName | undefined;
 }
+
+const tableIs = (table: TableName) => sql.lit(table).as('table');
 
 /** The names and currencies that turn the ids in feed entries into words. Undefined while it loads. */
 export function useDirectory(): Directory | undefined {
@@ -23,9 +28,15 @@ export function useDirectory(): Directory | undefined {
     budgetNames: await readBudgetNames(db),
     scopes: await db
       .selectFrom('groups')
-      .select(['id', 'name', 'currency'])
-      .unionAll(db.selectFrom('households').select(['id', 'name', 'baseCurrency as currency']))
-      .unionAll(db.selectFrom('profiles').select(['id', 'displayName as name', 'baseCurrency as currency']))
+      .select(['id', 'name', 'currency', tableIs('groups')])
+      .unionAll(
+        db.selectFrom('households').select(['id', 'name', 'baseCurrency as currency', tableIs('households')]),
+      )
+      .unionAll(
+        db
+          .selectFrom('profiles')
+          .select(['id', 'displayName as name', 'baseCurrency as currency', tableIs('profiles')]),
+      )
       .execute(),
   }));
 
@@ -38,6 +49,7 @@ export function useDirectory(): Directory | undefined {
     );
     return {
       scopeName: (scopeId) => scopes.get(scopeId)?.name,
+      rootTable: (scopeId) => scopes.get(scopeId)?.table,
       contextFor: (scopeId, names) => ({
         format,
         userId,

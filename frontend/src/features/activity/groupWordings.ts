@@ -1,4 +1,5 @@
 import type { Member } from '@fairpenny/core/members';
+import type { Row } from '@fairpenny/core/tables';
 import { t } from 'i18next';
 import type { Activity, Wording, WordingContext, Wordings } from './wording';
 
@@ -14,6 +15,18 @@ function partsText(
   return parts
     .map((part) => `${nameOf(part.memberId)} ${format.money(part.amountMinor, currency)}`)
     .join('\n');
+}
+
+function defaultSplitText(
+  { defaultSplit }: Row<'groups'>,
+  { nameOf, format }: Pick<WordingContext, 'nameOf' | 'format'>,
+): string {
+  if (!defaultSplit) return '';
+  const { splitMode, shares } = defaultSplit;
+  const parts = shares.map(({ memberId, value }) =>
+    splitMode === 'equal' ? nameOf(memberId) : `${nameOf(memberId)} ${format.number(Number(value))}`,
+  );
+  return [t(`expenses.split.modes.${splitMode}`), ...parts].join('\n');
 }
 
 const expenses: Wording<'expenses'> = {
@@ -111,13 +124,14 @@ export const groupWordings: Wordings = {
   comments: { ...onExpense('comment'), fields: (comment) => ({ [t('activity.fields.text')]: comment.text }) },
   groups: {
     subject: (group) => t('activity.subjects.group', { name: quoted(group.name) }),
-    fields: (group, { format }) => ({
+    fields: (group, { format, nameOf }) => ({
       [t('common.name')]: group.name,
+      [t('groups.type')]: t(`groups.types.${group.type}`),
       [t('common.currency')]: group.currency,
       [t('activity.fields.start')]: group.startDate ? format.day(group.startDate) : '',
       [t('activity.fields.end')]: group.endDate ? format.day(group.endDate) : '',
       [t('activity.fields.openUntilRepaid')]: yesOrNo(group.openUntilRepaid),
-      [t('activity.fields.defaultSplit')]: yesOrNo(group.defaultSplit !== null),
+      [t('activity.fields.defaultSplit')]: defaultSplitText(group, { format, nameOf }),
     }),
     sentence: ({ kind, after }, actor) =>
       kind === 'created' ? t('activity.founded', { ...actor, subject: quoted(after.name) }) : undefined,

@@ -56,23 +56,26 @@ export function useHistory(scopeId: string, rowId: string): Loading<Activity[]> 
   );
 }
 
-const useLostEditsSeen = storedState('lostEdits', { seenUntil: 0 });
+/** The last one that was dismissed. Its time alone would also cover the others that lost in the same sync. */
+const useLostEditsSeen = storedState('lostEdits', { createdAt: 0, id: '' });
 
 /** The user's edits that lost to someone else's, and of which this device has not told them yet. */
 export function useLostEdits(): Activity[] {
-  const { seenUntil } = useLostEditsSeen();
-  const { data } = useRead(['lostEdits', seenUntil], (db, userId) =>
+  const seen = useLostEditsSeen();
+  const { data } = useRead(['lostEdits', seen], (db, userId) =>
     newestFirst(db)
       .where('kind', '=', sql.lit('overruled'))
       .where('createdBy', '=', userId)
-      .where('createdAt', '>', seenUntil)
+      .where(({ eb, refTuple, tuple }) =>
+        eb(refTuple('createdAt', 'id'), '>', tuple(seen.createdAt, seen.id)),
+      )
       .execute(),
   );
   return data ?? [];
 }
 
-export const markLostEditSeen = ({ createdAt }: Activity): void =>
-  void useLostEditsSeen.setState({ seenUntil: createdAt });
+export const markLostEditSeen = ({ createdAt, id }: Activity): void =>
+  void useLostEditsSeen.setState({ createdAt, id });
 
 /** Whether the row that an entry is about is deleted now. Null if the device does not have it. */
 export function useIsDeleted({ refTable, scopeId, refId }: Activity): boolean | null | undefined {

@@ -60,7 +60,9 @@ export function ActivityFeed({ scopeId }: { scopeId?: string }): ReactElement {
   const [shown, setShown] = useState<{ activity: FeedEntry; description: Description }>();
 
   function show(activity: FeedEntry, description: Description): void {
-    const { open } = wordingOf(activity.refTable);
+    // People have no screen of their own. They are listed with their group or household.
+    const home = activity.refTable === 'members' && directory?.rootTable(activity.scopeId);
+    const { open } = wordingOf(home || activity.refTable);
     if (open && activity.kind !== 'deleted' && description.differences.length === 0)
       open(activity, navigator);
     else setShown({ activity, description });

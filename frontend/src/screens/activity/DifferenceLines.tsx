@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { Difference } from '../../features/activity/describe';
 import { Text } from '../../shared/ui';
 
@@ -6,14 +7,20 @@ const MOST_LINES = 3;
 
 const fitsOneLine = ({ before, after }: Difference): boolean => !`${before}${after}`.includes('\n');
 
-/** "Amount: €30.00 → €36.00", for the first few differences. One that is a list is only named. */
+/** "Amount: €30.00 → €36.00", for the first few differences. All others are named, so that none goes unseen. */
 export function DifferenceLines({ differences }: { differences: readonly Difference[] }): ReactElement[] {
-  const short = differences.filter(fitsOneLine);
-  return (short.length > 0 ? short : differences).slice(0, MOST_LINES).map((difference) => (
-    <Text key={difference.label} variant="bodySmall" tone="muted" numberOfLines={2}>
-      {fitsOneLine(difference)
-        ? `${difference.label}: ${difference.before && `${difference.before} → `}${difference.after || '–'}`
-        : difference.label}
+  const { t } = useTranslation();
+  const spelled = differences.filter(fitsOneLine).slice(0, MOST_LINES);
+  const others = differences
+    .flatMap((difference) => (spelled.includes(difference) ? [] : difference.label))
+    .join(', ');
+  const lines = spelled.map(
+    ({ label, before, after }) => `${label}: ${before && `${before} → `}${after || '–'}`,
+  );
+  if (others) lines.push(lines.length > 0 ? t('activity.alsoChanged', { others }) : others);
+  return lines.map((line) => (
+    <Text key={line} variant="bodySmall" tone="muted" numberOfLines={2}>
+      {line}
     </Text>
   ));
 }

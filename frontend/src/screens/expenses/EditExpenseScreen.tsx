@@ -10,7 +10,8 @@ import { LoadedScreen } from '../../shared/navigation/Screen';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { useSession } from '../../shared/session/session';
 import type { Edit } from '../../shared/store/edit';
-import { Notice, Segments } from '../../shared/ui';
+import { Segments } from '../../shared/ui';
+import { ChangedNotice } from '../activity/ChangedNotice';
 import { useEditorReceipts } from '../receipts/useEditorReceipts';
 import { confirmConsequences } from '../settling/confirmConsequences';
 import { DeletedNotice } from './DeletedNotice';
@@ -34,7 +35,6 @@ function EditExpense({
   const [{ version, rule }] = useState({ ...series, version: expense.version });
   const [reach, setReach] = useState<(typeof REACHES)[number]>('one');
   const canRepeat = expense.seriesId === null || reach === 'future';
-  const changedMeanwhile = expense.version !== version && expense.updatedBy !== group.me.userId;
 
   async function save(entry: Entry): Promise<void> {
     const draft = { ...expense, ...entry.expense, version };
@@ -60,7 +60,7 @@ function EditExpense({
         expense.deleted ? (
           <DeletedNotice group={group} expense={expense} />
         ) : (
-          changedMeanwhile && <Notice text={t('expenses.changedMeanwhile')} />
+          <ChangedNotice row={expense} since={version} />
         )
       }
       question={

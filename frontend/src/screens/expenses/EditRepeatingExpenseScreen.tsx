@@ -9,18 +9,25 @@ import { LoadedScreen } from '../../shared/navigation/Screen';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { useSession } from '../../shared/session/session';
 import { Notice } from '../../shared/ui';
+import { ChangedNotice } from '../activity/ChangedNotice';
 import { ExpenseEditor } from './editor/ExpenseEditor';
 import type { Entry } from './editor/useExpenseForm';
 import { copiedValues } from './editor/values';
 import { stopWithUndo } from './stopWithUndo';
 
-function EditUpcoming({ group, upcoming }: { group: Group; upcoming: Upcoming }): ReactElement {
+interface EditUpcomingProps {
+  group: Group;
+  /** The edit is made on the version that the form opened with, whatever arrives meanwhile. */
+  opened: Upcoming;
+  /** Missing once the series has ended. */
+  current: Upcoming | undefined;
+}
+
+function EditUpcoming({ group, opened: { rule, date }, current }: EditUpcomingProps): ReactElement {
   const { t } = useTranslation();
   const { locale } = useFormat();
   const navigator = useNavigator();
   const { store } = useSession();
-  // The edit is made on the version that the form opened with, whatever arrives meanwhile.
-  const [{ rule, date }] = useState(upcoming);
 
   async function save({ expense, repeat }: Entry): Promise<void> {
     if (repeat) await store.edit((edit) => saveUpcoming(edit, expense, repeat, today(), rule));
@@ -38,7 +45,12 @@ function EditUpcoming({ group, upcoming }: { group: Group; upcoming: Upcoming })
         endDate: rule.endDate,
       }}
       dateTitle={t('expenses.repeat.nextDate')}
-      notice={<Notice text={t('expenses.repeat.editText')} />}
+      notice={
+        <>
+          <Notice text={t(current ? 'expenses.repeat.editText' : 'expenses.repeat.stoppedMeanwhile')} />
+          {current && <ChangedNotice row={current.rule} since={rule.version} />}
+        </>
+      }
       onSave={save}
     />
   );
@@ -52,12 +64,14 @@ export function EditRepeatingExpenseScreen({
   seriesId: string;
 }): ReactElement {
   const all = useUpcoming(groupId);
-  const data = all.data && (all.data.find(({ rule }) => rule.id === seriesId) ?? null);
+  const current = all.data?.find(({ rule }) => rule.id === seriesId);
+  const [opened, setOpened] = useState(current);
+  if (current && !opened) setOpened(current);
   return (
     <LoadedScreen read={useGroup(groupId)}>
       {(group) => (
-        <LoadedScreen read={{ ...all, data }}>
-          {(upcoming) => <EditUpcoming group={group} upcoming={upcoming} />}
+        <LoadedScreen read={{ ...all, data: all.data && (opened ?? null) }}>
+          {(upcoming) => <EditUpcoming group={group} opened={upcoming} current={current} />}
         </LoadedScreen>
       )}
     </LoadedScreen>

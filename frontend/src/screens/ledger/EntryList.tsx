@@ -5,6 +5,7 @@ import type { Entry, LedgerFilter } from '../../features/ledger/entries';
 import { useEntries } from '../../features/ledger/queries';
 import { useReceiptCounts } from '../../features/receipts/queries';
 import { useOpenExpenseIds } from '../../features/settling/openExpenses';
+import { useLikelyDuplicates } from '../../features/settling/queries';
 import { useUnsentIds } from '../../features/sync/status';
 import { useFormat } from '../../shared/i18n/format';
 import { Loaded } from '../../shared/ui';
@@ -27,11 +28,19 @@ export function EntryList({ group, filter, header, empty }: EntryListProps): Rea
   const unsentExpenses = useUnsentIds('expenses', group.id);
   const unsentPayments = useUnsentIds('payments', group.id);
   const openIds = useOpenExpenseIds(group);
+  const duplicates = useLikelyDuplicates(group.id);
 
   function renderEntry(entry: Entry): ReactElement {
     const { id } = entry;
     if (entry.kind === 'payment')
-      return <PaymentRow group={group} entry={entry} unsent={unsentPayments.has(id)} />;
+      return (
+        <PaymentRow
+          group={group}
+          entry={entry}
+          unsent={unsentPayments.has(id)}
+          duplicate={duplicates.some((payment) => payment.id === id)}
+        />
+      );
     return (
       <ExpenseRow
         group={group}

@@ -87,7 +87,8 @@ export const PaymentRow = memo(function PaymentRow({
   group,
   entry,
   unsent,
-}: RowProps<'payment'>): ReactElement {
+  duplicate,
+}: RowProps<'payment'> & { duplicate: boolean }): ReactElement {
   const { t } = useTranslation();
   return (
     <EntryFrame
@@ -97,6 +98,7 @@ export const PaymentRow = memo(function PaymentRow({
       right={<Money amountMinor={entry.amountMinor} currency={entry.groupCurrency} />}
     >
       <Detail text={entry.note || t('ledger.payment')} />
+      {duplicate && <Tag label={t('ledger.marks.duplicate')} />}
     </EntryFrame>
   );
 });

@@ -62,8 +62,8 @@ export function BalancesTab({ group }: { group: Group }): ReactElement {
             <Tappable key={member.id} onPress={() => setExplainedId(member.id)} style={styles.row}>
               <Avatar person={member} />
               <Column grow gap="xs">
-                <Line gap="sm" wrap justify="space-between">
-                  <Line gap="sm" style={layoutStyles.shrink}>
+                <Line gap="sm" wrap justify="flex-end">
+                  <Line gap="sm" style={member.active ? styles.name : styles.taggedName}>
                     <Text variant="bodyLarge" numberOfLines={1} style={layoutStyles.shrink}>
                       {nameOf(group, member.id)}
                     </Text>
@@ -100,6 +100,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
+  // A long name is cut short, and only a large amount moves to a line of its own.
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 64 },
+  taggedName: { flexGrow: 1, flexShrink: 1, flexBasis: 136 },
   track: { height: 8, borderRadius: radius.full },
   fill: { position: 'absolute', top: 0, bottom: 0 },
   rightOfZero: { left: '50%', borderTopRightRadius: radius.full, borderBottomRightRadius: radius.full },

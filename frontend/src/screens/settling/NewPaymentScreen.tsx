@@ -28,7 +28,8 @@ export function NewPaymentScreen({
   return (
     <LoadedScreen read={useGroup(groupId)}>
       {(group) => {
-        const other = group.members.find((member) => member.id !== group.me.id) ?? group.me;
+        const others = group.members.filter((member) => member.id !== group.me.id);
+        const other = others.find((member) => member.active) ?? others[0] ?? group.me;
         return (
           <PaymentEditor
             title={t('settling.newTitle')}

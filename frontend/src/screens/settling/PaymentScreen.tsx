@@ -9,6 +9,7 @@ import { useSession } from '../../shared/session/session';
 import type { Edit } from '../../shared/store/edit';
 import { removeWithUndo } from '../../shared/store/removeWithUndo';
 import { Notice, useAction } from '../../shared/ui';
+import { ChangedNotice } from '../activity/ChangedNotice';
 import { confirmConsequences } from './confirmConsequences';
 import { DuplicateNotices } from './DuplicateNotices';
 import { PaymentEditor } from './PaymentEditor';
@@ -63,7 +64,12 @@ function EditablePayment({ group, payment }: Subject): ReactElement {
     <PaymentEditor
       title={t('settling.payment')}
       group={group}
-      notice={<DuplicateNotices group={group} only={payment} />}
+      notice={
+        <>
+          <ChangedNotice row={payment} since={version} />
+          <DuplicateNotices group={group} only={payment} />
+        </>
+      }
       initialValues={{
         amount: amountText(amountMinor, group.currency),
         fromMemberId,

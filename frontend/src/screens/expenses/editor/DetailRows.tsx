@@ -12,21 +12,11 @@ import type { ExpenseForm } from './useExpenseForm';
 
 const NAMED_AT_MOST = 2;
 
-export interface DetailOptions {
-  /** False where a change is to one occurrence alone. */
-  canRepeat?: boolean;
-  dateTitle?: string;
-}
-
-export function DetailRows({
-  form,
-  canRepeat = true,
-  dateTitle,
-}: DetailOptions & { form: ExpenseForm }): ReactElement {
+export function DetailRows({ form, dateTitle }: { form: ExpenseForm; dateTitle?: string }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const [sheet, setSheet] = useState<'payers' | 'split'>();
-  const { group, people, values, reading } = form;
+  const { group, people, values, reading, canRepeat } = form;
   const { split, payers } = reading;
 
   const who = (parts: readonly { memberId: string }[]): string =>

@@ -11,15 +11,16 @@ import { Column, useFeedback } from '../../../shared/ui';
 import type { EditorReceipts } from '../../receipts/useEditorReceipts';
 import { Conversion } from './Conversion';
 import { DescriptionField } from './DescriptionField';
-import { DetailRows, type DetailOptions } from './DetailRows';
+import { DetailRows } from './DetailRows';
 import { ProblemLine } from './ProblemLine';
 import { problemText } from './problemText';
 import { RateField } from './RateField';
 import { useExpenseForm, type ExpenseFormOptions } from './useExpenseForm';
 import { inCurrency, type ExpenseValues } from './values';
 
-interface ExpenseEditorProps extends ExpenseFormOptions, DetailOptions {
+interface ExpenseEditorProps extends ExpenseFormOptions {
   title: string;
+  dateTitle?: string;
   receipts?: EditorReceipts;
   /** Above the amount. */
   notice?: ReactNode;
@@ -39,7 +40,6 @@ export function ExpenseEditor({
   receipts,
   notice,
   question,
-  canRepeat,
   dateTitle,
   ...options
 }: ExpenseEditorProps): ReactElement {
@@ -56,7 +56,7 @@ export function ExpenseEditor({
   const readingRate = reading.rateMode === 'day' && !reading.pricing;
   const blocked = Boolean(problem ?? receipts?.busy) || readingRate;
   const inRunningSeries = options.original && options.initialValues.frequency === values.frequency;
-  const backlog = inRunningSeries ? 0 : backlogOf(values);
+  const backlog = inRunningSeries || !form.canRepeat ? 0 : backlogOf(values);
 
   return (
     <Screen
@@ -87,7 +87,7 @@ export function ExpenseEditor({
         )}
       </Column>
       <Column gap="xs">
-        <DetailRows form={form} canRepeat={canRepeat} dateTitle={dateTitle} />
+        <DetailRows form={form} dateTitle={dateTitle} />
         <FieldMessage
           error={form.errorOf('date') ?? form.errorOf('endDate')}
           hint={backlog > 0 ? t('expenses.repeat.backlog', { count: backlog }) : undefined}

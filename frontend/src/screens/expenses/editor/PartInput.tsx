@@ -11,7 +11,8 @@ interface PartInputProps {
   kind: keyof typeof WIDTHS;
 }
 
-const WIDTHS = { exact: 112, percent: 88, shares: 52 };
+/** Narrow enough to stay beside a name on the smallest phone. */
+const WIDTHS = { exact: 104, percent: 88, shares: TOUCH_TARGET };
 const DIGIT_WIDTH = 11;
 const WIDEST = 132;
 

@@ -7,7 +7,7 @@ import { useHabits, useLastTypedRate } from '../../../features/expenses/habits';
 import type { Repeat } from '../../../features/expenses/series';
 import type { Group } from '../../../features/groups/queries';
 import { useDayRate } from '../../../features/rates/useDayRate';
-import { requireAmount, useForm, type Form } from '../../../shared/forms';
+import { readAmount, requireAmount, useForm, type Form } from '../../../shared/forms';
 import { useFormat } from '../../../shared/i18n/format';
 import { readExpense, type Reading, type ReadingContext } from './readExpense';
 import { peopleFor, type ExpenseValues } from './values';
@@ -22,6 +22,8 @@ export interface ExpenseFormOptions {
   initialValues: ExpenseValues;
   /** The expense that is being edited, whose rate and cents are kept. */
   original?: DatedExpense;
+  /** False where a change is to one occurrence alone. */
+  canRepeat?: boolean;
   onSave(entry: Entry): Promise<unknown>;
 }
 
@@ -30,17 +32,20 @@ export interface ExpenseForm extends Form<ExpenseValues> {
   people: Group['members'];
   context: ReadingContext;
   reading: Reading;
+  canRepeat: boolean;
 }
 
 const details = expenseFields.pick({ description: true, note: true, date: true });
 
-const schemaFor = (scopeId: string, context: ReadingContext): z.ZodType<Entry> =>
+const schemaFor = (scopeId: string, context: ReadingContext, canRepeat: boolean): z.ZodType<Entry> =>
   z.custom<ExpenseValues>().transform((values, check) => {
     const refuse = (name: PropertyKey, message: string): void =>
       check.addIssue({ code: 'custom', path: [name], message });
     const { expense, pricing, groupAmountMinor } = readExpense(values, context);
-    const { frequency, endDate } = values;
+    const { endDate } = values;
+    const frequency = canRepeat ? values.frequency : null;
 
+    if ((readAmount(values.amount, values.currency) ?? 0) < 0) refuse('amount', 'amountNegative');
     requireAmount(check, 'amount', values.amount, values.currency);
     if (values.rateMode === 'charged') requireAmount(check, 'charged', values.charged, context.groupCurrency);
     else if (!pricing) refuse('rate', 'rate');
@@ -55,7 +60,13 @@ const schemaFor = (scopeId: string, context: ReadingContext): z.ZodType<Entry> =
       : z.NEVER;
   });
 
-export function useExpenseForm({ group, original, onSave, ...options }: ExpenseFormOptions): ExpenseForm {
+export function useExpenseForm({
+  group,
+  original,
+  canRepeat = true,
+  onSave,
+  ...options
+}: ExpenseFormOptions): ExpenseForm {
   const { t } = useTranslation();
   const { locale } = useFormat();
   const [initialValues] = useState(options.initialValues);
@@ -83,12 +94,12 @@ export function useExpenseForm({ group, original, onSave, ...options }: ExpenseF
 
   const form = useForm({
     initialValues,
-    schema: schemaFor(group.id, context),
+    schema: schemaFor(group.id, context, canRepeat),
     onSubmit: (entry) => onSave(entry),
   });
   function set(changes: Partial<ExpenseValues>): void {
     form.set(changes);
     if (changes.currency ?? changes.date) setRateTerms((terms) => ({ ...terms, ...changes }));
   }
-  return { ...form, set, group, people, context, reading: readExpense(form.values, context) };
+  return { ...form, set, group, people, context, canRepeat, reading: readExpense(form.values, context) };
 }

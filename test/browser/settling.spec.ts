@@ -99,6 +99,15 @@ test('a double tap that uncovers a transfer does not pay it', async ({ server, o
   await expect(transfers(page)).toHaveText([/You pay Ana/]);
 });
 
+test('a tap on one transfer counts while another is still being stored', async ({ server, open }) => {
+  const { ana, settleUp } = await unevenGroup(server);
+  const page = await open(ana, settleUp);
+  await expect(transfers(page)).toHaveCount(2);
+  await transfers(page).evaluateAll((lines) => [...lines, ...lines].forEach((line) => line.click()));
+  await expect(shown(page, 'Everyone is settled up')).toBeVisible();
+  await expect(shown(page, 'Settled', { exact: true })).toHaveCount(2);
+});
+
 test('a partial payment shrinks its line, and can be edited and taken back', async ({ server, open }) => {
   const { ana, settleUp } = await unevenGroup(server);
   const page = await open(ana, settleUp);

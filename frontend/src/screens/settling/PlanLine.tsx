@@ -8,7 +8,7 @@ import type { Group } from '../../features/groups/queries';
 import type { PaymentDetails } from '../../features/settling/writes';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { space, TOUCH_TARGET } from '../../shared/theme';
-import { Button, Card, Icon, Line, Text } from '../../shared/ui';
+import { Button, Card, Icon, Line, Text, useAction } from '../../shared/ui';
 import { QrSheet } from './QrSheet';
 import { RemindButton } from './RemindButton';
 import { TransferRow } from './TransferList';
@@ -41,11 +41,12 @@ export function PlanLine({
   transfer,
   shield,
   onPay,
-}: LineProps & { shield: TapShield; onPay(details: PaymentDetails): void }): ReactElement {
+}: LineProps & { shield: TapShield; onPay(details: PaymentDetails): Promise<void> }): ReactElement {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const qr = transferQr(group, transfer, useProfile());
   const [showingQr, setShowingQr] = useState(false);
+  const pay = useAction(onPay);
   const payOtherAmount = (): void =>
     navigator.navigate('NewPayment', {
       groupId: group.id,
@@ -57,7 +58,7 @@ export function PlanLine({
     <>
       <View style={shield.style}>
         <Card>
-          <TransferRow verb="pays" group={group} transfer={transfer} onPress={() => onPay(transfer)} />
+          <TransferRow verb="pays" group={group} transfer={transfer} onPress={() => pay.run(transfer)} />
           <Line wrap justify="space-between" padX="xs">
             <Button kind="text" label={t('settling.otherAmount')} onPress={payOtherAmount} />
             <RemindButton group={group} transfer={transfer} />
@@ -79,7 +80,7 @@ export function PlanLine({
           group={group}
           transfer={transfer}
           qr={qr}
-          onPaid={() => onPay({ ...transfer, method: 'qr' })}
+          onPaid={() => pay.run({ ...transfer, method: 'qr' })}
           onClose={() => {
             shield.raise();
             setShowingQr(false);

@@ -1,6 +1,6 @@
 import { unique } from '@fairpenny/core/collections';
 import type { Transfer } from '@fairpenny/core/settling';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGroup, type Group } from '../../features/groups/queries';
 import { usePlan } from '../../features/settling/queries';
@@ -10,7 +10,7 @@ import { useFormat } from '../../shared/i18n/format';
 import { LoadedScreen, Screen } from '../../shared/navigation/Screen';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { useSession } from '../../shared/session/session';
-import { Button, EmptyState, IconButton, Loaded, notifyWithUndo, Text, useAction } from '../../shared/ui';
+import { Button, EmptyState, IconButton, Loaded, notifyWithUndo, Text } from '../../shared/ui';
 import { BalanceSheet } from './BalanceSheet';
 import { DuplicateNotices } from './DuplicateNotices';
 import { PaidLine, PlanLine } from './PlanLine';
@@ -28,17 +28,20 @@ function Plan({ group, plan, shield }: { group: Group; plan: Transfer[]; shield:
   const { t } = useTranslation();
   const { store } = useSession();
   const [paid, setPaid] = useState<Paid[]>([]);
+  // Another line's payment can change the plan while this one is being stored.
+  const latest = useRef(plan);
+  useEffect(() => void (latest.current = plan), [plan]);
 
-  const pay = useAction(async (transfer: PaymentDetails) => {
+  async function pay(transfer: PaymentDetails): Promise<void> {
     const payment = await recordPayment(store, group, transfer);
-    const entry = { transfer, plan };
+    const entry = { transfer, plan: latest.current };
     setPaid((earlier) => [...earlier, entry]);
     notifyWithUndo(t('settling.recorded'), async () => {
       shield.raise();
       await store.edit((edit) => edit.remove('payments', [payment]));
       setPaid((earlier) => earlier.filter((other) => other !== entry));
     });
-  });
+  }
 
   const places = unique([...paid.flatMap((entry) => entry.plan), ...plan].map(partiesKey));
   return (
@@ -48,7 +51,7 @@ function Plan({ group, plan, shield }: { group: Group; plan: Transfer[]; shield:
         const open = plan.find((line) => partiesKey(line) === key);
         const done = paid.findLast((entry) => partiesKey(entry.transfer) === key);
         if (open && done?.plan !== plan)
-          return <PlanLine key={key} group={group} transfer={open} shield={shield} onPay={pay.run} />;
+          return <PlanLine key={key} group={group} transfer={open} shield={shield} onPay={pay} />;
         return done && <PaidLine key={key} group={group} transfer={done.transfer} />;
       })}
       {plan.length === 0 && (

@@ -1,6 +1,7 @@
 import type { Member } from '@fairpenny/core/members';
 import type { Row } from '@fairpenny/core/tables';
 import { t } from 'i18next';
+import { rateText } from '../rates/rateText';
 import type { Activity, Wording, WordingContext, Wordings } from './wording';
 
 export const quoted = (text: string): string => t('activity.quoted', { text });
@@ -40,9 +41,7 @@ const expenses: Wording<'expenses'> = {
         ? ''
         : context.format.money(expense.groupAmountMinor, expense.groupCurrency),
     [t('activity.fields.rate')]:
-      expense.rateKind === 'same'
-        ? ''
-        : context.format.rate(expense.rate, expense.currency, expense.groupCurrency),
+      expense.rateKind === 'same' ? '' : rateText(expense.rate, expense.currency, expense.groupCurrency),
     [t('common.date')]: context.format.day(expense.date),
     [t('common.category')]: t(`common.categories.${expense.categoryId}`),
     [t('activity.fields.paidBy')]:

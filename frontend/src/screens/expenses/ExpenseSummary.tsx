@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { CATEGORY_ICONS } from '../../features/expenses/categories';
 import type { ExpenseInGroup } from '../../features/expenses/queries';
 import { useUpcoming } from '../../features/expenses/upcoming';
+import { rateText } from '../../features/rates/rateText';
 import { useOpenExpenseIds } from '../../features/settling/openExpenses';
 import { useFormat } from '../../shared/i18n/format';
 import { useNavigator } from '../../shared/navigation/useNavigator';
@@ -22,7 +23,7 @@ import {
 } from '../../shared/ui';
 import { DeletedNotice } from './DeletedNotice';
 import { ExpenseParts } from './ExpenseParts';
-import { rateOrigin, rateText } from './wording';
+import { rateOrigin } from './wording';
 
 /** From here on an amount would not fit a small phone in the largest type. */
 const LONG_AMOUNT = 10 ** 8;

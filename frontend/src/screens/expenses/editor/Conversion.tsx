@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { rateText } from '../../../features/rates/rateText';
 import { FieldMessage, TextField } from '../../../shared/forms';
 import { useFormat } from '../../../shared/i18n/format';
 import { Button, Card, Column, Icon, Line, ListRow, Segments, Sheet, Tag } from '../../../shared/ui';
-import { rateOrigin, rateText } from '../wording';
+import { rateOrigin } from '../wording';
 import { RateField } from './RateField';
 import type { ExpenseForm } from './useExpenseForm';
 

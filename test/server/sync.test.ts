@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { expenseDraft } from '../../dev/drafts';
 import { restoreFromHistory } from '../../frontend/src/features/activity/writes';
+import { createGroup } from '../../frontend/src/features/groups/writes';
 import { depart } from '../../frontend/src/features/people/writes';
 import { readTotals } from '../../frontend/src/features/settling/memberTotals';
 import { syncOnce } from '../../frontend/src/shared/sync/engine';
@@ -126,6 +127,22 @@ describe('push', () => {
 
     expect(await rowsOf(ben, 'expenses')).toEqual(await rowsOf(ana, 'expenses'));
     expect(await refusalsOf(ben)).toEqual(['no_access', 'no_access']);
+  });
+
+  it('drops all of a new group that its maker left, on another device, before ever pulling it', async () => {
+    const { ana, ben } = await pair();
+    const [content] = await rowsOf(ana, 'groups');
+    const people = [ana, ben].map(({ userId }) => ({ name: 'Someone', userId }));
+    const { groupId } = await ana.store.edit((edit) => createGroup(edit, content, people));
+    await pushAll(ana.store, ana.transport);
+    const tablet = await server.signIn(ana);
+    await depart(tablet.store, (await placesIn(tablet, { id: groupId }))[0]);
+    await tablet.sync();
+    await ana.store.edit(async (edit) =>
+      edit.save('groups', { ...(await edit.root(groupId)), name: 'Porto' }),
+    );
+
+    expect(await placesIn(ana, { id: groupId })).toEqual([]);
   });
 
   it('applies rows that were saved together all or not at all', async () => {

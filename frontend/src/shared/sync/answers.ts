@@ -3,7 +3,6 @@ import { groupBy } from '@fairpenny/core/collections';
 import { AppError } from '@fairpenny/core/errors';
 import { activityIdOf, isByRule, keyOf } from '@fairpenny/core/sync';
 import { definitionOf, type Row } from '@fairpenny/core/tables';
-import { anyOf } from '../database/bulk';
 import type { Store } from '../store/store';
 import type { Transaction } from '../store/transaction';
 import { unsentKeys } from './queries';
@@ -82,11 +81,11 @@ async function undoUnreported(transaction: Transaction, answered: Answered[]): P
       table,
       ofTable.map(({ scopeId, rowId }) => ({ scopeId, id: rowId })),
     );
-  await db
-    .updateTable('cursors')
-    .set({ stamp: 0 })
-    .where('scopeId', 'in', anyOf(changes.map(({ scopeId }) => scopeId)))
-    .execute();
+  // A scope that was never pulled gets a cursor too, since without its root row nothing else would name it.
+  await transaction.upsert(
+    'cursors',
+    changes.map(({ scopeId }) => ({ scopeId, stamp: 0, stranded: false })),
+  );
 }
 
 function mayBeInFeed({ table, baseVersion, payload }: Change): boolean {

@@ -80,6 +80,11 @@ test('a long list goes on to its oldest entry, and keeps its place and size behi
   await button(page, 'Back').click();
   await expect(row(page, 'Power bill')).toBeInViewport();
   expect(await row(page, / paid /).count()).toBeLessThan(40);
+
+  await row(page, 'Power bill').click();
+  await button(page, 'Delete').click();
+  await expect(row(page, / paid /).first()).toBeVisible();
+  await expect(row(page, 'Power bill')).toHaveCount(0);
 });
 
 test('search and filters narrow the list, and outlast a reload', async ({ server, open }) => {

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { Activity, useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { Freeze } from 'react-freeze';
 import { Platform, StyleSheet, View } from 'react-native';
 import { FAB_CLEARANCE, space } from '../theme';
 import { Section } from './Card';
@@ -39,7 +40,7 @@ export function LongList<T extends { id: string }>({
   // A browser gives a screen further down the stack no size. With rows of no height, the list would draw them all.
   const isAway = !useIsFocused() && Platform.OS === 'web';
   return (
-    <Activity mode={isAway ? 'hidden' : 'visible'}>
+    <Freeze freeze={isAway}>
       <FlashList
         ref={list}
         data={items}
@@ -68,7 +69,7 @@ export function LongList<T extends { id: string }>({
           );
         }}
       />
-    </Activity>
+    </Freeze>
   );
 }
 

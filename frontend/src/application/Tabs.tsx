@@ -33,7 +33,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
               key={name}
               role="tab"
               aria-selected={selected}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => navigation.navigate(name, route.params)}
               style={styles.tab}
             >
               <View style={[styles.pill, selected && { backgroundColor: colors.primaryContainer }]}>

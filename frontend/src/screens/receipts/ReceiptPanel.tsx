@@ -3,8 +3,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import type { Receipt } from '../../features/receipts/receipts';
-import { Card, Column, IconButton, Line, ListRow, Section, useAction } from '../../shared/ui';
-import { DOUBLE_TAP_MS } from '../../shared/ui/doubleTap';
+import {
+  Card,
+  Column,
+  IconButton,
+  ignoreSecondTap,
+  Line,
+  ListRow,
+  Section,
+  useAction,
+} from '../../shared/ui';
 import { ProblemNotices, UploadNotices } from './notices';
 import { ReceiptTile } from './ReceiptTile';
 import { askSourceOnIos, SourceSheet } from './SourceSheet';
@@ -25,8 +33,7 @@ export function ReceiptPanel({ mode, onAdd, onBusy, onRemove, ...subject }: Rece
   const adding = useAdding(receipts.length, { onAdd, onBusy });
   const remove = useAction(async (receipt: Receipt) => {
     await onRemove(receipt);
-    // The next receipt moves under the finger, and a double tap must not take that too.
-    await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
+    ignoreSecondTap();
   });
   const [viewed, setViewed] = useViewed(receipts);
 

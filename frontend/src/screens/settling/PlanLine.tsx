@@ -1,7 +1,7 @@
 import type { Transfer } from '@fairpenny/core/settling';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useProfile } from '../../features/account/profile';
 import { memberOf } from '../../features/groups/names';
 import type { Group } from '../../features/groups/queries';
@@ -13,7 +13,6 @@ import { QrSheet } from './QrSheet';
 import { RemindButton } from './RemindButton';
 import { TransferRow } from './TransferList';
 import { transferQr } from './transferQr';
-import type { TapShield } from './useTapShield';
 
 interface LineProps {
   group: Group;
@@ -39,9 +38,8 @@ function WhyNoQr({ group, transfer }: LineProps): ReactElement {
 export function PlanLine({
   group,
   transfer,
-  shield,
   onPay,
-}: LineProps & { shield: TapShield; onPay(details: PaymentDetails): Promise<void> }): ReactElement {
+}: LineProps & { onPay(details: PaymentDetails): Promise<void> }): ReactElement {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const qr = transferQr(group, transfer, useProfile());
@@ -56,35 +54,31 @@ export function PlanLine({
 
   return (
     <>
-      <View style={shield.style}>
-        <Card>
-          <TransferRow verb="pays" group={group} transfer={transfer} onPress={() => pay.run(transfer)} />
-          <Line wrap justify="space-between" padX="xs">
-            <Button kind="text" label={t('settling.otherAmount')} onPress={payOtherAmount} />
-            <RemindButton group={group} transfer={transfer} />
-            {qr ? (
-              <Button
-                kind="text"
-                icon="qrcode"
-                label={t('settling.qr.show')}
-                onPress={() => setShowingQr(true)}
-              />
-            ) : (
-              <WhyNoQr group={group} transfer={transfer} />
-            )}
-          </Line>
-        </Card>
-      </View>
+      <Card>
+        <TransferRow verb="pays" group={group} transfer={transfer} onPress={() => pay.run(transfer)} />
+        <Line wrap justify="space-between" padX="xs">
+          <Button kind="text" label={t('settling.otherAmount')} onPress={payOtherAmount} />
+          <RemindButton group={group} transfer={transfer} />
+          {qr ? (
+            <Button
+              kind="text"
+              icon="qrcode"
+              label={t('settling.qr.show')}
+              onPress={() => setShowingQr(true)}
+            />
+          ) : (
+            <WhyNoQr group={group} transfer={transfer} />
+          )}
+        </Line>
+      </Card>
+
       {showingQr && qr && (
         <QrSheet
           group={group}
           transfer={transfer}
           qr={qr}
           onPaid={() => pay.run({ ...transfer, method: 'qr' })}
-          onClose={() => {
-            shield.raise();
-            setShowingQr(false);
-          }}
+          onClose={() => setShowingQr(false)}
         />
       )}
     </>

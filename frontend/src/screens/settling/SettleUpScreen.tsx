@@ -1,6 +1,6 @@
 import { unique } from '@fairpenny/core/collections';
 import type { Transfer } from '@fairpenny/core/settling';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGroup, type Group } from '../../features/groups/queries';
 import { usePlan } from '../../features/settling/queries';
@@ -10,12 +10,19 @@ import { useFormat } from '../../shared/i18n/format';
 import { LoadedScreen, Screen } from '../../shared/navigation/Screen';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { useSession } from '../../shared/session/session';
-import { Button, EmptyState, IconButton, Loaded, notifyWithUndo, Text } from '../../shared/ui';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  ignoreSecondTap,
+  Loaded,
+  notifyWithUndo,
+  Text,
+} from '../../shared/ui';
 import { BalanceSheet } from './BalanceSheet';
 import { DuplicateNotices } from './DuplicateNotices';
 import { PaidLine, PlanLine } from './PlanLine';
 import { partiesKey } from './TransferList';
-import { useTapShield, type TapShield } from './useTapShield';
 import { planText } from './wording';
 
 /** A line that was paid on this screen, and the plan that it was part of. */
@@ -24,7 +31,7 @@ interface Paid {
   plan: Transfer[];
 }
 
-function Plan({ group, plan, shield }: { group: Group; plan: Transfer[]; shield: TapShield }): ReactElement {
+function Plan({ group, plan }: { group: Group; plan: Transfer[] }): ReactElement {
   const { t } = useTranslation();
   const { store } = useSession();
   const [paid, setPaid] = useState<Paid[]>([]);
@@ -37,7 +44,6 @@ function Plan({ group, plan, shield }: { group: Group; plan: Transfer[]; shield:
     const entry = { transfer, plan: latest.current };
     setPaid((earlier) => [...earlier, entry]);
     notifyWithUndo(t('settling.recorded'), async () => {
-      shield.raise();
       await store.edit((edit) => edit.remove('payments', [payment]));
       setPaid((earlier) => earlier.filter((other) => other !== entry));
     });
@@ -51,7 +57,7 @@ function Plan({ group, plan, shield }: { group: Group; plan: Transfer[]; shield:
         const open = plan.find((line) => partiesKey(line) === key);
         const done = paid.findLast((entry) => partiesKey(entry.transfer) === key);
         if (open && done?.plan !== plan)
-          return <PlanLine key={key} group={group} transfer={open} shield={shield} onPay={pay} />;
+          return <PlanLine key={key} group={group} transfer={open} onPay={pay} />;
         return done && <PaidLine key={key} group={group} transfer={done.transfer} />;
       })}
       {plan.length === 0 && (
@@ -68,7 +74,7 @@ export function SettleUpScreen({ groupId }: { groupId: string }): ReactElement {
   const planRead = usePlan(groupId);
   const lines = planRead.data ?? [];
   const [explaining, setExplaining] = useState(false);
-  const shield = useTapShield();
+  useLayoutEffect(ignoreSecondTap, []);
 
   return (
     <LoadedScreen read={useGroup(groupId)}>
@@ -96,7 +102,7 @@ export function SettleUpScreen({ groupId }: { groupId: string }): ReactElement {
             )
           }
         >
-          <Loaded read={planRead}>{(plan) => <Plan group={group} plan={plan} shield={shield} />}</Loaded>
+          <Loaded read={planRead}>{(plan) => <Plan group={group} plan={plan} />}</Loaded>
           <DuplicateNotices group={group} />
           {group.me.balanceMinor !== 0 && (
             <Button
@@ -107,14 +113,7 @@ export function SettleUpScreen({ groupId }: { groupId: string }): ReactElement {
             />
           )}
           {explaining && (
-            <BalanceSheet
-              group={group}
-              member={group.me}
-              onClose={() => {
-                shield.raise();
-                setExplaining(false);
-              }}
-            />
+            <BalanceSheet group={group} member={group.me} onClose={() => setExplaining(false)} />
           )}
         </Screen>
       )}

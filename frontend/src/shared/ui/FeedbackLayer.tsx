@@ -7,6 +7,7 @@ import { COLUMN_WIDTH, radius, space, useColors } from '../theme';
 import { Button } from './Button';
 import { notifyError, useFeedback, type Question } from './feedback';
 import { Column, Line } from './layout';
+import { ignoreSecondTap, TapShield } from './TapShield';
 import { Text } from './Text';
 
 const PLAIN_MS = 4000;
@@ -99,7 +100,10 @@ export function FeedbackLayer(): ReactNode {
           action={
             action && {
               label: action.label,
-              onPress: () => void Promise.resolve(action.run()).catch(notifyError),
+              onPress() {
+                ignoreSecondTap();
+                Promise.resolve(action.run()).catch(notifyError);
+              },
             }
           }
           wrapperStyle={styles.snackPlace}
@@ -109,6 +113,7 @@ export function FeedbackLayer(): ReactNode {
         </Snackbar>
       )}
       {question && <Dialog {...question} />}
+      <TapShield />
     </>
   );
 }

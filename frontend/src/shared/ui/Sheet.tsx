@@ -1,14 +1,14 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space, useColors } from '../theme';
 import { IconButton } from './Button';
-import { useJustOpened } from './doubleTap';
 import { useFeedback } from './feedback';
 import { FeedbackLayer } from './FeedbackLayer';
 import { Column, layoutStyles, Line } from './layout';
 import { Scroller } from './Page';
+import { ignoreSecondTap } from './TapShield';
 import { Text } from './Text';
 import { useSheetStacking } from './useSheetStacking';
 
@@ -25,16 +25,6 @@ interface SheetProps {
   footer?: ReactNode;
 }
 
-/** Takes the second tap of a double tap, which would close the sheet or pick whatever rose under the finger. */
-function Shield(): ReactNode {
-  const keepsFocus = Platform.OS === 'web' && { onMouseDown: (event: Event) => event.preventDefault() };
-  return (
-    useJustOpened() && (
-      <View {...keepsFocus} onStartShouldSetResponder={() => true} style={StyleSheet.absoluteFill} />
-    )
-  );
-}
-
 /** A bottom sheet. It is open for as long as it is rendered. A sheet opened from it is rendered inside it. */
 export function Sheet({ title, onClose, children, scrolls = true, tall, footer }: SheetProps): ReactElement {
   const { t } = useTranslation();
@@ -42,6 +32,10 @@ export function Sheet({ title, onClose, children, scrolls = true, tall, footer }
   const { top, bottom } = useSafeAreaInsets();
   const { modalProps, isReady } = useSheetStacking();
   const [translateY] = useState(() => new Animated.Value(RISE.distance));
+  useLayoutEffect(() => {
+    ignoreSecondTap();
+    return ignoreSecondTap;
+  }, []);
   useEffect(() => {
     Animated.timing(translateY, {
       toValue: 0,
@@ -94,7 +88,6 @@ export function Sheet({ title, onClose, children, scrolls = true, tall, footer }
           )}
         </Animated.View>
       </KeyboardAvoidingView>
-      <Shield />
       <FeedbackLayer />
     </Modal>
   );

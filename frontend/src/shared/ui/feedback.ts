@@ -2,6 +2,7 @@ import { t } from 'i18next';
 import { useRef, useState } from 'react';
 import { create } from 'zustand';
 import { errorText } from '../i18n/errorText';
+import { ignoreSecondTap } from './TapShield';
 
 interface Snack {
   text: string;
@@ -40,9 +41,11 @@ export function confirm(question: Question): Promise<boolean> {
   return new Promise((resolve) => {
     const answer = (yes: boolean): void => {
       useFeedback.setState({ question: null });
+      ignoreSecondTap();
       resolve(yes);
     };
     useFeedback.setState({ question: { ...question, answer } });
+    ignoreSecondTap();
   });
 }
 

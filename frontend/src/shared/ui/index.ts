@@ -23,4 +23,5 @@ export * from './Segments';
 export * from './Sheet';
 export * from './states';
 export * from './Tappable';
+export * from './TapShield';
 export * from './Text';

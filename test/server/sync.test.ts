@@ -136,11 +136,13 @@ describe('push', () => {
     const { groupId } = await ana.store.edit((edit) => createGroup(edit, content, people));
     await pushAll(ana.store, ana.transport);
     const tablet = await server.signIn(ana);
+    await tablet.sync();
     await depart(tablet.store, (await placesIn(tablet, { id: groupId }))[0]);
     await tablet.sync();
     await ana.store.edit(async (edit) =>
       edit.save('groups', { ...(await edit.root(groupId)), name: 'Porto' }),
     );
+    await ana.sync();
 
     expect(await placesIn(ana, { id: groupId })).toEqual([]);
   });

@@ -1,4 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,12 +5,11 @@ import { useProfile } from '../../features/account/profile';
 import { shareFile } from '../../shared/device/shareFile';
 import { copyText } from '../../shared/device/shareText';
 import { Screen } from '../../shared/navigation/Screen';
-import { useNavigator } from '../../shared/navigation/useNavigator';
+import { useLeaveGuard } from '../../shared/navigation/useLeaveGuard';
 import { Button, Card, confirm, Line, Text, useAction } from '../../shared/ui';
 
 export function RecoveryCodes({ codes, onDone }: { codes: string[]; onDone(): void }): ReactElement {
   const { t } = useTranslation();
-  const navigator = useNavigator();
   const { email } = useProfile();
   const name = t('account.recovery.fileName');
   const [isTaken, setIsTaken] = useState(false);
@@ -29,9 +27,7 @@ export function RecoveryCodes({ codes, onDone }: { codes: string[]; onDone(): vo
       text: t('account.recovery.shownOnce'),
       confirmLabel: t('account.recovery.kept'),
     });
-  usePreventRemove(true, async ({ data }) => {
-    if (await askIfKept()) navigator.dispatch(data.action);
-  });
+  useLeaveGuard({ dirty: true }, askIfKept);
   // The button lies where the one that asked for the codes lay, so an impatient second tap lands on it.
   async function finish(): Promise<void> {
     if (isTaken || (await askIfKept())) onDone();

@@ -1,15 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { CATEGORY_ICONS } from '../../features/expenses/categories';
 import type { Entry } from '../../features/ledger/entries';
 import { useFormat } from '../../shared/i18n/format';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { space } from '../../shared/theme';
-import { Column, Icon, IconTile, layoutStyles, Line, Tappable, Text } from '../../shared/ui';
+import { Column, Icon, IconTile, layoutStyles, Line, Tappable, Text, useIsRoomy } from '../../shared/ui';
 
-/** On a narrower screen, or with large text, the icon moves into the date block to leave room for words. */
-const ROOMY_FROM = 360;
 const TILE = 38;
 
 interface EntryFrameProps {
@@ -28,8 +26,8 @@ export function EntryFrame({ entry, title, label, unsent, children, right }: Ent
   const { t } = useTranslation();
   const format = useFormat();
   const navigator = useNavigator();
-  const { width, fontScale } = useWindowDimensions();
-  const roomy = width / fontScale >= ROOMY_FROM;
+  // Otherwise the icon moves into the date block, to leave room for words.
+  const roomy = useIsRoomy();
   const icon = entry.kind === 'expense' ? CATEGORY_ICONS[entry.categoryId] : 'hand-coin-outline';
   const tone = entry.kind === 'expense' ? 'accent' : 'positive';
 

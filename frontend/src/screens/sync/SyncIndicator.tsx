@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useSyncSummary } from '../../features/sync/summary';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { radius, space, TOUCH_TARGET } from '../../shared/theme';
-import { Icon, Tappable, Text } from '../../shared/ui';
+import { Icon, Tappable, Text, useIsRoomy } from '../../shared/ui';
 
 export const SYNC_ICONS = {
   synced: 'cloud-check-outline',
@@ -21,6 +21,7 @@ export function SyncIndicator({ compact }: { compact?: boolean }): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const { state } = useSyncSummary();
+  const worded = useIsRoomy() && !compact;
   const [lastingState, setLastingState] = useState<typeof state>();
   useEffect(() => {
     const timer = setTimeout(() => setLastingState(state), QUIET_MS);
@@ -34,10 +35,10 @@ export function SyncIndicator({ compact }: { compact?: boolean }): ReactNode {
     <Tappable
       aria-label={label}
       onPress={() => navigator.navigate('Sync')}
-      style={[styles.indicator, !compact && styles.worded]}
+      style={[styles.indicator, worded && styles.worded]}
     >
       <Icon name={SYNC_ICONS[state]} size={20} tone={tone} />
-      {!compact && (
+      {worded && (
         <Text variant="labelMedium" tone={tone}>
           {label}
         </Text>

@@ -4,11 +4,14 @@ import { Platform } from 'react-native';
 import { confirmDiscard } from '../forms';
 
 /** Asks before a half-filled screen is left. Its own saving may leave it. */
-export function useLeaveGuard({ dirty, isUnderWay }: { dirty: boolean; isUnderWay?(): boolean }): void {
+export function useLeaveGuard(
+  { dirty, isUnderWay }: { dirty: boolean; isUnderWay?(): boolean },
+  mayLeave: () => Promise<boolean> = confirmDiscard,
+): void {
   const navigation = useNavigation();
 
   usePreventRemove(dirty, async ({ data }) => {
-    if (isUnderWay?.() || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (isUnderWay?.() || (await mayLeave())) navigation.dispatch(data.action);
   });
 
   useEffect(() => {

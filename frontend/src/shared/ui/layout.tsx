@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { FlexAlignType, ViewProps, ViewStyle } from 'react-native';
 import { COLUMN_WIDTH, space, type Space } from '../theme';
 
@@ -39,6 +39,14 @@ export function Column({
 
 export function Line({ align = 'center', style, ...props }: StackProps): ReactElement {
   return <Column {...props} align={align} style={[layoutStyles.line, style]} />;
+}
+
+const ROOMY_FROM = 360;
+
+/** False on the smallest phones, and with large text. */
+export function useIsRoomy(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale >= ROOMY_FROM;
 }
 
 export const layoutStyles = StyleSheet.create({

@@ -13,6 +13,7 @@ type Recogniser = (cells: string[]) => boolean;
 const SEPARATORS = ['\t', ';', '|', ','];
 const LONGEST_LINE = 100_000;
 const MOST_COLUMNS = 300;
+const FEWEST_WRAPPED_COLUMNS = 5;
 // Blank lines and line breaks inside cells are not rows, but there is an end to those too.
 const LINES_PER_ROW = 5;
 
@@ -26,12 +27,26 @@ function checkShape(text: string, maxRows: number): void {
   }
 }
 
+/** A spreadsheet set to another separator takes each line for one cell, and may save it back in quotes. */
+function unwrapped(cells: string[], delimiter: string): string[] {
+  if (cells.length > 1 || !cells[0]?.includes(delimiter)) return cells;
+  const [inner = []] = Papa.parse<string[]>(cells[0].replaceAll('\n', ' '), { delimiter }).data;
+  // In a sentence, a space follows each comma.
+  const tight = inner.filter((cell) => !cell.startsWith(' '));
+  return tight.length >= FEWEST_WRAPPED_COLUMNS && inner.length <= MOST_COLUMNS ? inner : cells;
+}
+
 // Papa's own guess wants rows of even width, and so is misled by a title and by decimal commas.
 function chooseSeparator(text: string, recognises: Recogniser): string {
   const start = text.slice(0, LONGEST_LINE);
   const trials = SEPARATORS.map((delimiter) => {
-    const { data } = Papa.parse<string[]>(start, { delimiter, newline: '\n', preview: 2 * PREAMBLE_LINES });
+    const { data } = Papa.parse<string[]>(withoutPadding(start, delimiter), {
+      delimiter,
+      newline: '\n',
+      preview: 2 * PREAMBLE_LINES,
+    });
     const rows = data
+      .map((cells) => unwrapped(cells, delimiter))
       .filter((cells) => cells.length > 1)
       .map((cells) => cells.slice(0, MOST_COLUMNS).map((cell) => cell.trim()));
     if (rows.some(recognises)) return { delimiter, score: Infinity };
@@ -48,12 +63,17 @@ function chooseSeparator(text: string, recognises: Recogniser): string {
 const withoutSpaceBeforeQuotes = (text: string, separator: string): string =>
   text.replace(new RegExp(`[${separator}] +"(?!"[^${separator}\\n])`, 'g'), `${separator}"`);
 
+/** Such a spreadsheet also splits a line at a semicolon in its text, and then pads all the others to match. */
+const withoutPadding = (text: string, separator: string): string =>
+  separator !== ';' && /^.*;\n/.test(text) ? text.replace(/;{1,20}$/gm, '') : text;
+
 const breaksIn = (cell: string): number => (cell.includes('\n') ? cell.split('\n').length - 1 : 0);
 
-function splitLines(text: string, separator: string, maxRows: number): Line[] {
+function splitLines(text: string, recognises: Recogniser, maxRows: number): Line[] {
+  const separator = chooseSeparator(text, recognises);
   const lines: Line[] = [];
   let number = 1;
-  Papa.parse<string[]>(withoutSpaceBeforeQuotes(text, separator), {
+  Papa.parse<string[]>(withoutSpaceBeforeQuotes(withoutPadding(text, separator), separator), {
     delimiter: separator,
     newline: '\n',
     step({ data, errors }) {
@@ -63,7 +83,7 @@ function splitLines(text: string, separator: string, maxRows: number): Line[] {
       if (errors.some((error) => breaks > 0 || error.code === 'MissingQuotes')) {
         throw new AppError('import_open_quote', { line: number });
       }
-      const cells = data.map((cell) => cell.trim());
+      const cells = unwrapped(data, separator).map((cell) => cell.trim());
       if (cells.some(Boolean)) lines.push({ number, cells });
       if (lines.length > maxRows + 2 * PREAMBLE_LINES) throw tooManyRows(maxRows);
       number += breaks + 1;
@@ -83,7 +103,7 @@ export async function readLines(
     .replaceAll('\0', '')
     .replace(/\r\n?/g, '\n');
   checkShape(text, maxRows);
-  const lines = splitLines(text, chooseSeparator(text, recognises), maxRows);
+  const lines = splitLines(text, recognises, maxRows);
   if (lines.length === 0) throw new AppError('import_empty');
   return lines;
 }

@@ -116,3 +116,16 @@ test('any rows give entries that add up, and the balances of the file', async ()
   });
   await fc.assert(property, { seed: 11, numRuns: 300 });
 });
+
+const inOneCell = (line: string) => `"${line.replaceAll('"', '""')}"`;
+const SOUP = '2025-03-14,"Soup, bread",General,9.00,EUR,6.00,-3.00,-3.00';
+const TRAM = '2025-03-15,Tram; return,General,2.00,EUR,-2.00,2.00,0.00';
+
+test.each([
+  ['every line in quotes', [HEADER, SOUP, TRAM].map(inOneCell)],
+  ['some lines in quotes, and padded', [`${HEADER};`, ';', `${inOneCell(SOUP)};`, TRAM]],
+])('reads an export that a spreadsheet saved as one column, with %s', async (_, lines) => {
+  const file = await readLines(...lines);
+  expect(file.entries.map((entry) => entry.description)).toEqual(['Soup, bread', 'Tram; return']);
+  expect(file.balancesMinor).toEqual({ EUR: { Ida: 400, Jun: -100, Kofi: -300 } });
+});

@@ -1,4 +1,5 @@
 import { resolveCategory, type Category, type CategoryKind } from '../budgeting/categories';
+import { CARD_PAID_OFF } from '../imports/budget/cards';
 import { keyOf, remembering } from '../imports/values/text';
 import type { PreviewRow } from './rows';
 
@@ -21,9 +22,6 @@ export interface Habit {
 
 /** Other apps decorate their category names. */
 const EMOJI = /[\u2190-\u2bff]|[\ud83c-\ud83e][\udc00-\udfff]|\u200d|\ufe0f/g;
-
-/** How a card statement words the money that pays it off, which is no income. */
-const CARD_PAID_OFF = /payment(received)?thankyou|ausgleichkreditkarte/;
 
 const nameKey = (name: string): string => keyOf(name.replace(EMOJI, '')) || name;
 

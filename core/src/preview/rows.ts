@@ -12,6 +12,7 @@ export interface SourceRow {
   currency: string;
   /** What the bank charged on top. */
   feeMinor?: number;
+  note?: string;
   category?: string | null;
   transfer?: boolean;
 }
@@ -37,7 +38,7 @@ export function toPreviewRows(
   const rows: PreviewRow[] = [];
 
   function add(id: string, source: SourceRow, amountMinor: number, isFee: boolean): void {
-    const { date, currency, category = null, transfer = false } = source;
+    const { date, currency, note = '', category = null, transfer = false } = source;
     const description = tidyText(
       isFee ? describeFee(source.description) : source.description,
       LIMITS.descriptionLength,
@@ -48,6 +49,7 @@ export function toPreviewRows(
       description,
       amountMinor,
       currency,
+      note: isFee ? '' : note,
       category: isFee ? null : category,
       transfer: transfer && !isFee,
       isFee,

@@ -2,6 +2,7 @@ import { isWithinLimit, negate } from '../../money';
 import type { DecimalMark } from '../questions';
 import { cellAt, cellError, type Line } from '../sheet/lines';
 import { readCurrency } from '../values/currencies';
+import type { Figure } from '../values/figures';
 import { NumberColumns } from '../values/numbers';
 import { remembering } from '../values/text';
 import { directionOf } from './directions';
@@ -23,17 +24,27 @@ const SAMPLE_ROWS = 200;
 
 const isBlank = (line: Line, column: number | undefined): boolean => /^[-–—]?$/.test(cellAt(line, column));
 
-/** Reads a column each for money out and money in. Some banks print money out with a minus, some without. */
+function mostlyNegative(figures: readonly (Figure | null)[]): boolean {
+  const money = figures.filter((figure) => figure && /[1-9]/.test(figure.digits));
+  return 2 * money.filter((figure) => figure?.negative).length > money.length;
+}
+
+/** Reads a column whose label gives its direction. Its usual sign says nothing, and the other is a reversal. */
+function directedReader(column: number | undefined, numbers: NumberColumns): AmountReader {
+  const printsMinus = column !== undefined && mostlyNegative(numbers.figures(column));
+  return (line, currency) => {
+    const amountMinor = isBlank(line, column) ? 0 : numbers.minor(line, column, currency);
+    return printsMinus ? negate(amountMinor) : amountMinor;
+  };
+}
+
 function twoColumnReader({ moneyOut, moneyIn }: Layout, numbers: NumberColumns): AmountReader {
-  const spending = numbers.figures(moneyOut).filter((figure) => /[1-9]/.test(figure.digits));
-  const printsMinus = 2 * spending.filter((figure) => figure.negative).length > spending.length;
+  const [readOut, readIn] = [directedReader(moneyOut, numbers), directedReader(moneyIn, numbers)];
 
   return (line, currency) => {
     if (isBlank(line, moneyOut) && isBlank(line, moneyIn))
       throw cellError('import_no_amount', line, moneyOut);
-    const read = (column?: number): number =>
-      isBlank(line, column) ? 0 : numbers.minor(line, column, currency);
-    const amountMinor = read(moneyIn) + (printsMinus ? read(moneyOut) : negate(read(moneyOut)));
+    const amountMinor = readIn(line, currency) - readOut(line, currency);
     if (!isWithinLimit(amountMinor)) throw cellError('import_amount_too_large', line, moneyOut);
     return amountMinor;
   };
@@ -75,16 +86,18 @@ function oneColumnReader(table: Table, layout: Layout, numbers: NumberColumns): 
   const figures = numbers.figures(layout.amount);
   const marksOnlyCredits =
     figures.some((figure) => figure.credit) && !figures.some((figure) => figure.negative);
+  const credits = table.lines.filter((line) => direction(cellAt(line, sign)) === 'in');
+  const creditsPrintMinus = mostlyNegative(credits.map((line) => numbers.figure(line, layout.amount)));
 
-  function isUnsignedSpending(line: Line): boolean {
+  function isPrintedReversed(line: Line): boolean {
     if (sign === undefined) return marksOnlyCredits && !numbers.figure(line, layout.amount)?.credit;
     if (!direction(cellAt(line, sign))) throw cellError('import_bad_sign', line, sign);
-    return direction(cellAt(line, sign)) === 'out';
+    return direction(cellAt(line, sign)) === 'out' || creditsPrintMinus;
   }
 
   return (line, currency) => {
     const amountMinor = numbers.minor(line, layout.amount, currency);
-    return isUnsignedSpending(line) ? negate(amountMinor) : amountMinor;
+    return isPrintedReversed(line) ? negate(amountMinor) : amountMinor;
   };
 }
 
@@ -98,6 +111,7 @@ export function moneyReader(
   const numbers = new NumberColumns(table.lines, columns, options.decimalMark);
   const readAmount =
     layout.amount === undefined ? twoColumnReader(layout, numbers) : oneColumnReader(table, layout, numbers);
+  const readFee = directedReader(layout.fee, numbers);
 
   // Beside "Amount (EUR)", a currency column is about the original, foreign amount.
   function currencyOf(line: Line): string {
@@ -110,7 +124,6 @@ export function moneyReader(
 
   return (line) => {
     const currency = currencyOf(line);
-    const feeMinor = isBlank(line, layout.fee) ? 0 : Math.abs(numbers.minor(line, layout.fee, currency));
-    return { amountMinor: readAmount(line, currency), currency, feeMinor };
+    return { amountMinor: readAmount(line, currency), currency, feeMinor: readFee(line, currency) };
   };
 }

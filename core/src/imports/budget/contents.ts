@@ -1,3 +1,4 @@
+import { unique } from '../../collections';
 import { Decimal, isCurrency, type DecimalValue } from '../../money';
 import { cellAt } from '../sheet/lines';
 import { isDate } from '../values/dateText';
@@ -9,6 +10,7 @@ const SAMPLE_ROWS = 200;
 const WORD = /[^\d\s!-/:-@]{3}/;
 // Account numbers and references mix letters and digits, without a space.
 const REFERENCE = /^[A-Z\d-]*\d{6}[A-Z\d-]*$/;
+const ACCOUNT_NUMBER = /^([A-Z]{2}\d\d[A-Z\d ]{11,}|[\d ./-]{8,})$/;
 
 const mostly = (cells: string[], test: (cell: string) => unknown): boolean =>
   2 * cells.filter(test).length > cells.length;
@@ -38,6 +40,10 @@ export class Contents {
     return mostly(this.columns[column]?.filter(Boolean) ?? [], (cell) => /\d/.test(cell));
   }
 
+  accountNumbers(): number[] {
+    return this.where((cells) => cells.every((cell) => ACCOUNT_NUMBER.test(cell)));
+  }
+
   dates(): number[] {
     return this.where((cells) => mostly(cells, isDate));
   }
@@ -46,12 +52,16 @@ export class Contents {
     return this.columns.flatMap((cells, column) => (mostly(cells, isCurrency) ? [column] : []));
   }
 
-  /** Columns of short codes, such as transaction types, count only where there is no other text. */
+  /**
+   * Columns of short codes, such as transaction types, count only where there is no other text. One that says
+   * the same on every row, such as the account's name, comes last.
+   */
   texts(): number[] {
     const texts = this.where((cells) => mostly(cells, (cell) => isText(cell) && !directionOf(cell)));
     const codes = this.where((cells) => mostly(cells, (cell) => /^[A-Z]{1,3}$/.test(cell)));
     const prose = texts.filter((column) => !codes.includes(column));
-    return prose.length > 0 ? prose : texts.filter((column) => !this.currencies().includes(column));
+    const found = prose.length > 0 ? prose : texts.filter((column) => !this.currencies().includes(column));
+    return unique([...found.filter((column) => new Set(this.columns[column]).size > 1), ...found]);
   }
 
   /** Columns of money other than a running balance. Whole positive numbers alone are taken for references. */
@@ -70,6 +80,15 @@ export class Contents {
       ?.map(parseFigure)
       .some((figure) => figure?.negative || figure?.credit);
     return signed || this.where((cells) => mostly(cells, directionOf)).length > 0;
+  }
+
+  /** Whether a column gives, with their signs, the amounts that two others give apart. */
+  joins(column: number, moneyOut: number, moneyIn: number): boolean {
+    if (this.isEmpty(moneyOut)) return false;
+    return (this.columns[column] ?? []).every((cell, row) => {
+      const [spent, received] = [this.columns[moneyOut]?.[row], this.columns[moneyIn]?.[row]];
+      return spent ? cell === spent && parseFigure(cell)?.negative : !received || cell === received;
+    });
   }
 
   /** The balance may be the one before or after its row, and the rows may run either way in time. */

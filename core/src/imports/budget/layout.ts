@@ -1,3 +1,4 @@
+import { unique } from '../../collections';
 import { AmbiguousFileError, type BudgetColumns } from '../questions';
 import { Contents } from './contents';
 import { columnsFor, type Role } from './labels';
@@ -9,6 +10,7 @@ export interface Layout extends Omit<BudgetColumns, 'description'> {
   /** Takes precedence for money in, where the payee is the user. */
   payer?: number;
   fee?: number;
+  note?: number;
 }
 
 const QUESTION_ROWS = 5;
@@ -52,6 +54,7 @@ export function findLayout(table: Table, currency: string, answer?: BudgetColumn
       ...columns,
       descriptions,
       category: columns.category ?? named('category')[0],
+      note: inUse('note')[0],
       currency: columns.currency ?? namedCurrencies[0] ?? unlabelled,
     };
   }
@@ -69,11 +72,16 @@ export function findLayout(table: Table, currency: string, answer?: BudgetColumn
   const paired = moneyOut !== undefined && moneyIn !== undefined;
   const labelled = paired || named('amount').length > 0;
   const amounts = labelled ? namedAmounts(table, named('amount'), currency) : contents.amounts();
-  const money = paired ? { moneyOut, moneyIn } : { amount: only(amounts) };
+  const amount = only(amounts);
+  // A file with both forms leaves the pair blank where the amount is zero.
+  const isApart = paired && (amount === undefined || !contents.joins(amount, moneyOut, moneyIn));
+  const money = isApart ? { moneyOut, moneyIn } : { amount };
   const date = inUse('date')[0] ?? contents.dates()[0];
+  const accountNumbers = contents.accountNumbers();
+  const worded = (role: Role): number[] => named(role).filter((column) => !accountNumbers.includes(column));
   const descriptions =
     named('description').length > 0
-      ? named('description')
+      ? unique([...worded('description'), ...named('description')])
       : contents.texts().filter((column) => !named('account').includes(column));
 
   // Under no known label, amounts without any sign could as well be a list of spending as of income.
@@ -83,5 +91,5 @@ export function findLayout(table: Table, currency: string, answer?: BudgetColumn
     const likelyMoney = oneSided ? { moneyOut, moneyIn } : money;
     throw askForColumns(table, { date, description: descriptions[0], ...likelyMoney });
   }
-  return withExtras({ date, ...money, payer: named('payer')[0], fee: named('fee')[0] }, descriptions);
+  return withExtras({ date, ...money, payer: worded('payer')[0], fee: named('fee')[0] }, descriptions);
 }

@@ -55,6 +55,49 @@ describe('apps', () => {
     expect(file.skipped).toMatchObject([{ line: 2, reason: 'splitParent' }]);
   });
 
+  test('carries a memo into the note, without the mark of a split', async () => {
+    const { rows } = await read([
+      'Date,Payee,Memo,Amount',
+      '2025-03-01,Depot,Split (1/2) Hall paint,-4',
+      '2025-03-01,Depot,(SPLIT 2 OF 2) ,-5',
+      '2025-03-02,,Tulips,-6',
+    ]);
+    expect(rows.map((row) => [row.description, row.note])).toEqual([
+      ['Depot', 'Hall paint'],
+      ['Depot', ''],
+      ['Tulips', ''],
+    ]);
+  });
+
+  test('counts a PayPal purchase once, and its funding as a transfer', async () => {
+    const { rows } = await read([
+      'Date,Name,Type,Gross,Fee,Net,Balance Impact',
+      '2025-03-14,Kiosk,General Authorization,-8.00,0.00,-8.00,Memo',
+      '2025-03-14,Kiosk,Express Checkout Payment,-8.00,0.00,-8.00,Debit',
+      '2025-03-14,,Bank Deposit to PP Account,8.00,0.00,8.00,Credit',
+      '2025-03-15,Mo,General Payment,50.00,-1.60,48.40,Credit',
+    ]);
+    expect(rows.map((row) => [row.amountMinor, row.feeMinor, row.transfer])).toEqual([
+      [-800, 0, false],
+      [800, 0, true],
+      [5000, 160, false],
+    ]);
+  });
+
+  test("knows who was paid, and what was only converted, in Wise's history", async () => {
+    const { rows } = await read([
+      'Direction,Created on,Source name,Source amount (after fees),Source currency,Target name',
+      'OUT,2025-03-14 10:00:00,Ida,8.0,CHF,Kiosk',
+      'IN,2025-03-14 11:00:00,Mo,5.0,CHF,Ida',
+      'NEUTRAL,2025-03-14 12:00:00,Ida,9.0,CHF,Ida',
+    ]);
+    expect(rows).toMatchObject([
+      { description: 'Kiosk', amountMinor: -800, currency: 'CHF', transfer: false },
+      { description: 'Mo', amountMinor: 500, transfer: false },
+      { transfer: true },
+    ]);
+  });
+
   test("keeps Firefly III's local day, and goes by its types", async () => {
     const { rows } = await read([
       'journal_id,type,amount,currency_code,description,date',
@@ -106,6 +149,20 @@ describe('banks', () => {
       '2025-03-14, "Bun, hot", -3.20',
       '2025-03-15, Pay, "1,000.00"',
     ],
+    ['credits with a minus', 'Date,Payee,Debit,Credit', '2025-03-14,Bun,3.20,', '2025-03-15,Inn,,-1000'],
+    [
+      'a type column and credits with a minus',
+      'Date,Payee,Type,Amount',
+      '2025-03-14,Bun,Debit,3.20',
+      '2025-03-15,Inn,Credit,-1000',
+    ],
+    ['only credits signed', 'Date,Payee,Amount', '2025-03-14,Bun,3.20', '2025-03-15,Inn,+ 1000.00'],
+    [
+      'a card that is paid off with a minus',
+      'Date,Payee,Amount',
+      '2025-03-14,Bun,3.20',
+      '2025-03-15,PAYMENT - THANK YOU,-1000',
+    ],
     ['unknown labels', 'Siku;Maelezo;Kiasi', '2025-03-14;Mkate;-3.20', '2025-03-15;Mshahara;1000.00'],
     ['no header and a balance', '', '14.03.2025;Brot;96,80;-3,20', '15.03.2025;Lohn;1096,80;1000,00'],
   ])('reads %s', async (_, ...lines) => {
@@ -125,6 +182,32 @@ describe('banks', () => {
     ]);
     expect(file.rows).toMatchObject([{ amountMinor: -800, feeMinor: 30, transfer: false }]);
     expect(file.skipped.map(({ reason }) => reason)).toEqual(['cancelled', 'total', 'note']);
+  });
+
+  test('lists a row that is not booked yet, and the second line of a description', async () => {
+    const file = await read([HEADER, 'Pending;Inn;-9.00', '2025-03-14;Card;-3.20', ';12/03/25 Kiosk']);
+    expect(file.rows).toMatchObject([{ amountMinor: -320 }]);
+    expect(file.skipped.map(({ reason }) => reason)).toEqual(['pending', 'note']);
+  });
+
+  test('reads a card check that fills neither money out nor money in', async () => {
+    const lines = [
+      'Date,Name,Amount,Money Out,Money In',
+      '2025-03-14,Bun,-3.20,-3.20,',
+      '2025-03-14,Tram,0.00,,',
+    ];
+    expect(await amounts(lines)).toEqual([-320, 0]);
+  });
+
+  test.each([
+    [
+      'Datum;Belopp;Avsändare;Mottagare;Rubrik',
+      '2025-03-14;-3;1111 22 33333;4444 55 66666;Bun',
+      '2025-03-15;9;7777 88 99999;1111 22 33333;Pay',
+    ],
+    ['Chequing,2025-03-14,Bun,-3.20', 'Chequing,2025-03-15,Pay,9.00'],
+  ])('does not describe a row by its account in %s', async (...lines) => {
+    expect((await read(lines)).rows.map((row) => row.description)).toEqual(['Bun', 'Pay']);
   });
 
   test.each(['Amount (EUR),Currency', 'Amount,Original Currency'])('is not misled by %s', async (labels) => {

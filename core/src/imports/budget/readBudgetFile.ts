@@ -6,8 +6,9 @@ import { readLines } from '../sheet/readLines';
 import { readDateColumn } from '../values/dates';
 import { remembering } from '../values/text';
 import { moneyReader, type RowMoney } from './amounts';
+import { fromHoldersSide } from './cards';
 import { findLayout } from './layout';
-import { categoryOf, descriptionOf, skipReader, transferReader } from './meanings';
+import { categoryOf, descriptionOf, noteOf, skipReader, transferReader } from './meanings';
 import { findTable, isKnownHeader } from './table';
 
 export interface BudgetFileOptions extends Spelling {
@@ -20,6 +21,8 @@ export interface BudgetFileRow extends RowMoney {
   date: Day;
   /** Empty where the file has no text for the row. */
   description: string;
+  /** What the user wrote beside it in the other app, unless that is the description. */
+  note: string;
   category: string | null;
   /** Between the user's own accounts, an opening balance or a correction: neither spending nor income. */
   transfer: boolean;
@@ -60,6 +63,7 @@ export async function readBudgetFile(bytes: Uint8Array, options: BudgetFileOptio
     return {
       date: dates.dayOn(line),
       description,
+      note: noteOf(cellAt(line, layout.note), description),
       amountMinor,
       currency,
       feeMinor,
@@ -67,5 +71,9 @@ export async function readBudgetFile(bytes: Uint8Array, options: BudgetFileOptio
       transfer: isTransfer(line, description),
     };
   });
-  return { rows, skipped, assumedDateOrder: dates.assumedOrder };
+  return {
+    rows: layout.amount === undefined ? rows : fromHoldersSide(rows),
+    skipped,
+    assumedDateOrder: dates.assumedOrder,
+  };
 }

@@ -12,7 +12,7 @@ export interface Line {
 /** A line below the header that gave no entry, so that a preview can list it. */
 export interface SkippedLine {
   line: number;
-  reason: 'note' | 'total' | 'cancelled' | 'splitParent' | 'noMoney';
+  reason: 'note' | 'total' | 'cancelled' | 'pending' | 'splitParent' | 'noMoney';
   text: string;
 }
 

@@ -20,9 +20,11 @@ const SYMBOLS = glossary({
   PHP: '₱',
   NGN: '₦',
   JPY: '円',
+  AED: 'د.إ',
+  SAR: 'ر.س',
 });
 
-const SHARED_SYMBOL = /^([A-Z]{0,3}\$|¥|([Kk]r|S?Fr|lei|Rs|Rp|RM|R)\.?)$/;
+const SHARED_SYMBOL = /^([A-Z]{0,3}\$|[¥元৳\u20a0-\u20bf]|([Kk]r|S?Fr|lei|Rs|Rp|RM|R|S\/|K[Ss]h|руб|р)\.?)$/;
 
 /** The currency that a code or symbol names, if it names exactly one. */
 export function currencyNamed(text: string): string | undefined {

@@ -6,7 +6,7 @@ export interface Figure {
   /** Digits and the marks between them. */
   digits: string;
   negative: boolean;
-  /** Marked "CR", as card statements mark the few rows that are not spending. */
+  /** Marked "CR" or with a plus, as card statements mark the few rows that are not spending. */
   credit?: boolean;
   currency?: string;
 }
@@ -56,7 +56,7 @@ function parseDecorated(text: string): Figure | null {
   if (!['', '+', '-', '()'].includes(signs) || (unit && !currency && !isSharedSymbol(unit))) return null;
 
   const negative = signs === '-' || signs === '()' || /^[DS]/.test(side);
-  const credit = /^[CH]/.test(side);
+  const credit = signs === '+' || /^[CH]/.test(side);
   return negative && credit ? null : { digits, negative, credit, currency };
 }
 

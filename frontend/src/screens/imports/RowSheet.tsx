@@ -82,6 +82,7 @@ export function RowSheet(props: RowSheetProps): ReactElement {
         <Text tone="muted">
           {format.date(row.date, { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' })}
         </Text>
+        {row.note !== '' && <Text>{row.note}</Text>}
       </Column>
       {row.description.length > TITLE_LENGTH && <Text align="center">{row.description}</Text>}
       {finding && (

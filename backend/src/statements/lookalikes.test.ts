@@ -164,3 +164,139 @@ test('with no labels, billed amounts after foreign ones are not taken for a bala
     17 Mar 2025   Kiosk                     15.00`);
   expect(statement.rows.map((row) => row.amountMinor)).toEqual([-1250, -4000, -7280, -9360, -1500]);
 });
+
+const SIGNED = `
+    03.03.2025   Bäcker                         12,50-
+    03.03.2025   Verein                         40,00-
+    14.03.2025   Mühle                       2.100,00+`;
+const LABELS = `
+    Datum        Vorgang                        Betrag`;
+
+test.each([
+  [
+    'the balance of the last bill',
+    `${LABELS}
+    28.02.2025   Saldo letzte Abrechnung     1.000,00+${SIGNED}
+                 Neuer Saldo                 3.047,50+`,
+  ],
+  [
+    'a balance below its label',
+    `${LABELS}
+                 Alter Saldo                 1.000,00+${SIGNED.replace('03.03.2025   V', '             V')}
+    Filiale                                Neuer Saldo
+    Nord                                     3.047,50+`,
+  ],
+  [
+    'an interest calculation after the closing balance',
+    `${LABELS}
+                 Alter Saldo                 1.000,00+${SIGNED}
+                 Neuer Saldo                 3.047,50+
+    01.01.2025   bis 31.03.2025 Zins             0,40`,
+  ],
+  [
+    'an overdraft limit after the last balance',
+    `${LABELS}
+                 Kontostand am 28.02.2025    1.000,00+${SIGNED.replace('03.03.2025   V', '             V')}
+                 Kontostand am 31.03.2025    3.047,50+
+                 Dispositionskredit            500,00`,
+  ],
+  [
+    'a dated line of closing totals',
+    `${ACCOUNT}
+    31/03/2025   Closing totals     52.50     2,100.00`,
+  ],
+])('%s is not a row', (_, text) => {
+  const statement = parseText(text);
+  expect(datesAndAmounts(statement)).toEqual(ROWS);
+  expect(statement.balanceCheck).toEqual(BALANCES);
+});
+
+test.each([
+  [
+    'sum up their rows',
+    'Withdrawals          2 items totaling $52.50',
+    'Deposits       1 item totaling $2,100.00',
+  ],
+  ['stand between rules', '------   WITHDRAWALS   ------', '------   DEPOSITS   ------'],
+])('headings that %s give the direction', (_, spent, received) => {
+  const statement = parseText(`
+    ${spent}
+    Date          Amount   Description
+    03/03/2025     12.50   Bakery
+    03/03/2025     40.00   Club deposit
+
+    ${received}
+    Date          Amount   Description
+    03/14/2025  2,100.00   Mill`);
+  expect(datesAndAmounts(statement)).toEqual(ROWS);
+});
+
+const CARD = `
+    Card statement        GSTIN 00AAAAA0000A1Z0
+    Name        Payment due date        Total dues
+    A Rao       20/04/2025                  952.50
+
+    Date         Details                      Amount (in ?)
+    03/03/2025   Bakery                               12.50
+    05/03/2025   Club                                 40.00
+    14/03/2025   Mill                              2,100.00 CR`;
+const CARD_ROWS = ['2025-03-03 -1250', '2025-03-05 -4000', '2025-03-14 210000'];
+
+test('neither the box above a card’s rows nor its small print gives a row or the currency', () => {
+  const statement = parseText(`${CARD}
+    Pay at least the minimum amount due (MAD) by the day shown, or your balance will attract a charge.
+                 Saved this year                      17.00`);
+  expect(datesAndAmounts(statement)).toEqual(CARD_ROWS);
+  expect(statement.currency).toBe('INR');
+});
+
+test('the operators in a summary are not signs', () => {
+  const { balanceCheck } = parseText(`
+    Opening balance      Credits      Debits      Closing balance
+         3,000.00 -     2,100.00 +     52.50 =             952.50
+    ${CARD}`);
+  expect(balanceCheck).toEqual({ openingMinor: -300000, closingMinor: -95250, addsUp: true });
+});
+
+test('billed instalments are rows', () => {
+  const statement = parseText(`${CARD}
+    Instalment plan transactions
+    20/03/2025   Sofa                                 90.00`);
+  expect(datesAndAmounts(statement)).toEqual([...CARD_ROWS, '2025-03-20 -9000']);
+});
+
+test('an amount half a line above its date keeps that date', () => {
+  const [runs = []] = pagesOf(CARD);
+  const staggered = runs.map((run) => (run.text === '40.00' ? { ...run, y: run.y - 6 } : run));
+  expect(datesAndAmounts(parseStatement([staggered]))).toEqual(CARD_ROWS);
+});
+
+test('a card bill that signs both directions is taken at its word', () => {
+  const statement = parseText(`
+    Kreditkartenabrechnung
+    ${LABELS}
+    03.03.2025   Bäcker                         12,50-
+    14.03.2025   Lastschrift                    30,00+`);
+  expect(datesAndAmounts(statement)).toEqual(['2025-03-03 -1250', '2025-03-14 3000']);
+});
+
+test('a summary without rows is refused, although its totals add up', () => {
+  const summary = `
+    1/15 Mill Lane
+    Opening balance          -$500.00
+    Total payments           +$700.00
+    Total withdrawals        -$200.00
+    Closing balance             $0.00`;
+  expect(() => parseText(summary)).toThrow(expect.objectContaining({ code: 'unsupported_statement' }));
+});
+
+test('abbreviated Swedish labels make packed figures dates', () => {
+  const statement = parseText(`
+    Kontoutdrag 2025-03-01 - 2025-03-31
+
+    Bokf.dag   Text         Uttag   Insättningar
+    250303     Bageri       12,50
+    250303     Klubb        40,00
+    250314     Kvarn                    2 100,00`);
+  expect(datesAndAmounts(statement)).toEqual(ROWS);
+});

@@ -107,3 +107,8 @@ describe('group matches', () => {
     expect(ticked(rows, [typed(5, -900, 'TAXI')], [move('expense', 5, -900, 'Taxi')])).toEqual([]);
   });
 });
+
+test('a note stays with its row, and not with the fee', () => {
+  const rows = rowsOf(line(1, -800, 'Kiosk', { note: 'For Mo', feeMinor: 30 }));
+  expect(rows.map(({ note }) => note)).toEqual(['For Mo', '']);
+});

@@ -10,6 +10,8 @@ import type { Fields } from './fields';
 export interface StatedBalance {
   kind: BalanceKind;
   amount: Amount;
+  /** Its figure, where that stands on a line below its label. */
+  below?: Token;
 }
 
 const OVERDRAWN = phrases('overdrawn, débiteur, deudor, devedor, a debito, soll');
@@ -33,6 +35,8 @@ function signedBy(label: readonly Token[], figure: AmountToken, { movement, bala
   return isUnderDebits || OVERDRAWN.foundIn(labelOf(label)) ? { ...amount, mark: 'debit' } : amount;
 }
 
+const isDescribedRow = ({ date, movement, text }: Fields): boolean => !!date && !!movement && text.length > 0;
+
 /** Summaries set as a row of labels above a row of figures. */
 function balancesBelow(
   label: readonly Token[],
@@ -45,10 +49,10 @@ function balancesBelow(
     const span = joinWords(cell);
     const below = near.flatMap(({ line }) => line.words.filter((token) => overlap(token, span) > 0));
     const figure = below.find(isMoney);
-    if (!figure || near.some((row) => row.date && row.movement && row.line.words.includes(figure))) return [];
+    if (!figure || near.some((row) => isDescribedRow(row) && row.line.words.includes(figure))) return [];
     const text = labelOf([...cell, ...below.slice(0, below.indexOf(figure))]);
     const kind = isSummary(text) && balanceKindOf(text);
-    return kind === 'opening' || kind === 'closing' ? [{ kind, amount: figure.amount }] : [];
+    return kind === 'opening' || kind === 'closing' ? [{ kind, amount: figure.amount, below: figure }] : [];
   });
 }
 

@@ -2,7 +2,7 @@ import { count, most } from '../tally';
 import { unitsIn } from '../text/currency';
 import { cellsOf, drop, joinWords, overlap, textOf, type Span, type Word } from '../text/lines';
 import { isDate, isMoney, type Token, type TokenLine } from '../text/tokens';
-import { PAYMENTS, roleOf, type Role } from '../vocabulary/columns';
+import { DEADLINE, PAYMENTS, roleOf, type Role } from '../vocabulary/columns';
 import { fold } from '../vocabulary/phrases';
 
 export interface Column extends Span {
@@ -98,10 +98,17 @@ function settleRoles(columns: Column[]): void {
   const all = (role: Role): Column[] => columns.filter((column) => column.role === role);
   const value = all('value').findLast((column) => column.label) ?? all('value').at(-1);
   if (value && !columns.some(isMovement)) value.role = 'amount';
-  for (const column of all('value')) column.role = column.label ? 'date' : 'aside';
+  for (const column of all('value')) {
+    column.role = column.label && !column.label.includes('total') ? 'date' : 'aside';
+  }
 
   const payments = all('out').find((column) => PAYMENTS.foundIn(column.label));
   if (payments && all('out').length > 1 && all('in').length === 0) payments.role = 'in';
+
+  // With no "Amount out" beside it, "Amount in" goes on to a currency that was not recognised.
+  for (const column of all('in')) {
+    if (column.label === 'amount in' && all('out').length === 0) column.role = 'amount';
+  }
 
   const [only, ...others] = columns.filter(isMovement);
   if (only && only.role !== 'amount' && others.length === 0) {
@@ -134,7 +141,8 @@ function headerAround(lines: readonly TokenLine[], index: number, earliest: numb
 
   const isClear = most(columns, isKnown) || count(columns, isKnown) > 3;
   settleRoles(columns);
-  const namesRows = columns.some(({ role }) => role === 'date' || (role === 'text' && columns.length > 2));
+  const mayLackDates = columns.length > 2 && !columns.some(({ label }) => DEADLINE.foundIn(label));
+  const namesRows = columns.some(({ role }) => role === 'date' || (role === 'text' && mayLackDates));
   return namesRows && isClear && columns.some(holdsMoney) ? { columns, start, end } : null;
 }
 

@@ -1,12 +1,13 @@
-import { count, most, neighbours } from '../tally';
+import { count, neighbours } from '../tally';
 import type { Amount } from '../text/amounts';
-import { drop, overlap, startsCell } from '../text/lines';
-import type { DateToken } from '../text/tokens';
+import { cellsOf, drop, joinWords, overlap, startsCell } from '../text/lines';
+import type { DateToken, Token } from '../text/tokens';
 import type { Section } from '../vocabulary/directions';
 import { balanceKindOf, hintsAtSummary, isSummary } from '../vocabulary/summaries';
 import { balancesOn, labelOf, type StatedBalance } from './balances';
 import { describe, type Extent } from './descriptions';
 import type { Fields, Movement } from './fields';
+import { liftDates } from './liftedDates';
 import type { Table } from './tables';
 import { isAligned } from './unlabelled';
 
@@ -32,21 +33,12 @@ export const isRow = (entry: Entry): entry is PrintedRow => 'movement' in entry;
 const DATE_REACH = 8;
 /** How many lines a summary may take from its opening to its closing balance. */
 const BOX_LINES = 8;
+const SENTENCE_WORDS = 12;
+const PERIOD_LINK = /^(-|\p{Ll}{1,4})$/u;
 
-/** Some statements print the date under the description. Moves each up to its amount's line. */
-function liftDates(lines: readonly Fields[]): readonly Fields[] {
-  const moved = lines.flatMap((fields, index) => (fields.movement ? [index] : []));
-  const dateBelow = (index: number): DateToken | undefined => {
-    const next = lines.slice(index + 1, index + 4).find((fields) => fields.date ?? fields.movement);
-    return next?.movement || lines[index]?.date ? undefined : next?.date;
-  };
-  const first = lines.find((fields) => fields.date ?? (fields.movement && !isSummary(labelOf(fields.text))));
-  if (first?.date || !most(moved, dateBelow)) return lines;
-  return lines.map((fields, index) => ({
-    ...fields,
-    date: fields.movement && (fields.date ?? dateBelow(index)),
-  }));
-}
+/** As the lines of an interest calculation do: "1 Jan to 14 June". */
+const spansPeriod = ({ date, line: { words } }: Fields): boolean =>
+  date === words[0] && PERIOD_LINK.test(words[1]?.text ?? '') && !!words[2]?.date;
 
 function judge(row: Draft, fields: Fields, model: Draft | undefined, hasEnded: boolean): Partial<Draft> {
   const { size } = fields.line;
@@ -60,7 +52,12 @@ function judge(row: Draft, fields: Fields, model: Draft | undefined, hasEnded: b
     };
   }
   if (!isDated && row.movement.hasOpposite) return { doubt: 'summary', included: false };
-  if (!isDated && hintsAtSummary(label)) return { doubt: 'summary', included: row.balance !== undefined };
+  if (!isDated && hintsAtSummary(label))
+    return { doubt: 'summary', included: row.balance !== undefined && !hasEnded };
+  if (hasEnded && spansPeriod(fields)) return { doubt: 'stray', included: false };
+  // Among amounts with cents, a whole number without a date is a count or an account's number.
+  if (!isDated && row.movement.amount.bare && !model?.movement.amount.bare)
+    return { doubt: 'stray', included: false };
   if (!model) return {};
 
   const isInColumn =
@@ -94,6 +91,14 @@ function isSummaryBox(lines: readonly Fields[]): boolean {
   return end > 0 && !lines.slice(0, end).some(({ date }) => date);
 }
 
+/** A sentence that runs across the columns from the dates' margin. */
+function isSmallPrint({ line }: Fields, model: Draft | undefined): boolean {
+  const [cell = []] = cellsOf(line.words);
+  return (
+    !!model && cell.length > SENTENCE_WORDS && !cell[0]?.date && overlap(joinWords(cell), model.date) > 0
+  );
+}
+
 function entriesOf(table: Table): Entry[] {
   const lines = liftDates(table.lines);
   const found: (Draft | StatedBalance)[] = [];
@@ -101,8 +106,14 @@ function entriesOf(table: Table): Entry[] {
   let day: { date: DateToken; index: number; isTaken: boolean } | undefined;
   let model: Draft | undefined;
   let hasEnded = false;
+  let isBelowSmallPrint = false;
+  const lastDated = lines.findLastIndex(({ date, movement }) => date && movement);
+  const balanceFigures = new Set<Token | undefined>();
 
   lines.forEach((fields, index) => {
+    if (fields.movement && fields.line.words.some((token) => balanceFigures.has(token))) return;
+    if (fields.opensTable) isBelowSmallPrint = false;
+    isBelowSmallPrint ||= index > lastDated && isSmallPrint(fields, model);
     const { date, movement, balance } = fields;
     const label = labelOf(fields.text);
     const summarises = isSummary(label);
@@ -131,13 +142,13 @@ function entriesOf(table: Table): Entry[] {
         first,
         last: index,
       };
-      Object.assign(row, judge(row, fields, model, hasEnded));
+      Object.assign(row, judge(row, fields, model, hasEnded || isBelowSmallPrint));
       day.isTaken = true;
-      if (row.included) [model, hasEnded] = [row, false];
+      if (row.included) [model, hasEnded, isBelowSmallPrint] = [row, false, false];
       else hasEnded ||= summarises && !kind;
       rows.push(row);
       found.push(row);
-      if (!isCarriedRow || row.included) return;
+      if (row.included || (!isCarriedRow && !summarises)) return;
     }
 
     const balances = balancesOn(fields, lines.slice(index + 1, index + 4));
@@ -146,7 +157,10 @@ function entriesOf(table: Table): Entry[] {
     if (balances.length > 0) {
       const stated = balances.at(-1)?.kind;
       hasEnded =
-        stated === 'closing' || (stated === 'opening' && isSummaryBox(lines.slice(index, index + BOX_LINES)));
+        stated === 'closing' ||
+        (stated === 'plain' && index > lastDated && !date) ||
+        (stated === 'opening' && isSummaryBox(lines.slice(index, index + BOX_LINES)));
+      for (const { below } of balances) balanceFigures.add(below);
       if (day) day.isTaken = true;
     } else if (balance && last && !hintsAtSummary(label) && drop(lines[last.last]?.line, fields.line) < 3) {
       last.balance ??= balance.amount;

@@ -6,8 +6,10 @@ import { cellsOf, drop, textOf } from '../text/lines';
 import { isMoney, type TokenLine } from '../text/tokens';
 import { CHEQUES } from '../vocabulary/columns';
 import { ACCOUNT_TITLE } from '../vocabulary/currencies';
-import { sectionOf, type Section } from '../vocabulary/directions';
+import { sectionOf, TALLY, type Section } from '../vocabulary/directions';
 import { fold } from '../vocabulary/phrases';
+import { balanceKindOf } from '../vocabulary/summaries';
+import { labelOf } from './balances';
 import { fieldsUnder, type Fields } from './fields';
 import { findHeaders, holdsMoney, type Column, type Header } from './headers';
 import { splitUnlabelled, unlabelledReader } from './unlabelled';
@@ -29,14 +31,18 @@ interface Block {
 /** How many lines of notes may stand between a heading and its column labels. */
 const HEADING_REACH = 4;
 const TITLE_REACH = 2;
+const RULE = /^[-=*]{3,}$/;
 
 const rolesOf = (columns: readonly Column[]): string => columns.map(({ role }) => role).join();
 const hasRow = ({ words }: TokenLine): boolean => words.some(isMoney) && words.some((token) => token.date);
 
 /** A heading starts at the margin or after a blank, which tells it from a description's second line. */
 function headingOn(line: TokenLine, above: TokenLine | undefined, margin: number): Section | null {
-  const [cell = [], ...others] = cellsOf(line.words);
-  if (others.length > 1 || cell[0]?.date || line.words.some(isMoney)) return null;
+  const [cell = [], beside = [], ...others] = cellsOf(line.words).filter(
+    (words) => !RULE.test(textOf(words)),
+  );
+  const hasAmount = cell.some(isMoney) || (beside.some(isMoney) && !TALLY.foundIn(fold(textOf(beside))));
+  if (others.length > 0 || cell[0]?.date || hasAmount) return null;
   const step = drop(above, line);
   const standsOut = (cell[0]?.left ?? 0) < margin + line.size || (step > 2.2 && step < Infinity);
   return standsOut ? sectionOf(fold(textOf(cell).replace(/\(.*/, ''))) : null;
@@ -70,7 +76,9 @@ function blocksOf(lines: readonly TokenLine[], found: readonly Header[]): Block[
       for (const [at, column] of header.columns.entries()) {
         if (holdsMoney(column)) column.unit ??= unit ?? (continues ? block.columns[at]?.unit : undefined);
       }
-      open(isUnderHeading || continues ? block.section : undefined, header.columns);
+      const changesColumns =
+        lastRow === lines[index - 1] && header.columns.some(({ role }) => role === 'amount');
+      open(isUnderHeading || continues || changesColumns ? block.section : undefined, header.columns);
       index = header.end - 1;
       continue;
     }
@@ -97,8 +105,14 @@ function panelsOf(columns: Column[]): Column[][] {
 
 function readBlock({ columns, lines, isLabelled }: Block, currency?: string): Fields[] {
   const panels = panelsOf(columns);
-  const edgeOf = (index: number, line: TokenLine): number =>
-    index === 0 ? -Infinity : (panels[index]?.[0]?.left ?? Infinity) - line.size;
+  function edgeOf(index: number, line: TokenLine): number {
+    if (index === 0) return -Infinity;
+    const left = panels[index]?.[0]?.left;
+    // A balance below the panels stays whole.
+    return left === undefined || balanceKindOf(labelOf(cellsOf(line.words)[0] ?? []))
+      ? Infinity
+      : left - line.size;
+  }
   return [...groupBy(lines, (line) => line.page).values()].flatMap((page) =>
     panels.flatMap((panel, index) =>
       page.map((line): Fields => {

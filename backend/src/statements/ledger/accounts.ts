@@ -96,7 +96,9 @@ export function settleAccounts(oldestFirst: readonly LedgerItem[]): Bounds | nul
     if (!exact && !isLast && !startsAnother) continue;
 
     const bounds = exact ?? candidates[0];
-    if (bounds) settle(open.postings, bounds.closing - bounds.opening);
+    // The totals of a summary add up as well, and are no rows for that.
+    if (bounds && open.postings.some(({ included }) => included))
+      settle(open.postings, bounds.closing - bounds.opening);
     found.push(bounds);
     open = undefined;
   }

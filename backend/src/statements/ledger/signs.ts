@@ -40,7 +40,8 @@ export function isPrintedAsDebt(lines: readonly TokenLine[], rows: readonly Prin
   }
   // Some issuers print spending with a minus. Most of a card's rows are spending, and few of those read as income.
   const spending = (group: PrintedRow[]): number => sumBy(group, (row) => (readsAsIncome(row) ? -2 : 1));
-  return minus.length === 0 || spending(plain) >= spending(minus);
+  const lead = spending(plain) - spending(minus);
+  return minus.length === 0 || lead > 0 || (lead === 0 && !plain.every(markOf));
 }
 
 /** Gives each row the direction that its sign, its column or its heading implies, in that order. */

@@ -12,6 +12,7 @@ const EURO_COUNTRIES = 'AT BE CY DE EE ES FI FR GR HR IE IT LT LU LV MC MT NL PT
 const OTHER_IBAN_CURRENCIES = 'GBP CHF SEK NOK DKK ISK PLN CZK HUF RON TRY'.split(' ');
 
 const LABELLED_WEIGHT = 20;
+const MAX_LABEL_WORDS = 8;
 
 /** The currency codes and symbols among some words, whether alone or attached to a number. */
 export const unitsIn = (words: readonly Word[]): string[] =>
@@ -19,6 +20,16 @@ export const unitsIn = (words: readonly Word[]): string[] =>
     .filter((word) => !/^\p{L}{2}\d\d(?![\d,.]*[.,])/u.test(word.text))
     .flatMap((word) => word.text.split(/[^\p{L}\p{Sc}]+/u))
     .filter((unit) => currenciesOf(unit).length > 0);
+
+/** In a sentence, a code such as MAD is an abbreviation, unless it follows "in" or stands by a figure. */
+function meantAsUnits(cell: readonly Word[]): readonly Word[] {
+  if (cell.length <= MAX_LABEL_WORDS) return cell;
+  return cell.filter((_, index) => {
+    const before = fold(cell[index - 1]?.text ?? '');
+    const around = textOf(cell.slice(Math.max(0, index - 1), index + 2));
+    return /^(in|en|em|i|w)$/.test(before) || CURRENCY_LABEL.foundIn(before) || /\d/.test(around);
+  });
+}
 
 /** Descriptions name foreign currencies, so a unit counts by where it stands. */
 function weighUnits(lines: readonly Line[]): Map<string, number> {
@@ -35,7 +46,7 @@ function weighUnits(lines: readonly Line[]): Map<string, number> {
       const isInProse = index === 0 || index < cells.length - 1;
       if (isInProse && (isRow || (hasFigure && !isLabelled))) return;
       const weight = !isRow && (isLabelled || namesColumn) ? LABELLED_WEIGHT : 1;
-      for (const unit of unitsIn(cell)) weights.set(unit, (weights.get(unit) ?? 0) + weight);
+      for (const unit of unitsIn(meantAsUnits(cell))) weights.set(unit, (weights.get(unit) ?? 0) + weight);
     });
   }
   return weights;

@@ -53,6 +53,13 @@ function tokensOf(words: readonly Word[], style: NumberStyle): Token[] {
   return tokens;
 }
 
+/** In a summary set as "10.00 - 4.00 + 1.00 = 7.00", the operators are not the signs of the figures. */
+function withoutOperators(words: readonly Word[]): readonly Word[] {
+  const equals = words.findIndex(({ text }) => text === '=');
+  if (equals < 0 || /\p{L}{4}/u.test(textOf(words))) return words;
+  return words.filter(({ text }, index) => index === 0 || index > equals || !/^[-+=]$/.test(text));
+}
+
 /** A narrow column pushes the CR or DR on to the next line. */
 function liftMarks(upper: TokenLine, lower: TokenLine): void {
   if (drop(upper, lower) > 1.7) return;
@@ -68,7 +75,7 @@ function liftMarks(upper: TokenLine, lower: TokenLine): void {
 /** Finds the dates and amounts on every line, in the number style of the statement as a whole. */
 export function tokenize(lines: readonly Line[], currencyDigits: number): TokenLine[] {
   const style = numberStyleOf(lines, currencyDigits);
-  const tokenLines = lines.map((line) => ({ ...line, words: tokensOf(line.words, style) }));
+  const tokenLines = lines.map((line) => ({ ...line, words: tokensOf(withoutOperators(line.words), style) }));
   for (const [upper, lower] of neighbours(tokenLines)) liftMarks(upper, lower);
   return tokenLines;
 }

@@ -4,26 +4,32 @@ import { phrases, type Phrases } from './phrases';
 export type Role = 'date' | 'text' | 'out' | 'in' | 'amount' | 'balance' | 'value' | 'aside' | 'unknown';
 
 const DATE =
-  phrases(`date, dates, dt, day, posted, datum, buchungstag, buchungsdatum, belegdatum, umsatzdatum,
-  kaufdatum, bu tag, tag, wertstellung, valutadatum, fecha, f valor, f oper*, dia, data, boekdatum, rentedatum,
+  phrases(`date, dates, dt, day, posted, datum, buchungstag, buchungsdatum, belegdatum, umsatzdatum, kaufdatum,
+  bu tag, tag, wertstellung, valutadatum, fecha, f valor, f oper*, dia, data, boekdatum, rentedatum,
   transactiedatum, dato, rentedato, bokført, bogført, bokföringsdag, bokföringsdatum, transaktionsdag,
-  transaktionsdatum, valutadag, päivä*, kirjauspäivä, arvopäivä, pvm, tarih*, tanggal, dags*, értéknap, ngày,
-  дата, ημερομηνία, 日付, 年月日, 取引日, 利用日, 日期, 거래일*, 날짜`);
+  transaktionsdatum, valutadag, dag, maksup, arvop, päivä*, kirjauspäivä, arvopäivä, pvm, tarih*, tanggal, dags*,
+  értéknap, ngày, дата, ημερομηνία, 日付, 年月日, 取引日, 利用日, 日期, 거래일*, 날짜`);
+
+/** A summary's dates, which would make its figures pass for a row. */
+export const DEADLINE = phrases(
+  'due date, statement date, fällig*, échéance, vencimiento, vencimento, förfallo*',
+);
 
 const TEXT =
-  phrases(`description*, details, particulars, narrat*, remarks, payee, merchant, counterparty, memo,
+  phrases(`description*, details, particulars, narrat*, remarks, payee, merchant, counterparty, memo, credit card,
   beschreibung, erläuterung*, verwendungszweck, buchungstext, vorgang, text, texte, tekst, libellé*, nature,
   détail, concepto*, descripción, detalle*, descrizione, causale, descrição, descritivo, histórico,
-  omschrijving, beskrivning, beskrivelse, forklaring, selite, opis, tytuł, popis, açıklama, keterangan,
+  omschrijving, beskrivning, beskrivelse, forklaring, selite, viesti, opis, tytuł, popis, açıklama, keterangan,
   descriere, detalii, megnevezés, описание, περιγραφή, 摘要, 内容, 적요, 내용`);
 
 const ASIDE =
   phrases(`foreign, original*, orig, rate, fee, fees, limit*, due, minimum, points, reward*, cashback,
-  daily cash, vat, tax, quantity, fremdwährung*, kurs, gebühr*, origine, cours, cambio, comisión, koers,
+  daily cash, vat, tax, quantity, fremdwährung*, kurs, gebühr*, origine, cours, cambio, comisión, a adeudar, koers,
   vreemde, utl*`);
 
-const BALANCE = phrases(`balance, bal, saldo, saldos, kontostand, solde, sold, zůstatek, zostatok, egyenleg,
-  bakiye, staða, số dư, остаток, υπόλοιπο, 残高, 余额, 餘額, 結餘, 结余, 잔액`);
+const BALANCE =
+  phrases(`balance, bal, saldo, saldos, valutensaldo, kontostand, solde, sold, zůstatek, zostatok,
+  egyenleg, bakiye, staða, số dư, остаток, υπόλοιπο, 残高, 余额, 餘額, 結餘, 结余, 잔액`);
 
 const OUT = phrases(`debit*, dr, out, outgoing*, outflow*, withdraw*, payment, payments, charges, purchases,
   subtract*, spent, expense*, soll, belastung*, lastschrift*, lasten, ausgang, ausgänge, zahlungsausgang,
@@ -53,6 +59,7 @@ const MINOR_TEXT = phrases(`transaction*, activity, type, category, ref, referen
   referen*, naam, estabelecimento, currency, ccy, währung, devise, moneda, divisa, account, status, time`);
 
 const BY_PRECEDENCE: [Role, Phrases][] = [
+  ['aside', DEADLINE],
   ['date', DATE],
   ['text', TEXT],
   ['aside', ASIDE],

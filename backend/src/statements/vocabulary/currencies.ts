@@ -49,8 +49,8 @@ export function currenciesOf(unit: string): string[] {
 export const HOMELANDS: [string, Phrases][] = Object.entries({
   USD: 'fdic, ncua',
   CAD: 'canada, canadian, interac',
-  NZD: 'new zealand',
   AUD: 'australia, bsb, afsl',
+  NZD: 'new zealand',
   SGD: 'singapore',
   HKD: 'hong kong',
   MXN: 'clabe',
@@ -58,7 +58,7 @@ export const HOMELANDS: [string, Phrases][] = Object.entries({
   COP: 'colombia',
   ARS: 'cbu, cuit',
   GBP: 'sort code',
-  INR: 'ifsc',
+  INR: 'ifsc, gstin, neft',
   NOK: 'norge, kontoutskrift, beløp',
   DKK: 'danmark, kontoudskrift, beløb',
   SEK: 'sverige, kontoutdrag, belopp',

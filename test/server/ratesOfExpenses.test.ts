@@ -136,6 +136,37 @@ describe('a repayment pins the estimates that it was made on', () => {
     expect((await synced(ana)).rateKind).toBe('published');
   });
 
+  it.each([true, false])('nor once it has been sent and undone (published by then: %s)', async (early) => {
+    const { ana, repay } = await unsentExpense();
+    const payment = await repay(ana);
+    expect((await synced(ana)).rateKind).toBe('pinned');
+    if (early) await publish(day);
+    await ana.store.edit((edit) => edit.remove('payments', [payment]));
+    await ana.sync();
+    if (!early) await publish(day);
+    expect(await synced(ana)).toMatchObject({ rateKind: 'published', rate: '0.96' });
+
+    await ana.store.edit((edit) => edit.restore('payments', [payment]));
+    expect(await synced(ana)).toMatchObject({ rateKind: 'pinned', rate: '0.9' });
+  });
+
+  it.each([true, false])(
+    'even if the one that pinned them first is deleted (sent by then: %s)',
+    async (sent) => {
+      const { ana, ben, repay, balances } = await unsentExpense();
+      const first = await repay(ana);
+      await ana.sync();
+      await ben.sync();
+      await repay(ben);
+      if (sent) await ben.sync();
+      await publish(day);
+      await ana.store.edit((edit) => edit.remove('payments', [first]));
+      await ana.sync();
+      expect(await synced(ben)).toMatchObject({ rateKind: 'pinned', rate: '0.9' });
+      expect(await balances(ben)).toEqual([0, 0]);
+    },
+  );
+
   it('and not once somebody has given the expense another day', async () => {
     const { ana, ben, expense, repay } = await unsentExpense();
     await ana.sync();

@@ -1,5 +1,6 @@
 // An estimated rate ends in one of two ways: the day's final rate replaces it, or a repayment pins it. The pin
-// prevails whichever reaches the server first, so that a settled debt never reopens by itself.
+// prevails whichever reaches the server first, so that a settled debt never reopens by itself. It lasts for as long
+// as a repayment that was made on it does.
 import { groupBy } from '@fairpenny/core/collections';
 import { hasCode } from '@fairpenny/core/errors';
 import { pricingOf, rateNeedOf, repriced, type Pricing } from '@fairpenny/core/expenses';
@@ -54,12 +55,21 @@ async function pin(work: Work, { scopeId, pinnedRates }: Row<'payments'>): Promi
   }
 }
 
+/** Makes estimates again of the rates that only this deleted payment held. That moves no cent, so the feed is spared. */
+async function unpin(work: Work, { scopeId, pinnedRates }: Row<'payments'>): Promise<void> {
+  const others = await work.list('payments', scopeId, { deleted: false });
+  const held = new Set(others.flatMap((payment) => payment.pinnedRates.map((seen) => seen.expenseId)));
+  const keys = pinnedRates.flatMap(({ expenseId: id }) => (held.has(id) ? [] : { scopeId, id }));
+  for (const expense of await readExpenses(work, keys))
+    if (expense.rateKind === 'pinned') await work.put('expenses', { ...expense, rateKind: 'estimated' });
+}
+
 export const settleEstimates: Effect = async (work, changes) => {
   for (const { scopeId, before, after } of changesTo('payments', changes)) {
-    if (live(before) || !after?.pinnedRates.length) continue;
-    // One that was undone within the same push pins nothing.
+    if (!after?.pinnedRates.length || before?.deleted === after.deleted) continue;
+    // One push can hold a payment and its Undo, and only the outcome counts.
     const payment = live(await work.get('payments', scopeId, after.id));
-    if (payment) await pin(work, payment);
+    await (payment ? pin(work, payment) : unpin(work, after));
   }
   const arrived = changesTo('expenses', changes).flatMap(({ after }) =>
     after?.rateKind === 'estimated' ? after : [],

@@ -17,7 +17,8 @@ export function recordPayment(
     const pinnedRates = await edit.db
       .selectFrom('expenses')
       .select(['id as expenseId', 'date', 'currency', 'rate'])
-      .where((where) => where.and({ scopeId: group.id, rateKind: 'estimated', deleted: false }))
+      .where((where) => where.and({ scopeId: group.id, deleted: false }))
+      .where('rateKind', 'in', ['estimated', 'pinned'])
       .execute();
     return edit.save('payments', {
       date: today(),

@@ -120,6 +120,14 @@ describe('a member with history', () => {
     expect(await refusalsOf(ana)).toEqual(['member_in_use']);
   });
 
+  it('is not deleted when a refund has cancelled their only share', async () => {
+    const { ana, group, chiId } = await dinnerFor(server);
+    await spend(ana, group, -3000);
+    await expect(deletePlaceholder(ana.store, { scopeId: group.id, id: chiId })).rejects.toMatchObject({
+      code: 'member_in_use',
+    });
+  });
+
   it('keeps balance and access after moving out, can settle, and can come back', async () => {
     const { ana, ben, group } = await dinnerFor(server);
     const [anas, bens] = await placesIn(ana, group);

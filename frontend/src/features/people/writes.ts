@@ -1,7 +1,6 @@
 import { AppError } from '@fairpenny/core/errors';
 import {
   assertMayDepart,
-  hasHistory,
   mentions,
   TABLES_WITH_REFERENCES,
   usersBeside,
@@ -10,7 +9,7 @@ import {
 import type { Edit } from '../../shared/store/edit';
 import type { Store } from '../../shared/store/store';
 import type { RowKey } from '../../shared/store/transaction';
-import { readTotals } from '../settling/memberTotals';
+import { readMatchTotals } from '../ledger/entries';
 import { readCircle } from './circle';
 
 async function latest(edit: Edit, { scopeId, id }: RowKey): Promise<Member> {
@@ -32,9 +31,9 @@ export async function changeMember(
 }
 
 async function isInUse({ db }: Edit, { scopeId, id }: RowKey): Promise<boolean> {
-  // The running totals answer for expenses and payments, of which there may be very many.
-  if ((await readTotals(db, scopeId)).some((totals) => totals.memberId === id && hasHistory(totals)))
-    return true;
+  // The ledger's lines answer for expenses and payments, of which there may be very many.
+  for (const filter of [{ paidBy: id }, { paidFor: id }])
+    if ((await readMatchTotals(db, scopeId, filter)).length > 0) return true;
   for (const table of TABLES_WITH_REFERENCES.filter((name) => name !== 'expenses' && name !== 'payments')) {
     const rows = await db
       .selectFrom(table)

@@ -2,10 +2,13 @@ import { plusDays, today } from '@fairpenny/core/dates';
 import { expenseDraft } from '../../dev/drafts';
 import { setGroupPreference } from '../../frontend/src/features/groups/writes';
 import { recordPayment } from '../../frontend/src/features/settling/writes';
-import { button, expect, shown, test } from './fixtures';
+import { button, expect, goOffline, shown, test } from './fixtures';
 
 const inDays = (days) => plusDays(today(), days);
 const trip = (name, start, end) => ({ name, type: 'trip', startDate: inDays(start), endDate: inDays(end) });
+
+const alarmsOf = (page) =>
+  page.evaluate(() => Object.keys(JSON.parse(localStorage.trips ?? '{}').state?.alarms ?? {}));
 
 async function change(device, { id }, changes) {
   await device.store.edit(async (edit) =>
@@ -68,8 +71,7 @@ test('another member’s reminders move with the trip, and stop when it is muted
   });
   await page.goto(`/groups/${moved.id}`);
   await expect(shown(page, 'Starts in 5 days')).toBeVisible();
-  const alarms = () =>
-    page.evaluate(() => Object.keys(JSON.parse(localStorage.trips ?? '{}').state?.alarms ?? {}));
+  const alarms = () => alarmsOf(page);
   await expect.poll(alarms).toHaveLength(12);
 
   await setGroupPreference(ben.store, muted.id, { muted: true });
@@ -86,4 +88,16 @@ test('another member’s reminders move with the trip, and stop when it is muted
   await expect
     .poll(() => page.evaluate(() => window.notified))
     .toEqual(['Moved: Starts in 3 days. Add what you have booked so far.']);
+});
+
+test('leaving a trip ends its reminders, also offline', async ({ server, open }) => {
+  const [ana, ben] = [await server.signUp('Ana'), await server.signUp('Ben')];
+  const group = await server.groupOf([ana, ben], trip('Porto', 5, 20));
+  const page = await open(ben, `/groups/${group.id}/settings`);
+  await expect.poll(() => alarmsOf(page)).toHaveLength(4);
+  await goOffline(page);
+  await button(page, /^Ben/).click();
+  await page.getByRole('dialog').getByText('Leave group').click();
+  await button(page, 'Leave').click();
+  await expect.poll(() => alarmsOf(page)).toHaveLength(0);
 });

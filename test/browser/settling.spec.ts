@@ -2,6 +2,7 @@ import jsQR from 'jsqr';
 import sharp from 'sharp';
 import { expenseDraft } from '../../dev/drafts';
 import { recordPayment } from '../../frontend/src/features/settling/writes';
+import { rowsOf } from '../support/people';
 import { button, expect, goOffline, input, shown, tab, test } from './fixtures';
 
 const IBAN = 'DE89370400440532013000';
@@ -139,13 +140,30 @@ test('a balance explains itself, and the plan can be shared as text', async ({ s
   await expect(page.getByRole('dialog')).toContainText('You owe Ana€10.00');
 });
 
-test('a payment that both sides recorded is flagged', async ({ server, open }) => {
+async function recordedTwice(server) {
   const { ana, ben, group, settleUp } = await unevenGroup(server);
   const [toMemberId, fromMemberId] = group.memberIds;
   for (const device of [ana, ben])
     await recordPayment(device.store, group, { fromMemberId, toMemberId, amountMinor: 1000 });
   for (const device of [ana, ben]) await device.sync();
+  return { ana, ben, group, settleUp };
+}
 
+test('keeping a flagged payment and then editing it loses no edit', async ({ server, open }) => {
+  const { ana, ben, group } = await recordedTwice(server);
+  const page = await open(ben, `/groups/${group.id}`);
+  await button(page, /Duplicate\?/).click();
+  await button(page, 'Keep both').click();
+  await expect(button(page, 'Keep both')).toBeHidden();
+  await input(page, 'Note').fill('For the taxi');
+  await button(page, 'Save').click();
+  const notes = async () => (await ana.sync().then(() => rowsOf(ana, 'payments'))).map(({ note }) => note);
+  await expect.poll(notes).toContain('For the taxi');
+  expect((await rowsOf(ana, 'activities')).map(({ kind }) => kind)).not.toContain('overruled');
+});
+
+test('a payment that both sides recorded is flagged', async ({ server, open }) => {
+  const { ben, settleUp } = await recordedTwice(server);
   const page = await open(ben, settleUp);
   await expect(shown(page, 'likely a duplicate')).toBeVisible();
   await button(page, 'Back').click();

@@ -15,6 +15,8 @@ import { DuplicateNotices } from './DuplicateNotices';
 import { PaymentEditor } from './PaymentEditor';
 import { TransferList } from './TransferList';
 
+const SHOWN = ['fromMemberId', 'toMemberId', 'date', 'note', 'amountMinor'] as const;
+
 interface Subject {
   group: Group;
   payment: Payment;
@@ -42,8 +44,10 @@ function DeletedPayment({ group, payment }: Subject): ReactElement {
 function EditablePayment({ group, payment }: Subject): ReactElement {
   const { t } = useTranslation();
   const { store } = useSession();
-  // The edit is made on the version that the form opened with, whatever arrives meanwhile.
-  const [{ version, fromMemberId, toMemberId, date, note, amountMinor }] = useState(payment);
+  const [opened] = useState(payment);
+  const { fromMemberId, toMemberId, date, note, amountMinor } = opened;
+  // The edit is made on the version that the form shows. Answering the duplicate notice changes none of that.
+  const { version } = SHOWN.every((name) => payment[name] === opened[name]) ? payment : opened;
 
   async function save(details: PaymentDetails): Promise<boolean> {
     const write = (edit: Edit): Promise<Payment> =>

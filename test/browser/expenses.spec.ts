@@ -204,6 +204,12 @@ test('Rent repeats, is changed for one month and for the future, and stops', asy
   await page.clock.setSystemTime(`${plusMonths(date, 4)}T12:00`);
   await page.reload();
   expect((await storedExpenses(ana, 5)).at(-1).amountMinor).toBe(99_000);
+
+  await button(page, /^Rent.*€990.00/).click();
+  await button(page, /^Next date/).click();
+  await shown(page, 'Today', { exact: true }).click();
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Choose a day after the last one that was added')).toBeVisible();
 });
 
 test("The date is the phone's own day, and the same day everywhere", async ({ server, open }) => {

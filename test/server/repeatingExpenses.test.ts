@@ -1,5 +1,7 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { describe, expect, it } from 'vitest';
 import { expenseDraft } from '../../dev/drafts';
+import { restoreFromHistory } from '../../frontend/src/features/activity/writes';
 import { postRepeatingExpenses } from '../../frontend/src/features/expenses/posting';
 import { endSeries, saveUpcoming, saveWithFuture } from '../../frontend/src/features/expenses/series';
 import { rowsOf } from '../support/people';
@@ -7,11 +9,12 @@ import { serverForTests } from '../support/server';
 
 const server = await serverForTests({
   env: { RATES_SOURCES: 'file' },
-  adapters: { readRatesSource: async () => Buffer.from('2026-02-27,USD,EUR,0.8\n2026-03-31,USD,EUR,0.7') },
+  adapters: { readRatesSource: async () => Buffer.from('2098-02-27,USD,EUR,0.8\n2098-03-31,USD,EUR,0.7') },
 });
 const MONTHLY = { frequency: 'monthly', endDate: null };
+const WEEKLY = { frequency: 'weekly', endDate: null };
 
-const post = (device, day, options?) => postRepeatingExpenses(device.store, `2026-${day}`, options);
+const post = (device, day, options?) => postRepeatingExpenses(device.store, `2098-${day}`, options);
 const ruleOf = async (device) => (await rowsOf(device, 'repeatingExpenses'))[0];
 const expensesOf = ({ store }) =>
   store.db.selectFrom('expenses').selectAll().where('deleted', '=', false).orderBy('date').execute();
@@ -22,14 +25,21 @@ const listed = async (device) =>
 const sharesOf = async (device) =>
   (await expensesOf(device)).map(({ shares }) => shares.map((share) => share.amountMinor / 100));
 
-/** Ana, Ben and a placeholder, with a monthly rent of 900 since 31 January 2026. */
+/** Ana, Ben and a placeholder, with a monthly rent of 900 from 31 January of a year still to come. */
 async function flat(details = () => ({})) {
   const [ana, ben] = [await server.signUp('Ana'), await server.signUp('Ben')];
   const group = await server.groupOf([ana, ben, 'Chi']);
   const rent = (euros, day, more?) =>
-    expenseDraft(group, euros * 100, { date: `2026-${day}`, ...details(group.memberIds), ...more });
+    expenseDraft(group, euros * 100, { date: `2098-${day}`, ...details(group.memberIds), ...more });
   const withFuture = (draft, day, repeat = MONTHLY, device = ana) =>
-    device.store.edit((edit) => saveWithFuture(edit, draft, repeat, `2026-${day}`));
+    device.store.edit((edit) => saveWithFuture(edit, draft, repeat, `2098-${day}`));
+
+  async function fromNext(draft, day, repeat = MONTHLY, device = ana) {
+    const rule = await ruleOf(device);
+    await device.store.edit((edit) => saveUpcoming(edit, draft, repeat, `2098-${day}`, rule));
+    // Each step of an edit is stamped a millisecond later, so its stamps run ahead of the clock.
+    await sleep(20);
+  }
 
   /** Both open the app on that day. */
   async function meet(day) {
@@ -49,7 +59,7 @@ async function flat(details = () => ({})) {
 
   await withFuture(rent(900, '01-31'), '01-31');
   await meet('01-31');
-  return { ana, ben, group, rent, withFuture, meet, setActive };
+  return { ana, ben, group, rent, withFuture, fromNext, meet, setActive };
 }
 
 describe('posting', () => {
@@ -84,6 +94,20 @@ describe('posting', () => {
     expect((await expensesOf(ana)).map(({ rate }) => rate)).toEqual(['0.9', '0.8', '0.7']);
   });
 
+  it('skips the months in which the group was deleted', async () => {
+    const { ana, rent, meet } = await flat((ids) => ({ shares: [{ memberId: ids[0], value: '1' }] }));
+    const [stored] = await rowsOf(ana, 'groups');
+    const since = { description: 'Internet', date: '2025-01-05' };
+    await ana.store.edit((edit) =>
+      saveWithFuture(edit, rent(40, '01-05', since), { ...MONTHLY, endDate: '2025-06-30' }, since.date),
+    );
+    for (const step of ['remove', 'restore']) {
+      await ana.sync();
+      await ana.store.edit((edit) => edit[step]('groups', [stored]));
+    }
+    expect(await meet('02-28')).toBe('01-05 40, 01-31 900, 02-28 900');
+  });
+
   it('does not write again what has been undone', async () => {
     const { ana } = await flat();
     const tried = new Set();
@@ -115,8 +139,14 @@ describe('changing a series', () => {
     [
       'weekly, with an end',
       '02-28',
-      { frequency: 'weekly', endDate: '2026-03-14' },
+      { frequency: 'weekly', endDate: '2098-03-14' },
       '02-28 950, 03-07 950, 03-14 950',
+    ],
+    [
+      'weekly, from weeks before',
+      '02-03',
+      { frequency: 'weekly', endDate: '2098-02-20' },
+      '02-03 950, 02-10 950, 02-17 950',
     ],
     ['never again', '02-28', null, '02-28 950'],
   ])('neither doubles nor drops one: %s', async (_, day, repeat, expected) => {
@@ -132,10 +162,10 @@ describe('changing a series', () => {
     const [january, , march] = await expensesOf(ana);
     await withFuture({ ...march, ...rent(950, '03-31') }, '04-30');
     const rule = await ruleOf(ana);
-    await ana.store.edit((edit) => saveUpcoming(edit, rent(990, '05-31'), MONTHLY, '2026-04-30', rule));
+    await ana.store.edit((edit) => saveUpcoming(edit, rent(990, '05-31'), MONTHLY, '2098-04-30', rule));
 
     const renamed = await withFuture({ ...january, description: 'Rent' }, '04-30');
-    await withFuture(renamed, '04-30', { ...MONTHLY, endDate: '2026-06-01' });
+    await withFuture(renamed, '04-30', { ...MONTHLY, endDate: '2098-06-01' });
     expect(await meet('07-31')).toBe('01-31 900, 02-28 900, 03-31 950, 04-30 950, 05-31 990');
     expect((await expensesOf(ana)).map(({ description }) => description).join()).toBe(
       'Rent,Rent,Dinner,Rent,Rent',
@@ -154,7 +184,7 @@ describe('changing a series', () => {
   it('puts right what another device posted before it heard of the change', async () => {
     const { ana, ben, rent, meet } = await flat();
     const rule = await ruleOf(ana);
-    await ana.store.edit((edit) => saveUpcoming(edit, rent(950, '02-28'), MONTHLY, '2026-02-20', rule));
+    await ana.store.edit((edit) => saveUpcoming(edit, rent(950, '02-28'), MONTHLY, '2098-02-20', rule));
     await post(ben, '03-31');
     expect(await meet('03-31')).toBe('01-31 900, 02-28 950, 03-31 950');
   });
@@ -162,9 +192,68 @@ describe('changing a series', () => {
   it('takes back what another device posted before it heard of the stop', async () => {
     const { ana, ben, meet } = await flat();
     const rule = await ruleOf(ana);
-    await ana.store.edit((edit) => endSeries(edit, rule, '2026-03-10', '2026-03-10'));
+    await ana.store.edit((edit) => endSeries(edit, rule, '2098-03-10', '2098-03-10'));
     await post(ben, '04-30');
     expect(await meet('04-30')).toBe('01-31 900, 02-28 900');
+  });
+
+  it('takes back what another device posted before it heard that the next date was put off', async () => {
+    const { ben, rent, fromNext, meet } = await flat();
+    await fromNext(rent(900, '03-01'), '02-20');
+    await post(ben, '02-28');
+    expect(await meet('03-01')).toBe('01-31 900, 03-01 900');
+  });
+
+  it('brings back what an end took away, once the end is undone from the history', async () => {
+    const { ana, withFuture, meet } = await flat();
+    await meet('03-31');
+    await withFuture((await expensesOf(ana))[0], '03-31', null);
+    expect(await meet('03-31')).toBe('01-31 900');
+    const end = (await rowsOf(ana, 'activities')).find(({ after }) => after.endDate);
+    await restoreFromHistory(ana.store, end, end.before);
+    expect(await meet('04-30')).toBe('01-31 900, 02-28 900, 03-31 900, 04-30 900');
+  });
+
+  it('does not double one that a phone further east has posted and changed', async () => {
+    const { ben, rent, fromNext, meet } = await flat();
+    await post(ben, '02-28');
+    const [, february] = await expensesOf(ben);
+    await ben.store.edit((edit) => edit.save('expenses', { ...february, note: 'Paid in cash' }));
+    await meet('02-27');
+    await fromNext(rent(950, '02-28'), '02-27');
+    expect(await meet('03-31')).toBe('01-31 900, 02-28 900, 03-31 950');
+  });
+
+  it('doubles none when an expense that was later set to repeat moves by some days', async () => {
+    const { ana, rent, withFuture, meet } = await flat();
+    const internet = await withFuture(await withFuture(rent(40, '01-05'), '01-31', null), '02-10');
+    const february = (await expensesOf(ana)).at(-1);
+    const dearer = { ...february, ...rent(45, '02-05'), seriesId: february.seriesId };
+    await ana.store.edit((edit) => edit.save('expenses', dearer));
+    await withFuture({ ...internet, date: '2098-01-07' }, '02-10');
+    expect(await meet('03-07')).toBe('01-07 40, 01-31 900, 02-05 45, 02-28 900, 03-07 40');
+  });
+});
+
+describe('two people changing a series offline', () => {
+  it('leaves one series when both give it another frequency', async () => {
+    const { ben, rent, fromNext, meet } = await flat();
+    await fromNext(rent(200, '02-14'), '02-10', WEEKLY);
+    await fromNext(rent(210, '02-14'), '02-11', WEEKLY, ben);
+    expect(await meet('02-28')).toBe('01-31 900, 02-14 210, 02-21 210, 02-28 210');
+  });
+
+  it('follows the later edit alone, and the other alone once that is restored', async () => {
+    const { ana, ben, rent, fromNext, meet } = await flat();
+    await fromNext(rent(200, '02-14'), '02-10', WEEKLY);
+    await post(ana, '02-21');
+    await ana.sync();
+    await fromNext(rent(950, '02-28'), '02-22', MONTHLY, ben);
+    expect(await meet('02-28')).toBe('01-31 900, 02-28 950');
+
+    const lost = (await rowsOf(ana, 'activities')).find(({ kind }) => kind === 'overruled');
+    await restoreFromHistory(ana.store, lost, lost.after);
+    expect(await meet('02-28')).toBe('01-31 900, 02-14 200, 02-21 200, 02-28 200');
   });
 });
 
@@ -198,6 +287,29 @@ describe('moving out', () => {
     await setActive(2, true);
     await ana.sync();
     expect(await meet('04-30')).toBe('01-31 900, 04-30 900');
+  });
+
+  it('takes back a month that was posted by a device that had not heard of its payer moving out', async () => {
+    const { ana, ben, meet, setActive } = await flat((ids) => ({ paidBy: ids[2] }));
+    await setActive(2, false);
+    await ana.sync();
+    await post(ben, '02-28');
+    expect(await meet('02-28')).toBe('01-31 900');
+  });
+
+  it('leaves a month that was due before, though its posting reached the server later', async () => {
+    const { ana, ben, group, meet, setActive } = await flat();
+    const water = expenseDraft(group, 3000, { date: '2025-01-01' });
+    await ana.store.edit((edit) =>
+      saveUpcoming(edit, water, { ...MONTHLY, endDate: water.date }, '2024-12-01'),
+    );
+    await ana.sync();
+    await ben.sync();
+    await post(ana, '01-31');
+    await setActive(2, false);
+    await ben.sync();
+    await meet('01-31');
+    expect((await sharesOf(ana))[0]).toEqual([10, 10, 10]);
   });
 
   it('counts from its day, though a device that had not heard of it posted the month', async () => {

@@ -1,4 +1,5 @@
 export * from './occurrences';
 export * from './pricing';
 export * from './splitAmong';
+export * from './succession';
 export * from './suggestions';

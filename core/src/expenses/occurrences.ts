@@ -1,7 +1,7 @@
 // Any device may post an occurrence, perhaps from a rule that somebody has changed or stopped meanwhile. So each
 // device also holds what was posted against the rule, and puts right whatever no person has touched.
 import isEqual from 'fast-deep-equal';
-import { plusMonths, type Day } from '../dates';
+import { dayOf, plusMonths, type Day } from '../dates';
 import type { Member } from '../members';
 import { occurrencesBetween, type Occurrence } from '../repeating';
 import { GENERATED, type Content, type Row } from '../tables';
@@ -20,6 +20,8 @@ export interface SeriesState {
   today: Day;
   /** Members whom a person has just put into the split, and who therefore join what is posted already. */
   joining?: readonly string[];
+  /** When the group last came back from being deleted. */
+  restoredAt: number | null;
 }
 
 function draftOf(rule: Rule, { id, date }: Pick<Occurrence, 'id' | 'date'>): OccurrenceDraft {
@@ -38,6 +40,16 @@ export function amongActive(rule: Rule, members: readonly Member[]): Rule | null
   return split ? repriced(rule, rule, split) : null;
 }
 
+/** Whether a row stood as it does now both before the expense's day and when the expense was posted. */
+const precedes = ({ updatedAt }: Member | Rule, { createdAt, date }: Posted): boolean =>
+  updatedAt < createdAt && dayOf(updatedAt) < date;
+
+/** Whether it was posted by a device that had yet to hear of its payer moving out. */
+function lacksItsPayer({ rule, members }: SeriesState, posted: Posted): boolean {
+  const gone = members.filter((member) => !isActive(member) && precedes(member, posted)).map(({ id }) => id);
+  return [rule, posted].every(({ payers }) => payers.some(({ memberId }) => gone.includes(memberId)));
+}
+
 /** What a posted occurrence should be, if it is not. Moving out or back in never changes the past. */
 function correction(
   { rule, members, joining = [] }: SeriesState,
@@ -47,7 +59,7 @@ function correction(
   const split = splitAmong(rule, (memberId) => {
     const member = members.find(({ id }) => id === memberId);
     // A member's row tells how things stood only if it has not changed since. Otherwise the expense does.
-    if (member && member.updatedAt < posted.createdAt) return isActive(member);
+    if (member && precedes(member, posted)) return isActive(member);
     const neverLeft = isActive(member) && member?.updatedAt === member?.createdAt;
     return (
       neverLeft || joining.includes(memberId) || posted.shares.some((share) => share.memberId === memberId)
@@ -62,7 +74,8 @@ function correction(
 
 /** What to write so that a series' expenses follow its rule. */
 export function planOccurrences(state: SeriesState): Record<'generate' | 'retract', OccurrenceDraft[]> {
-  const { rule, members, today } = state;
+  const { rule, members, today, restoredAt } = state;
+  const resumedOn = restoredAt && restoredAt > rule.updatedAt ? dayOf(restoredAt) : rule.startDate;
   const posted = new Map(state.posted.map((expense) => [expense.id, expense]));
   const untouched = new Set(state.posted.filter((row) => row.updatedAt === GENERATED && !row.deleted));
   const generate: OccurrenceDraft[] = [];
@@ -72,14 +85,21 @@ export function planOccurrences(state: SeriesState): Record<'generate' | 'retrac
   for (const occurrence of occurrencesBetween(rule, rule.startDate, plusMonths(today, 12))) {
     const existing = posted.get(occurrence.id);
     if (existing) {
-      const corrected = untouched.delete(existing) && correction(state, occurrence, existing);
-      if (corrected) generate.push(corrected);
+      if (!untouched.delete(existing)) continue;
+      const corrected = correction(state, occurrence, existing);
+      if (lacksItsPayer(state, existing)) retract.push(existing);
+      else if (corrected) generate.push(corrected);
     } else if (occurrence.date <= today) {
-      const current = amongActive(rule, members);
+      const current = occurrence.date < resumedOn ? null : amongActive(rule, members);
       // One that is skipped is stored as deleted, so that its payer's return does not bring it after all.
       (current ? generate : retract).push(draftOf(current ?? rule, occurrence));
     }
   }
-  const isGoverned = ({ date }: Posted): boolean => date >= rule.startDate || date > (rule.endDate ?? date);
-  return { generate, retract: [...retract, ...[...untouched].filter(isGoverned)] };
+  for (const expense of untouched) {
+    const { date } = expense;
+    // One that is taken back leaves the series, so that it returns if the rule comes to give it after all.
+    if (date >= rule.startDate || date > (rule.endDate ?? date) || precedes(rule, expense))
+      retract.push({ ...expense, seriesId: null });
+  }
+  return { generate, retract };
 }

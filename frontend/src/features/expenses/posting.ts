@@ -4,6 +4,7 @@ import {
   pricingOf,
   rateNeedOf,
   repriced,
+  rulesInForce,
   type OccurrenceDraft,
 } from '@fairpenny/core/expenses';
 import { live } from '@fairpenny/core/sync';
@@ -25,6 +26,15 @@ interface PostingOptions {
   tried?: Set<string>;
 }
 
+export async function readRules(db: Db, groupId: string): Promise<RepeatingExpense[]> {
+  const stored = await db
+    .selectFrom('repeatingExpenses')
+    .selectAll()
+    .where((where) => where.and({ scopeId: groupId, deleted: false }))
+    .execute();
+  return rulesInForce(stored);
+}
+
 async function atDayRates(db: Db, drafts: OccurrenceDraft[]): Promise<OccurrenceDraft[]> {
   const rates = await findRates(db, drafts.map(rateNeedOf));
   return drafts.map((draft, index) => {
@@ -40,7 +50,7 @@ export async function postSeries(
   today: Day,
   { joining, onlyMissing, tried = new Set() }: PostingOptions = {},
 ): Promise<void> {
-  const rule = live(await edit.get('repeatingExpenses', scopeId, id));
+  const rule = (await readRules(edit.db, scopeId)).find((candidate) => candidate.id === id);
   const group = live(await edit.get('groups', scopeId, scopeId));
   if (!rule || group?.currency !== rule.groupCurrency) return;
 
@@ -50,6 +60,11 @@ export async function postSeries(
     .selectAll()
     .where((where) => where.and({ scopeId, seriesId: id }))
     .execute();
+  const { restoredAt } = await edit.db
+    .selectFrom('activities')
+    .select(({ fn }) => fn.max<number | null>('createdAt').as('restoredAt'))
+    .where((where) => where.and({ scopeId, refId: scopeId, kind: 'restored' }))
+    .executeTakeFirstOrThrow();
   const versions = new Map(posted.map((expense) => [expense.id, expense.version]));
   const claim = (draft: OccurrenceDraft): boolean => {
     const attempt = [scopeId, draft.id, rule.version, versions.get(draft.id)].join();
@@ -58,7 +73,7 @@ export async function postSeries(
     return true;
   };
 
-  const { generate, retract } = planOccurrences({ rule, posted, members, today, joining });
+  const { generate, retract } = planOccurrences({ rule, posted, members, today, joining, restoredAt });
   await edit.generate('expenses', await atDayRates(edit.db, generate.filter(claim)));
   await edit.retract('expenses', retract.filter(claim));
 }

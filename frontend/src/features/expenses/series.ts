@@ -1,7 +1,7 @@
 import { plusDays, plusMonths, type Day } from '@fairpenny/core/dates';
-import type { DatedExpense } from '@fairpenny/core/expenses';
+import { endBefore, successorIdOf, type DatedExpense } from '@fairpenny/core/expenses';
 import { computedId } from '@fairpenny/core/ids';
-import { nextOccurrence, splitSchedule, type Schedule } from '@fairpenny/core/repeating';
+import { nextOccurrence, occurrencesBetween, splitSchedule, type Schedule } from '@fairpenny/core/repeating';
 import type { Row } from '@fairpenny/core/tables';
 import isEqual from 'fast-deep-equal';
 import type { Draft, Edit } from '../../shared/store/edit';
@@ -72,12 +72,23 @@ export async function saveUpcoming(
     const { future } = splitSchedule(rule, plusDays(today, 1));
     const schedule =
       future?.startDate === terms.date ? { ...future, ...repeat } : startingOn(terms.date, rule.id, repeat);
-    const periodIsTaken = await edit.get('expenses', rule.scopeId, firstIdOf(schedule) ?? '');
+    const holder = await edit.get('expenses', rule.scopeId, firstIdOf(schedule) ?? '');
+    // A phone further east may have posted the very occurrence that is being changed.
+    const periodIsTaken = holder?.seriesId && holder.id !== (future && firstIdOf(future));
     if (rule.frequency === repeat.frequency && !periodIsTaken)
       return postSeries(edit, await saveRule(edit, terms, schedule, rule.version), today);
-    await endSeries(edit, rule, today, today);
+    await endSeries(edit, rule, endBefore(terms.date, today), today);
   }
-  return postSeries(edit, await saveRule(edit, terms, startingOn(terms.date, edit.newId(), repeat)), today);
+  const seriesId = rule ? successorIdOf(rule) : edit.newId();
+  return postSeries(edit, await saveRule(edit, terms, startingOn(terms.date, seriesId, repeat)), today);
+}
+
+/** The id of the occurrence that an expense is. One that began a series has an id of its own, and goes by its date. */
+function occurrenceIdOf({ id, date }: Expense, { seriesId, frequency }: Schedule): string | undefined {
+  const from = (day: Day): Schedule => startingOn(day, seriesId, { frequency, endDate: null });
+  const yearBefore = plusMonths(date, -12);
+  const nearby = occurrencesBetween(from(yearBefore), yearBefore, plusMonths(date, 12));
+  return nearby.some((occurrence) => occurrence.id === id) ? id : firstIdOf(from(date));
 }
 
 /** The series' own schedule if it can go on, which needs the expense to stay the occurrence that it is. */
@@ -85,7 +96,7 @@ function continued(rule: RepeatingExpense, before: Expense, date: Day, repeat: R
   if (rule.frequency !== repeat.frequency) return undefined;
   if (before.date === date) return { ...rule, ...repeat };
   const moved = startingOn(date, rule.id, repeat);
-  return firstIdOf(moved) === before.id ? moved : undefined;
+  return firstIdOf(moved) === occurrenceIdOf(before, rule) ? moved : undefined;
 }
 
 /** The labels that an edit changes. Null if it changes the money or the date as well. */
@@ -123,10 +134,12 @@ export async function saveWithFuture(
   const { scopeId, date } = draft;
   const before = draft.id ? await edit.get('expenses', scopeId, draft.id) : undefined;
   const rule = before?.seriesId ? await edit.get('repeatingExpenses', scopeId, before.seriesId) : undefined;
-  const kept = rule && before && repeat ? continued(rule, before, date, repeat) : undefined;
-  if (rule && before && !kept) await endSeries(edit, rule, before.date, today);
-  if (!repeat) return edit.save('expenses', draft);
+  if (!repeat) {
+    if (rule && before) await endSeries(edit, rule, before.date, today);
+    return edit.save('expenses', draft);
+  }
 
+  const kept = rule && before && continued(rule, before, date, repeat);
   // A new name or end moves no cent, so it must not undo a rise that came after this expense.
   const labels = kept && before && newLabels(before, draft);
   if (rule && labels && (Object.keys(labels).length > 0 || repeat.endDate !== rule.endDate)) {
@@ -136,13 +149,15 @@ export async function saveWithFuture(
   }
 
   // Two people who each make the same expense repeat must end up with one series.
-  const newSeriesId = before && !before.seriesId ? computedId(before.id, 'series') : edit.newId();
-  const schedule = kept ?? startingOn(date, newSeriesId, repeat);
+  const newSeriesId = before ? computedId(before.id, 'series') : edit.newId();
+  const schedule = kept ?? startingOn(date, rule ? successorIdOf(rule) : newSeriesId, repeat);
   const id = draft.id ?? firstIdOf(schedule);
   const expense = await edit.save('expenses', { ...draft, id, seriesId: schedule.seriesId });
+  const future = following(schedule, expense);
+  if (rule && before && !kept) await endSeries(edit, rule, endBefore(future.startDate, before.date), today);
   const joining = expense.shares
     .map((share) => share.memberId)
     .filter((memberId) => !before?.shares.some((share) => share.memberId === memberId));
-  await postSeries(edit, await saveRule(edit, expense, following(schedule, expense)), today, { joining });
+  await postSeries(edit, await saveRule(edit, expense, future), today, { joining });
   return expense;
 }

@@ -3,7 +3,7 @@ import { plusDays, type Day } from '@fairpenny/core/dates';
 import { nextOccurrence } from '@fairpenny/core/repeating';
 import { useToday } from '../../shared/device/useToday';
 import { useRead, type Loading } from '../../shared/store/hooks';
-import type { RepeatingExpense } from './posting';
+import { readRules, type RepeatingExpense } from './posting';
 
 export interface Upcoming {
   rule: RepeatingExpense;
@@ -14,11 +14,7 @@ export interface Upcoming {
 export function useUpcoming(groupId: string): Loading<Upcoming[]> {
   const tomorrow = plusDays(useToday(), 1);
   return useRead(['upcomingExpenses', groupId, tomorrow], async (db) => {
-    const rules = await db
-      .selectFrom('repeatingExpenses')
-      .selectAll()
-      .where((where) => where.and({ scopeId: groupId, deleted: false }))
-      .execute();
+    const rules = await readRules(db, groupId);
     return rules
       .flatMap((rule) => {
         const next = nextOccurrence(rule, tomorrow);
@@ -26,4 +22,20 @@ export function useUpcoming(groupId: string): Loading<Upcoming[]> {
       })
       .sort((a, b) => compareText(a.date, b.date) || a.rule.createdAt - b.rule.createdAt);
   });
+}
+
+/** The date of the series' latest expense up to today, or null if it has none. */
+export function useLastPosted(groupId: string, seriesId: string): Loading<{ date: Day | null }> {
+  const today = useToday();
+  return useRead(
+    ['lastPosted', groupId, seriesId, today],
+    (db) =>
+      db
+        .selectFrom('expenses')
+        .select(({ fn }) => fn.max<Day | null>('date').as('date'))
+        .where((where) => where.and({ scopeId: groupId, seriesId, deleted: false }))
+        .where('date', '<=', today)
+        .executeTakeFirstOrThrow(),
+    { keepPrevious: true },
+  );
 }

@@ -2,7 +2,7 @@ import { today } from '@fairpenny/core/dates';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { saveUpcoming } from '../../features/expenses/series';
-import { useUpcoming, type Upcoming } from '../../features/expenses/upcoming';
+import { useLastPosted, useUpcoming, type Upcoming } from '../../features/expenses/upcoming';
 import { useGroup, type Group } from '../../features/groups/queries';
 import { useFormat } from '../../shared/i18n/format';
 import { LoadedScreen } from '../../shared/navigation/Screen';
@@ -28,6 +28,7 @@ function EditUpcoming({ group, opened: { rule, date }, current }: EditUpcomingPr
   const { locale } = useFormat();
   const navigator = useNavigator();
   const { store } = useSession();
+  const lastPosted = useLastPosted(group.id, rule.id);
 
   async function save({ expense, repeat }: Entry): Promise<void> {
     if (repeat) await store.edit((edit) => saveUpcoming(edit, expense, repeat, today(), rule));
@@ -44,6 +45,7 @@ function EditUpcoming({ group, opened: { rule, date }, current }: EditUpcomingPr
         frequency: rule.frequency,
         endDate: rule.endDate,
       }}
+      after={lastPosted.data?.date}
       dateTitle={t('expenses.repeat.nextDate')}
       notice={
         <>

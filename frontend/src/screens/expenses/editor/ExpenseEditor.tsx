@@ -65,6 +65,7 @@ export function ExpenseEditor({
       footer={
         <>
           {problem && <ProblemLine {...problem} />}
+          <FieldMessage error={form.errorOf('date') ?? form.errorOf('endDate')} />
           {question}
           <SubmitButton form={form} disabled={blocked} />
         </>
@@ -88,10 +89,7 @@ export function ExpenseEditor({
       </Column>
       <Column gap="xs">
         <DetailRows form={form} dateTitle={dateTitle} />
-        <FieldMessage
-          error={form.errorOf('date') ?? form.errorOf('endDate')}
-          hint={backlog > 0 ? t('expenses.repeat.backlog', { count: backlog }) : undefined}
-        />
+        <FieldMessage hint={backlog > 0 ? t('expenses.repeat.backlog', { count: backlog }) : undefined} />
       </Column>
       {receipts?.section}
       <TextField label={t('common.note')} multiline {...form.field('note')} />

@@ -1,3 +1,4 @@
+import type { Day } from '@fairpenny/core/dates';
 import { Suggestions, type DatedExpense } from '@fairpenny/core/expenses';
 import { expenseFields } from '@fairpenny/core/tables';
 import { useMemo, useState } from 'react';
@@ -24,6 +25,8 @@ export interface ExpenseFormOptions {
   original?: DatedExpense;
   /** False where a change is to one occurrence alone. */
   canRepeat?: boolean;
+  /** The date of a series' latest expense, which its next date must follow. */
+  after?: Day | null;
   onSave(entry: Entry): Promise<unknown>;
 }
 
@@ -37,7 +40,12 @@ export interface ExpenseForm extends Form<ExpenseValues> {
 
 const details = expenseFields.pick({ description: true, note: true, date: true });
 
-const schemaFor = (scopeId: string, context: ReadingContext, canRepeat: boolean): z.ZodType<Entry> =>
+const schemaFor = (
+  scopeId: string,
+  context: ReadingContext,
+  canRepeat: boolean,
+  after: Day | null,
+): z.ZodType<Entry> =>
   z.custom<ExpenseValues>().transform((values, check) => {
     const refuse = (name: PropertyKey, message: string): void =>
       check.addIssue({ code: 'custom', path: [name], message });
@@ -50,6 +58,7 @@ const schemaFor = (scopeId: string, context: ReadingContext, canRepeat: boolean)
     if (values.rateMode === 'charged') requireAmount(check, 'charged', values.charged, context.groupCurrency);
     else if (!pricing) refuse('rate', 'rate');
     if (pricing && groupAmountMinor === null) refuse('amount', 'amountTooLarge');
+    if (frequency && after && values.date <= after) refuse('date', 'alreadyAdded');
     if (frequency && endDate && endDate < values.date) refuse('endDate', 'endBeforeStart');
     for (const { path, message } of details.safeParse(values).error?.issues ?? [])
       refuse(path.join(), message);
@@ -64,6 +73,7 @@ export function useExpenseForm({
   group,
   original,
   canRepeat = true,
+  after = null,
   onSave,
   ...options
 }: ExpenseFormOptions): ExpenseForm {
@@ -94,7 +104,7 @@ export function useExpenseForm({
 
   const form = useForm({
     initialValues,
-    schema: schemaFor(group.id, context, canRepeat),
+    schema: schemaFor(group.id, context, canRepeat, after),
     onSubmit: (entry) => onSave(entry),
   });
   function set(changes: Partial<ExpenseValues>): void {

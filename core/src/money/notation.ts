@@ -38,11 +38,17 @@ export function toPlainNotation(text: string): string {
     .trim();
 }
 
+function marksIn(format: Intl.NumberFormat): string[] {
+  return [...toPlainNotation(format.format(1234567.5)).replace(/[^.,]/g, '')].reverse();
+}
+
 function findMarks(locale: string): Marks {
   try {
-    const sample = toPlainNotation(new Intl.NumberFormat(locale).format(1234567.5));
-    const [decimal = '.', grouping = null] = [...sample.replace(/[^.,]/g, '')].reverse();
-    return { decimal, grouping };
+    const [decimal = '.', ofNumbers] = marksIn(new Intl.NumberFormat(locale));
+    // Austria groups numbers with spaces, but money with dots.
+    const grouping =
+      ofNumbers ?? marksIn(new Intl.NumberFormat(locale, { style: 'currency', currency: 'EUR' }))[1];
+    return { decimal, grouping: grouping ?? null };
   } catch {
     // A malformed locale tag costs only the numbers that need a locale to be understood.
     return { decimal: '.', grouping: null };

@@ -129,6 +129,8 @@ describe('parseTypedAmount', () => {
     ['1.234', 'KWD', 'fr', 1234],
     ['10.000', 'KWD', 'de', null],
     ['1,234', 'KWD', 'en', null],
+    ['1.234', 'KWD', 'de-AT', null],
+    ['€ 1.234', 'EUR', 'de-AT', 123400],
     ['1,234.567', 'KWD', 'de', 1234567],
   ])('weighs %s by its currency %s and locale %s', (text, currency, locale, expected) => {
     expect(parseTypedAmount(text, currency, locale)).toBe(expected);

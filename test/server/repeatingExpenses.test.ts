@@ -172,6 +172,15 @@ describe('changing a series', () => {
     );
   });
 
+  it('adds and moves none when the amount changes from before a new day was chosen', async () => {
+    const { ana, rent, withFuture, fromNext, meet } = await flat();
+    await meet('03-10');
+    await fromNext(rent(900, '04-01'), '03-10');
+    await meet('04-10');
+    await withFuture({ ...(await expensesOf(ana))[0], ...rent(950, '01-31') }, '04-10');
+    expect(await meet('05-01')).toBe('01-31 950, 02-28 950, 04-01 950, 05-01 950');
+  });
+
   it('carries forward one that was first changed on its own', async () => {
     const { ana, rent, withFuture, meet } = await flat();
     await meet('03-31');
@@ -241,6 +250,16 @@ describe('two people changing a series offline', () => {
     await fromNext(rent(200, '02-14'), '02-10', WEEKLY);
     await fromNext(rent(210, '02-14'), '02-11', WEEKLY, ben);
     expect(await meet('02-28')).toBe('01-31 900, 02-14 210, 02-21 210, 02-28 210');
+  });
+
+  it('keeps the new frequency if that was edited last', async () => {
+    const { ana, ben, rent, withFuture, fromNext, meet } = await flat();
+    await fromNext(rent(200, '02-14'), '02-10', WEEKLY);
+    await fromNext(rent(950, '02-28'), '02-11', MONTHLY, ben);
+    await post(ben, '02-28');
+    await post(ana, '02-21');
+    await withFuture({ ...(await expensesOf(ana)).at(-1), ...rent(210, '02-21') }, '02-21', WEEKLY);
+    expect(await meet('02-28')).toBe('01-31 900, 02-14 200, 02-21 210, 02-28 210');
   });
 
   it('follows the later edit alone, and the other alone once that is restored', async () => {

@@ -20,6 +20,8 @@ export interface SeriesState {
   today: Day;
   /** Members whom a person has just put into the split, and who therefore join what is posted already. */
   joining?: readonly string[];
+  /** The day of the expense that a person has just changed along with all later ones, even those before the start. */
+  changedFrom?: Day;
   /** When the group last came back from being deleted. */
   restoredAt: number | null;
 }
@@ -53,7 +55,7 @@ function lacksItsPayer({ rule, members }: SeriesState, posted: Posted): boolean 
 /** What a posted occurrence should be, if it is not. Moving out or back in never changes the past. */
 function correction(
   { rule, members, joining = [] }: SeriesState,
-  occurrence: Occurrence,
+  occurrence: Pick<Occurrence, 'id' | 'date'>,
   posted: Posted,
 ): OccurrenceDraft | null {
   const split = splitAmong(rule, (memberId) => {
@@ -74,7 +76,7 @@ function correction(
 
 /** What to write so that a series' expenses follow its rule. */
 export function planOccurrences(state: SeriesState): Record<'generate' | 'retract', OccurrenceDraft[]> {
-  const { rule, members, today, restoredAt } = state;
+  const { rule, members, today, restoredAt, changedFrom } = state;
   const resumedOn = restoredAt && restoredAt > rule.updatedAt ? dayOf(restoredAt) : rule.startDate;
   const posted = new Map(state.posted.map((expense) => [expense.id, expense]));
   const untouched = new Set(state.posted.filter((row) => row.updatedAt === GENERATED && !row.deleted));
@@ -97,9 +99,13 @@ export function planOccurrences(state: SeriesState): Record<'generate' | 'retrac
   }
   for (const expense of untouched) {
     const { date } = expense;
-    // One that is taken back leaves the series, so that it returns if the rule comes to give it after all.
-    if (date >= rule.startDate || date > (rule.endDate ?? date) || precedes(rule, expense))
+    if (date >= rule.startDate || date > (rule.endDate ?? date) || precedes(rule, expense)) {
+      // One that is taken back leaves the series, so that it returns if the rule comes to give it after all.
       retract.push({ ...expense, seriesId: null });
+    } else if (changedFrom && date > changedFrom) {
+      const corrected = correction(state, expense, expense);
+      if (corrected) generate.push(corrected);
+    }
   }
   return { generate, retract };
 }

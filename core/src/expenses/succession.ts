@@ -14,17 +14,25 @@ export const endBefore = (nextStart: Day, lastDay: Day): Day =>
   lastDay < nextStart ? lastDay : plusDays(nextStart, -1);
 
 /**
- * A group's rules as they count. A later edit or a restore can undo the end of a series. Its successor then gives
- * way, and keeps only the past that it has replaced and that the series no longer covers.
+ * A group's rules as they count. An offline edit or a restore can undo the end of a series that has a successor.
+ * Whichever of the two was changed last then runs on, and the other ends by the day on which they parted.
  */
-export function rulesInForce(rules: readonly Rule[]): Rule[] {
-  const predecessors = new Map(rules.map((rule) => [successorIdOf(rule), rule]));
-  return rules.map((rule) => {
-    const madeOn = dayOf(rule.createdAt);
-    const from = rule.startDate > madeOn ? rule.startDate : plusDays(madeOn, 1);
-    let rival = predecessors.get(rule.id);
-    while (rival && !nextOccurrence(rival, from)) rival = predecessors.get(rival.id);
-    const lastDay = rule.endDate && rule.endDate < madeOn ? rule.endDate : madeOn;
-    return rival ? { ...rule, endDate: endBefore(rival.startDate, lastDay) } : rule;
-  });
+export function rulesInForce(stored: readonly Rule[]): Rule[] {
+  const rules = stored.map((rule) => ({ ...rule }));
+  const predecessors = new Map(stored.map((rule) => [successorIdOf(rule), rule]));
+  function end({ id }: Rule, day: Day): void {
+    const rule = rules.find((candidate) => candidate.id === id);
+    if (rule && (rule.endDate === null || day < rule.endDate)) rule.endDate = day;
+  }
+
+  for (const successor of stored) {
+    const madeOn = dayOf(successor.createdAt);
+    const from = successor.startDate > madeOn ? successor.startDate : plusDays(madeOn, 1);
+    for (let earlier = predecessors.get(successor.id); earlier; earlier = predecessors.get(earlier.id)) {
+      if (!nextOccurrence(earlier, from)) continue;
+      if (earlier.updatedAt > successor.updatedAt) end(successor, endBefore(earlier.startDate, madeOn));
+      else end(earlier, madeOn);
+    }
+  }
+  return rules;
 }

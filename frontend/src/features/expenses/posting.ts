@@ -6,6 +6,7 @@ import {
   repriced,
   rulesInForce,
   type OccurrenceDraft,
+  type SeriesState,
 } from '@fairpenny/core/expenses';
 import { live } from '@fairpenny/core/sync';
 import type { Row } from '@fairpenny/core/tables';
@@ -17,9 +18,7 @@ import { findRates } from '../rates/lookup';
 
 export type RepeatingExpense = Row<'repeatingExpenses'>;
 
-interface PostingOptions {
-  /** See `SeriesState`. */
-  joining?: readonly string[];
+interface PostingOptions extends Pick<SeriesState, 'joining' | 'changedFrom'> {
   /** For a device that may hold only part of a group: it adds what is missing, and alters nothing. */
   onlyMissing?: boolean;
   /** Remembers what has been written, so that a write which the server refuses is not made again and again. */
@@ -48,7 +47,7 @@ export async function postSeries(
   edit: Edit,
   { scopeId, id }: RowKey,
   today: Day,
-  { joining, onlyMissing, tried = new Set() }: PostingOptions = {},
+  { onlyMissing, tried = new Set(), ...change }: PostingOptions = {},
 ): Promise<void> {
   const rule = (await readRules(edit.db, scopeId)).find((candidate) => candidate.id === id);
   const group = live(await edit.get('groups', scopeId, scopeId));
@@ -73,7 +72,7 @@ export async function postSeries(
     return true;
   };
 
-  const { generate, retract } = planOccurrences({ rule, posted, members, today, joining, restoredAt });
+  const { generate, retract } = planOccurrences({ rule, posted, members, today, restoredAt, ...change });
   await edit.generate('expenses', await atDayRates(edit.db, generate.filter(claim)));
   await edit.retract('expenses', retract.filter(claim));
 }

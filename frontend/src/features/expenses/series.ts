@@ -153,11 +153,13 @@ export async function saveWithFuture(
   const schedule = kept ?? startingOn(date, rule ? successorIdOf(rule) : newSeriesId, repeat);
   const id = draft.id ?? firstIdOf(schedule);
   const expense = await edit.save('expenses', { ...draft, id, seriesId: schedule.seriesId });
-  const future = following(schedule, expense);
+  const next = following(schedule, expense);
+  // Before its start the series may have run on other days, which a change of the money leaves as they were.
+  const future = next.startDate < schedule.startDate ? schedule : next;
   if (rule && before && !kept) await endSeries(edit, rule, endBefore(future.startDate, before.date), today);
   const joining = expense.shares
     .map((share) => share.memberId)
     .filter((memberId) => !before?.shares.some((share) => share.memberId === memberId));
-  await postSeries(edit, await saveRule(edit, expense, future), today, { joining });
+  await postSeries(edit, await saveRule(edit, expense, future), today, { joining, changedFrom: date });
   return expense;
 }

@@ -76,6 +76,7 @@ export const BUDGET_ACTIONS = {
           kind: 'spend',
           symbol: 'tag',
           movedTo: null,
+          passage: null,
         });
         await it.save('categoryLimits', {
           scopeId,

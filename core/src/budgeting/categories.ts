@@ -39,6 +39,7 @@ export function withStartingCategories(scopeId: string, rows: readonly Category[
     kind: INCOME_CATEGORIES.some((income) => income === starter) ? 'income' : 'spend',
     symbol: starter,
     movedTo: null,
+    passage: null,
   }));
   return new Map([...starting, ...rows].map((category) => [category.id, category]));
 }

@@ -1,6 +1,7 @@
 import { compareText, groupBy } from '../collections';
 import { plusDays, type Day } from '../dates';
 import { occurrencesBetween } from '../repeating';
+import { hasMovedOut } from '../sync';
 import { GENERATED, type Row, type Terms } from '../tables';
 
 export const FIRST_DAY = '1970-01-01';
@@ -22,7 +23,7 @@ export interface PlannedItem extends Terms {
   occurrenceDate: Day;
   rule: Rule;
   changed: boolean;
-  /** `paid` when a charge has taken its place, and `deleted` when a person deleted what it posted. */
+  /** `paid` when a charge has taken its place, wherever that counts now. `deleted` when a person deleted its posting. */
   state: 'due' | 'posted' | 'paid' | 'skipped' | 'deleted';
   transactionId: string | null;
 }
@@ -65,7 +66,9 @@ export function plannedBetween({ rules, overrides, entries }: Plan, from: Day, t
   const overridesById = new Map(overrides.map((override) => [override.id, override]));
   const postings = new Map(entries.map((entry) => [entry.id, entry]));
   const charges = new Map(
-    entries.filter((entry) => !entry.deleted).map((entry) => [entry.occurrenceId, entry]),
+    entries
+      .filter((entry) => !entry.deleted || hasMovedOut(entry))
+      .map((entry) => [entry.occurrenceId, entry]),
   );
 
   function outcomeOf(id: string): Pick<PlannedItem, 'state' | 'transactionId'> {

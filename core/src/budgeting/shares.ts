@@ -93,6 +93,7 @@ export function sharesIn(
       payerId,
       source: 'group' as const,
       sourceRef: id,
+      passage: null,
       share: { groupId: expense.scopeId, groupName, expenseId: expense.id, memberId },
       ...UNRECOGNISED,
     };

@@ -1,8 +1,10 @@
 import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 import type { Change, Operation } from '../api/sync';
+import { AppError } from '../errors';
 import { field, GENERATED, type ActivityKind, type RowMeta } from '../tables';
 import { parseOrRefuse } from './content';
+import { hasMovedOut, passageFor, passageOf } from './passages';
 
 export interface Contest {
   change: Change;
@@ -47,10 +49,17 @@ function written(contest: Contest): RowMeta {
 const changesNothing = ({ content, current }: Contest): boolean =>
   isEqual({ ...current, ...content }, current);
 
+function create(contest: Contest): Decision {
+  const hasMovedIn = passageOf(contest.content) === 'movedIn';
+  // An edit of a row whose move was refused must not bring it here after all.
+  if (hasMovedIn && contest.change.baseVersion !== null) throw new AppError('overruled');
+  return { outcome: 'applied', row: written(contest), kind: hasMovedIn ? 'movedIn' : 'created' };
+}
+
 function save(contest: Contest): Decision {
   const { change, current } = contest;
+  if (!current) return create(contest);
   const row = written(contest);
-  if (!current) return { outcome: 'applied', row, kind: 'created' };
   if (changesNothing(contest) && (current.deleted || current.updatedAt !== GENERATED))
     return current.deleted ? STALE : ALREADY_SO;
 
@@ -67,16 +76,26 @@ function save(contest: Contest): Decision {
 
 /** Leaves content and version alone, so that a deletion and its Undo cannot wipe out someone's edit. */
 function setDeleted(contest: Contest, deleted: boolean): Decision {
-  const { change, current, actorId } = contest;
+  const { change, content, current, actorId } = contest;
+  const passage = passageFor(content, deleted);
+  if (passage === 'movedOut' && (!current || hasMovedOut(current))) throw new AppError('overruled');
   if (!current)
-    return deleted ? { outcome: 'applied', row: { ...written(contest), deleted } } : save(contest);
-  if (current.deleted === deleted && current.updatedAt !== GENERATED) return ALREADY_SO;
+    return deleted ? { outcome: 'applied', row: { ...written(contest), deleted } } : create(contest);
+  if (!deleted && hasMovedOut(current) && passage !== 'movedIn') throw new AppError('overruled');
+  if (current.deleted === deleted && current.updatedAt !== GENERATED && passage !== 'movedOut')
+    return ALREADY_SO;
   if (change.updatedAt < current.updatedAt) return STALE;
-  return {
-    outcome: 'applied',
-    row: { ...current, deleted, updatedAt: stampOf(contest), updatedBy: actorId },
-    kind: deleted ? 'deleted' : 'restored',
+
+  const row = {
+    ...current,
+    ...('passage' in content && { passage }),
+    deleted,
+    updatedAt: stampOf(contest),
+    updatedBy: actorId,
   };
+  if (passage === 'unimported') return { outcome: 'applied', row };
+  if (passage === 'movedIn' || passage === 'movedOut') return { outcome: 'applied', row, kind: passage };
+  return { outcome: 'applied', row, kind: deleted ? 'deleted' : 'restored' };
 }
 
 function generate(contest: Contest, deleted: boolean): Decision {

@@ -6,8 +6,24 @@ import * as field from './fields';
  * `overruled` keeps a change that lost to another: `after` is what its author wrote, `before` what won.
  * `recovered` is a row that a device brought back after the server was restored from a backup.
  */
-const ACTIVITY_KINDS = ['created', 'edited', 'deleted', 'restored', 'overruled', 'recovered'] as const;
+const ACTIVITY_KINDS = [
+  'created',
+  'edited',
+  'deleted',
+  'restored',
+  'movedIn',
+  'movedOut',
+  'overruled',
+  'recovered',
+] as const;
 export type ActivityKind = (typeof ACTIVITY_KINDS)[number];
+
+/**
+ * A field for rows that also come and go by a move between scopes, or with an import and its Undo. It tells which of
+ * these last happened, and is the only one that a deletion or a restore writes.
+ */
+export const passage = z.enum(['movedIn', 'movedOut', 'imported', 'unimported']).nullable();
+export type Passage = z.infer<typeof passage>;
 
 const snapshot = z.record(z.string(), z.unknown());
 

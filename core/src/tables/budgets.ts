@@ -2,6 +2,7 @@
 // the budget's currency rewrites no row and cannot relabel one that was entered offline meanwhile.
 import { z } from 'zod';
 import { convertMinor } from '../money';
+import { passage } from './activities';
 import { defineTable, GENERATED, type RowMeta } from './define';
 import { GROUP_CATEGORIES } from './expenses';
 import * as field from './fields';
@@ -56,6 +57,7 @@ const transactionFields = terms.extend({
   source: z.enum(['manual', 'group', 'import', 'bank', 'recurring']),
   /** What an imported row is called in its file or at its bank. For a share, the id that its filing has. */
   sourceRef: field.text(200).nullable(),
+  passage,
   /** The repeating item that posted this, or that this is a charge of. */
   seriesId: field.id.nullable(),
   /** The occurrence whose place this charge takes. */
@@ -91,12 +93,16 @@ export const budgetTables = {
         symbol: z.enum(CATEGORY_SYMBOLS),
         /** Where its transactions count while it is deleted, those entered offline meanwhile included. */
         movedTo: field.id.nullable(),
+        passage,
       })
       .refine(({ name, starter }) => name || starter, { path: ['name'], error: 'required' }),
     writer: 'member',
     generated: true,
     fixedFields: ['kind', 'starter'],
-    history: { headline: ['name', 'starter'], arrivesQuietly: isUntouched },
+    history: {
+      headline: ['name', 'starter'],
+      arrivesQuietly: (row) => isUntouched(row) || row.passage === 'imported',
+    },
   }),
 
   /** A category's monthly limit, from one budget month until the next such row. */
@@ -165,8 +171,16 @@ export const budgetTables = {
     references: ({ payerId }) => ({ members: [payerId] }),
     history: {
       headline: ['description', 'amountMinor', 'currency'],
-      arrivesQuietly: ({ source }) => source === 'import' || source === 'bank',
+      arrivesQuietly: (row) => row.passage === 'imported',
     },
+  }),
+
+  /** Stands in the feed for all the rows of one import. Undoing that deletes it. */
+  imports: defineTable({
+    scopes: BUDGETS,
+    schema: z.object({ rowCount: z.int().min(0) }),
+    writer: 'author',
+    history: { headline: ['rowCount'] },
   }),
 
   pots: defineTable({

@@ -1,3 +1,4 @@
+import type { RowMeta } from '@fairpenny/core/tables';
 import { sql } from 'kysely';
 import { anyOf } from '../../shared/database/bulk';
 import type { Db } from '../../shared/database/open';
@@ -77,15 +78,15 @@ export function useLostEdits(): Activity[] {
 export const markLostEditSeen = ({ createdAt, id }: Activity): void =>
   void useLostEditsSeen.setState({ createdAt, id });
 
-/** Whether the row that an entry is about is deleted now. Null if the device does not have it. */
-export function useIsDeleted({ refTable, scopeId, refId }: Activity): boolean | null | undefined {
-  return useRead(['isDeleted', refTable, scopeId, refId], async (db) => {
+/** The row that an entry is about, as it is now. Null if the device does not have it. */
+export function useSubject({ refTable, scopeId, refId }: Activity): RowMeta | null | undefined {
+  return useRead(['subject', refTable, scopeId, refId], async (db) => {
     const row = await db
       .selectFrom(refTable)
-      .select('deleted')
+      .selectAll()
       .where('scopeId', '=', scopeId)
       .where('id', '=', refId)
       .executeTakeFirst();
-    return row?.deleted ?? null;
+    return row ?? null;
   }).data;
 }

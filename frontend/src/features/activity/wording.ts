@@ -33,6 +33,8 @@ export interface Wording<T extends TableName> {
   fields?(row: Row<T>, context: WordingContext): Record<string, string>;
   /** Replaces "Ana added …" and its like, where there is something better to say. */
   sentence?(activity: Activity<T>, actor: Actor, context: WordingContext): string | undefined;
+  /** Set where bringing the row back would not bring back what it stands for. */
+  staysDeleted?: true;
   open?(activity: Activity<T>, navigator: Navigator): void;
 }
 

@@ -16,8 +16,8 @@ const shortened = (name: string): string =>
     .replace(/[\ud800-\udbff]$/, '');
 
 /**
- * Finds categories by name, in any case, and creates those that the budget lacks. `ids` is keyed by the names as
- * given. `nameOf` words the starting categories, whose names depend on the language.
+ * Finds an import's categories by name, in any case, and creates those that the budget lacks. `ids` is keyed by the
+ * names as given. `nameOf` words the starting categories, whose names depend on the language.
  */
 export async function ensureCategories(
   edit: Edit,
@@ -38,7 +38,16 @@ export async function ensureCategories(
     if (!name) continue;
     const id = known.get(keyOf(name)) ?? edit.newId();
     if (!known.has(keyOf(name)))
-      drafts.push({ scopeId: budgetId, id, name, kind, starter: null, symbol: 'tag', movedTo: null });
+      drafts.push({
+        scopeId: budgetId,
+        id,
+        name,
+        kind,
+        starter: null,
+        symbol: 'tag',
+        movedTo: null,
+        passage: 'imported',
+      });
     known.set(keyOf(name), id);
     ids.set(given, id);
   }
@@ -52,9 +61,10 @@ export async function saveCategory(
   details: Pick<Category, 'name' | 'kind' | 'symbol'>,
   seen?: Category,
 ): Promise<string> {
-  if (!seen)
-    return (await edit.save('categories', { ...details, scopeId: budgetId, starter: null, movedTo: null }))
-      .id;
+  if (!seen) {
+    const draft = { ...details, scopeId: budgetId, starter: null, movedTo: null, passage: null };
+    return (await edit.save('categories', draft)).id;
+  }
   if (details.name !== seen.name || details.symbol !== seen.symbol)
     await saveChangeTo(edit, 'categories', seen, details);
   return seen.id;

@@ -67,7 +67,8 @@ function selectEntries(db: Db, budget: Budget, { id, from, to, categoryId, payer
   // A posting that a person has edited is never retracted, and yet a charge may have taken its place.
   query = query.where('entry.deleted', '=', false).where(
     sql<boolean>`(entry.source != 'recurring' or not exists (
-      select 1 from transactions where scopeId = entry.scopeId and deleted = 0 and occurrenceId = entry.id))`,
+      select 1 from transactions
+      where scopeId = entry.scopeId and occurrenceId = entry.id and (deleted = 0 or passage = 'movedOut')))`,
   );
   if (from) query = query.where('entry.date', '>=', from);
   if (to) query = query.where('entry.date', '<=', to);

@@ -52,6 +52,7 @@ export async function postDue(
     note: '',
     source: 'recurring' as const,
     sourceRef: null,
+    passage: null,
     seriesId: item.rule.seriesId,
     share: null,
   }));

@@ -27,6 +27,9 @@ const openSeries: Wording<'recurringRules' | 'recurringOverrides'>['open'] = (
 const openCategories: Wording<'categories' | 'categoryLimits'>['open'] = ({ scopeId }, navigator) =>
   navigator.navigate('Categories', { budgetId: scopeId });
 
+const importedRows: Wording<'imports'>['subject'] = ({ rowCount }, { format }) =>
+  t('budget.count', { count: rowCount, number: format.number(rowCount) });
+
 export const budgetWordings: Wordings = {
   households: {
     subject: ({ name }) => t('budget.feed.household', { name: quoted(name) }),
@@ -57,6 +60,15 @@ export const budgetWordings: Wordings = {
         : undefined,
     open: ({ scopeId, refId }, navigator) =>
       navigator.navigate('Transaction', { budgetId: scopeId, transactionId: refId }),
+  },
+  imports: {
+    subject: importedRows,
+    sentence: ({ kind, after }, actor, context) =>
+      kind === 'created' || kind === 'deleted'
+        ? t(`budget.feed.import.${kind}`, { ...actor, subject: importedRows(after, context) })
+        : undefined,
+    staysDeleted: true,
+    open: ({ scopeId }, navigator) => navigator.navigate('Transactions', { budgetId: scopeId }),
   },
   categories: {
     subject: (category) => t('budget.feed.category', { name: quoted(categoryName(category)) }),

@@ -58,6 +58,7 @@ async function draftsFor(
     payerId: entry.payerId === undefined ? budget.myMemberId : entry.payerId,
     source: entry.source ?? 'manual',
     sourceRef: entry.sourceRef ?? null,
+    passage: (entry.source ?? 'manual') === 'manual' ? null : ('imported' as const),
     share: null,
   }));
   const plan = await readPlan(edit.db, budget.id);
@@ -108,13 +109,23 @@ export async function addTransactions(
 }
 
 /** Also undoes `addTransactions`: occurrences are due again, and price rises are gone. */
-export async function removeTransactions(edit: Edit, rows: readonly Transaction[]): Promise<void> {
-  await edit.remove('transactions', rows);
+export async function removeTransactions(
+  edit: Edit,
+  rows: readonly Transaction[],
+  passage: Transaction['passage'] = null,
+): Promise<void> {
+  await edit.remove(
+    'transactions',
+    rows.map((row) => ({ ...row, passage })),
+  );
   await followOccurrences(edit, rows);
 }
 
 export async function restoreTransactions(edit: Edit, rows: readonly Transaction[]): Promise<void> {
-  await edit.restore('transactions', rows);
+  await edit.restore(
+    'transactions',
+    rows.map((row) => ({ ...row, passage: null })),
+  );
   await followOccurrences(edit, rows);
 }
 
@@ -137,7 +148,7 @@ export async function updateTransaction(
 ): Promise<Transaction> {
   const entry = { ...row, source: undefined, ...changes };
   const [fresh] = await draftsFor(edit, await requireBudget(edit, row.scopeId), [entry], row.id);
-  const { source, seriesId, occurrenceId } = row;
+  const { source, passage, seriesId, occurrenceId } = row;
   const isRepriced = entry.amountMinor !== row.amountMinor && fresh?.seriesId === seriesId;
   const { risenFromMinor } = isRepriced ? fresh : row;
   // Renaming a charge keeps its match, and a match that was undone stays undone.
@@ -153,6 +164,7 @@ export async function updateTransaction(
     ...(keepsMatch && { seriesId, occurrenceId, risenFromMinor }),
     categoryId: entry.categoryId,
     source,
+    passage,
   });
   await followOccurrences(edit, [row, saved]);
   return saved;
@@ -189,13 +201,14 @@ export async function moveTransaction(
     payerId: to.myMemberId,
     typedRate: (changes.typedRateInto ?? from.currency) === to.currency ? changes.typedRate : null,
   };
-  const [draft] = await draftsFor(edit, to, [moved]);
+  const [draft] = await draftsFor(edit, to, [moved], row.id);
 
-  await removeTransactions(edit, [row]);
+  await removeTransactions(edit, [row], 'movedOut');
   const saved = await saveOver(edit, 'transactions', {
     ...(draft as Draft<'transactions'>),
     ...(row.convertedCurrency === to.currency && keptConversion(row, moved)),
     id: row.source === 'recurring' ? computedId('moved', row.id) : row.id,
+    passage: 'movedIn',
   });
   await followOccurrences(edit, [saved]);
   return saved;

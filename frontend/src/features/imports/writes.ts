@@ -23,6 +23,7 @@ export interface Imported {
   /** Newest first. */
   transactions: Transaction[];
   categories: Row<'categories'>[];
+  record: Row<'imports'>;
 }
 
 type Progress = (fraction: number) => void;
@@ -64,7 +65,8 @@ export function importRows(store: Store, order: ImportOrder, onProgress?: Progre
       (entries) => addTransactions(edit, budgetId, entries),
       onProgress,
     );
-    return { budgetId, transactions: stored.flat().reverse(), categories: created };
+    const record = await edit.save('imports', { scopeId: budgetId, rowCount: rows.length });
+    return { budgetId, transactions: stored.flat().reverse(), categories: created, record };
   });
 }
 
@@ -81,9 +83,14 @@ export function undoImport(store: Store, imported: Imported, onProgress?: Progre
       await removeTransactions(
         edit,
         current.filter(({ deleted }) => !deleted),
+        'unimported',
       );
     }
     await inSteps(imported.transactions, remove, onProgress);
-    await edit.remove('categories', imported.categories);
+    await edit.remove(
+      'categories',
+      imported.categories.map((row) => ({ ...row, passage: 'unimported' })),
+    );
+    await edit.remove('imports', [imported.record]);
   });
 }

@@ -1,13 +1,14 @@
+import { hasMovedOut } from '@fairpenny/core/sync';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { wordingOf, type Description } from '../../features/activity/describe';
-import { useIsDeleted } from '../../features/activity/queries';
+import { useSubject } from '../../features/activity/queries';
 import type { Activity } from '../../features/activity/wording';
 import { restoreFromHistory, restoreRow } from '../../features/activity/writes';
 import { useFormat } from '../../shared/i18n/format';
 import { useNavigator } from '../../shared/navigation/useNavigator';
 import { useSession } from '../../shared/session/session';
-import { Button, Card, Column, Line, notify, Sheet, Text, useAction } from '../../shared/ui';
+import { Button, Card, Column, Line, Notice, notify, Sheet, Text, useAction } from '../../shared/ui';
 import { confirmConsequences } from '../settling/confirmConsequences';
 
 interface ChangeSheetProps {
@@ -29,8 +30,9 @@ export function ChangeSheet({
   const format = useFormat();
   const navigator = useNavigator();
   const { store } = useSession();
-  const { open } = wordingOf(activity.refTable);
-  const isDeleted = useIsDeleted(activity);
+  const { open, staysDeleted } = wordingOf(activity.refTable);
+  const subject = useSubject(activity);
+  const isElsewhere = Boolean(subject && hasMovedOut(subject));
   const { differences } = description;
   const mode = activity.kind === 'overruled' ? 'lost' : 'edit';
   // What the server did by itself, such as putting in a final rate, it would only do again.
@@ -47,7 +49,7 @@ export function ChangeSheet({
 
   const footer = (
     <>
-      {(state || isDeleted) && (
+      {!isElsewhere && (state || (subject?.deleted && !staysDeleted)) && (
         <Button
           kind="soft"
           icon="restore"
@@ -76,6 +78,7 @@ export function ChangeSheet({
           {[format.moment(activity.createdAt), description.amount].filter(Boolean).join(' · ')}
         </Text>
       </Column>
+      {isElsewhere && <Notice icon="swap-horizontal" text={t('budget.isMoved')} />}
       {differences.length > 0 && (
         <Card>
           {differences.map((difference) => (

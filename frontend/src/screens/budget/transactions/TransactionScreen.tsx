@@ -1,3 +1,4 @@
+import { hasMovedOut } from '@fairpenny/core/sync';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { requireBudget, type Budget } from '../../../features/budget/budgets';
@@ -62,6 +63,7 @@ function DeletedNotice({ entry }: { entry: Entry }): ReactElement {
   const { t } = useTranslation();
   const { store } = useSession();
   const restore = useAction(() => store.edit((edit) => restoreTransactions(edit, [entry])));
+  if (hasMovedOut(entry)) return <Notice icon="swap-horizontal" text={t('budget.isMoved')} />;
   return (
     <Notice
       icon="trash-can-outline"

@@ -11,7 +11,7 @@ const TERMS =
 export const budgets = [
   syncedTable(
     'categories',
-    'name text not null, starter text, kind text not null, symbol text not null, movedTo text',
+    'name text not null, starter text, kind text not null, symbol text not null, movedTo text, passage text',
   ),
   syncedTable(
     'categoryLimits',
@@ -32,14 +32,15 @@ export const budgets = [
     'transactions',
     `date text not null, amountMinor integer not null, ${TERMS}, convertedMinor integer not null,
      convertedCurrency text not null, rate text, rateKind text not null, source text not null, sourceRef text,
-     seriesId text, occurrenceId text, risenFromMinor integer, note text not null, share json`,
+     passage text, seriesId text, occurrenceId text, risenFromMinor integer, note text not null, share json`,
   ),
   'create index transactionsByDate on transactions (scopeId, deleted, date);',
   'create index transactionsBySeries on transactions (scopeId, seriesId) where seriesId is not null;',
-  'create index chargesByOccurrence on transactions (scopeId, deleted, occurrenceId) where occurrenceId is not null;',
+  'create index chargesByOccurrence on transactions (scopeId, occurrenceId) where occurrenceId is not null;',
   'create index priceRises on transactions (scopeId, deleted, risenFromMinor) where risenFromMinor is not null;',
   "create index foreignTransactions on transactions (scopeId, rateKind) where rateKind != 'same';",
   "create index sharesByGroup on transactions (scopeId, share ->> 'groupId') where share is not null;",
+  syncedTable('imports', 'rowCount integer not null'),
   syncedTable(
     'pots',
     'name text not null, targetMinor integer not null, currency text not null, dueDate text',

@@ -1,5 +1,5 @@
 // Keeps each share in exactly one budget while people join and leave, and households are deleted and restored.
-import { fixedCopyOf, reroute } from '@fairpenny/core/budgeting';
+import { fixedCopyOf } from '@fairpenny/core/budgeting';
 import { groupBy } from '@fairpenny/core/collections';
 import { dayOf, plusDays } from '@fairpenny/core/dates';
 import { computedId } from '@fairpenny/core/ids';
@@ -40,14 +40,26 @@ async function resendTo(work: Work, householdId: string, userId: string): Promis
 async function endRoutesTo(work: Work, householdId: string, userId: string): Promise<void> {
   const tomorrow = plusDays(dayOf(work.now), 1);
   for (const route of await work.list('shareRoutes', userId)) {
-    const last = route.routeSteps.at(-1);
-    if (last?.budgetId !== householdId) continue;
-    const from = last.from > tomorrow ? last.from : tomorrow;
-    await work.put('shareRoutes', {
-      ...route,
-      routeSteps: reroute(route.routeSteps, { from, budgetId: userId }),
-    });
+    const past = route.routeSteps.filter(({ from }) => from < tomorrow);
+    const coming = route.routeSteps.slice(past.length);
+    if (past.at(-1)?.budgetId === householdId && coming[0]?.from !== tomorrow)
+      coming.unshift({ from: tomorrow, budgetId: householdId });
+    if (!coming.some(({ budgetId }) => budgetId === householdId)) continue;
+    const diverted = coming.map((step) =>
+      step.budgetId === householdId ? { ...step, budgetId: userId } : step,
+    );
+    await work.put('shareRoutes', { ...route, routeSteps: [...past, ...diverted] });
   }
+}
+
+/** The device derives the shares of the user's groups again. Those of groups that they have left need copies. */
+async function handBack(work: Work, shares: readonly Row<'transactions'>[], userId: string): Promise<void> {
+  for (const [groupId = '', ofGroup] of groupBy(shares, ({ share }) => share?.groupId))
+    if (!(await readSharer(work, groupId, userId)))
+      await storeShares(
+        work,
+        ofGroup.map((share) => fixedCopyOf(share, userId)),
+      );
 }
 
 /** The household keeps its history. The user is told which shares that is, so that they do not count again. */
@@ -56,7 +68,12 @@ export async function afterLeavingHousehold(
   { scopeId: householdId }: Member,
   userId: string,
 ): Promise<void> {
-  const kept = (await storedShares(work, householdId, userId)).flatMap((row) => row.share ?? []);
+  await endRoutesTo(work, householdId, userId);
+  const stored = await storedShares(work, householdId, userId);
+  const isErased = (await work.scope(householdId))?.userIds.length === 0;
+  if (isErased) return handBack(work, stored, userId);
+
+  const kept = stored.flatMap((row) => row.share ?? []);
   for (const [groupId, shares] of groupBy(kept, (share) => share.groupId)) {
     const expenseIds = shares.map((share) => share.expenseId);
     work.create(
@@ -65,7 +82,6 @@ export async function afterLeavingHousehold(
       userId,
     );
   }
-  await endRoutesTo(work, householdId, userId);
 }
 
 export async function afterJoiningHousehold(

@@ -110,6 +110,7 @@ export const SAMPLES = {
     passage: null,
     seriesId: null,
     occurrenceId: null,
+    isApart: false,
     risenFromMinor: null,
     share: null,
   }),

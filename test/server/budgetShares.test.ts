@@ -10,6 +10,7 @@ import { refileShare } from '../../frontend/src/features/budget/categoryWrites';
 import { changeCurrency, setOwnRate } from '../../frontend/src/features/budget/settings';
 import { applyCachedRates } from '../../frontend/src/features/budget/shares';
 import { fetchShareRates } from '../../frontend/src/features/budget/upkeep';
+import { updateTransaction } from '../../frontend/src/features/budget/writes';
 import { routeShares } from '../../frontend/src/features/households/writes';
 import { recordPayment } from '../../frontend/src/features/settling/writes';
 import { budgetOn, couple, syncAll } from '../support/budgets';
@@ -233,6 +234,28 @@ describe('a share sent to a household', () => {
     expect(await totals()).toEqual([10, 5300]);
   });
 
+  it('is not shown on coming back if it is from the time away, even where a later choice was waiting', async () => {
+    const { ana, ben, group, home, totals } = await sent();
+    await route(ben, group, null, plusDays(today(), 30));
+    await ben.sync();
+    await leave(ben, home);
+    await save(ana, expenseDraft(group, 20, { date: plusDays(today(), 5) }));
+    await save(ana, expenseDraft(group, 600, { date: plusDays(today(), 35) }));
+    await rejoin(ben, home);
+    expect(await totals()).toEqual([10, 5000]);
+  });
+
+  it.each([false, true])(
+    'goes back to the last one to leave, with whom the household is erased (after leaving the group: %s)',
+    async (hasLeft) => {
+      const { ana, ben, group, home } = await sent();
+      if (hasLeft) await leave(ben, group.id);
+      for (const device of [ana, ben]) await leave(device, home);
+      await ben.sync();
+      expect(await spent(ben)).toBe(5000);
+    },
+  );
+
   it.each([false, true])(
     'goes back while the household is deleted (after leaving the group: %s)',
     async (hasLeft) => {
@@ -273,6 +296,16 @@ describe('a share sent to a household', () => {
     await syncAll(chi, ana);
     expect([await spent(chi), await spent(ana, home)]).toEqual([300, 0]);
   });
+});
+
+it('moves no cent when a transaction from before a change of currency gets another text', async () => {
+  const ana = await server.signUp('Ana');
+  await ana.sync();
+  const [row] = await budgetOn(ana).add({ amountMinor: -10_000 });
+  await ana.store.edit((edit) => changeCurrency(edit, ana.userId, 'USD', '1.1'));
+  await ana.store.edit((edit) => updateTransaction(edit, row, { description: 'Market' }));
+  await ana.sync();
+  expect(await spent(ana)).toBe(11_000);
 });
 
 it('gives transactions and shares the rate that the server has, or gets later', async () => {

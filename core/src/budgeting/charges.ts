@@ -2,20 +2,31 @@
 import { compareText } from '../collections';
 import { dayOf, daysBetween, plusDays, type Day } from '../dates';
 import type { Content, Row, Terms } from '../tables';
-import { plannedBetween, seriesOf, type Plan, type Rule } from './plan';
+import { filedLike } from './categories';
+import { plannedBetween, seriesOf, type Plan, type PlannedItem, type Rule } from './plan';
 import { foldedWords } from '../text';
 
 export type Charge = Terms & { date: Day };
-export type Recognition = Pick<Content<'transactions'>, 'seriesId' | 'occurrenceId' | 'risenFromMinor'>;
+export type Recognition = Pick<
+  Content<'transactions'>,
+  'seriesId' | 'occurrenceId' | 'isApart' | 'risenFromMinor'
+>;
 
-export const UNRECOGNISED: Recognition = { seriesId: null, occurrenceId: null, risenFromMinor: null };
+export const UNRECOGNISED: Recognition = {
+  seriesId: null,
+  occurrenceId: null,
+  isApart: false,
+  risenFromMinor: null,
+};
 
 /** How far apart two amounts may be when the descriptions only overlap, so that "Bike rent" is not the rent. */
 const LIKE_AMOUNT_FACTOR = 2;
 const TELLING_WORD_LENGTH = 4;
 
+export const MAX_REACH_DAYS = 7;
+
 /** How far from an occurrence a charge may lie and still take its place. */
-export const reachInDays = ({ frequency }: Rule): number => (frequency === 'weekly' ? 3 : 7);
+const reachInDays = ({ frequency }: Rule): number => (frequency === 'weekly' ? 3 : MAX_REACH_DAYS);
 
 interface Worded<T> {
   terms: T;
@@ -61,7 +72,7 @@ export function lastChargeOf({ entries }: Plan, seriesId: string): Row<'transact
 
 /** Pairs charges with open occurrences, the closest in amount and then in time first. */
 function takePlaces(plan: Plan, candidates: Candidate[], from: Day, to: Day): void {
-  const open = plannedBetween(plan, plusDays(from, -7), plusDays(to, 7)).filter(
+  const open = plannedBetween(plan, plusDays(from, -MAX_REACH_DAYS), plusDays(to, MAX_REACH_DAYS)).filter(
     ({ state }) => state === 'due' || state === 'posted',
   );
   const pairs = open.map(worded).flatMap((item) => {
@@ -129,4 +140,30 @@ export function recogniseCharges(plan: Plan, charges: readonly Charge[]): Recogn
     for (const series of seriesOf(plan.rules)) noticeRises(plan, series, candidates);
   }
   return all.map((charge) => charge.found);
+}
+
+/** The charges with all that `recogniseCharges` finds, filed like their repeating items. */
+export function withRecognition<C extends Charge>(plan: Plan, charges: readonly C[]): (C & Recognition)[] {
+  const recognised = recogniseCharges(plan, charges);
+  const rules = new Map(
+    seriesOf(plan.rules)
+      .flat()
+      .map((rule) => [rule.seriesId, rule]),
+  );
+  return charges.map((charge, index) => {
+    const found = recognised[index] ?? UNRECOGNISED;
+    const rule = found.seriesId ? rules.get(found.seriesId) : undefined;
+    return { ...charge, ...found, ...(rule && filedLike(rule, charge)) };
+  });
+}
+
+/** The occurrence whose place a stored charge takes. */
+export function placeTakenBy(
+  plan: Plan,
+  { date, occurrenceId }: Row<'transactions'>,
+): PlannedItem | undefined {
+  if (!occurrenceId) return undefined;
+  return plannedBetween(plan, plusDays(date, -MAX_REACH_DAYS), plusDays(date, MAX_REACH_DAYS)).find(
+    ({ id }) => id === occurrenceId,
+  );
 }

@@ -47,8 +47,15 @@ export function seriesOf(rules: readonly Rule[]): Rule[][] {
   return [...groupBy(ordered, (rule) => rule.seriesId).values()];
 }
 
-/** Two people may each have changed "this and future". A rule yields to the next, and a period runs once. */
-function occurrencesOf(series: Rule[], from: Day, to: Day): Map<string, { date: Day; rule: Rule }> {
+const PERIOD_DAYS = { weekly: 7, monthly: 31, yearly: 366 };
+
+/**
+ * Those of every period that the days touch, since an occurrence keeps its id when its rule gets another day. Two
+ * people may each have changed "this and future": a rule yields to the next, and a period runs once.
+ */
+function occurrencesOf(series: Rule[], firstDay: Day, lastDay: Day): Map<string, { date: Day; rule: Rule }> {
+  const margin = Math.max(...series.map(({ frequency }) => PERIOD_DAYS[frequency]));
+  const [from, to] = [plusDays(firstDay, -margin), plusDays(lastDay, margin)];
   const found = new Map<string, { date: Day; rule: Rule }>();
   series.forEach((rule, index) => {
     const takeover = series[index + 1]?.startDate;
@@ -99,6 +106,14 @@ export function plannedBetween({ rules, overrides, entries }: Plan, from: Day, t
     })
     .filter(within)
     .sort((a, b) => compareText(a.date, b.date) || compareText(a.id, b.id));
+}
+
+/** Where to cut a series so that all stays which falls before a day, even an occurrence that was brought forward. */
+export function cutDayOf(series: Pick<Plan, 'rules' | 'overrides'>, day: Day): Day {
+  return plannedBetween({ ...series, entries: [] }, FIRST_DAY, plusDays(day, -1)).reduce(
+    (cut, { occurrenceDate }) => (occurrenceDate < cut ? cut : plusDays(occurrenceDate, 1)),
+    day,
+  );
 }
 
 /** What must be written so that the postings which no person has touched are just those that the plan gives. */

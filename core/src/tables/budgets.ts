@@ -62,6 +62,8 @@ const transactionFields = terms.extend({
   seriesId: field.id.nullable(),
   /** The occurrence whose place this charge takes. */
   occurrenceId: field.id.nullable(),
+  /** Set once a person has undone its match, so that it is never matched again. */
+  isApart: z.boolean(),
   /** The subscription's last amount, on the charge that exceeded it. */
   risenFromMinor: field.amountMinor.nullable(),
   /** Set on a share of a group's expense. */

@@ -1,44 +1,24 @@
 import {
-  filedLike,
+  cutDayOf,
   FIRST_DAY,
   plannedBetween,
-  reachInDays,
-  recogniseCharges,
   termsOf,
   type Charge,
   type PlannedItem,
   type Rule,
 } from '@fairpenny/core/budgeting';
 import { plusDays, today, type Day } from '@fairpenny/core/dates';
+import { computedId } from '@fairpenny/core/ids';
 import { nextOccurrence, splitSchedule } from '@fairpenny/core/repeating';
 import type { Content, Row } from '@fairpenny/core/tables';
 import type { Db } from '../../shared/database/open';
 import type { Draft, Edit } from '../../shared/store/edit';
-import { postDue } from './posting';
+import { postDue, readPlan } from './posting';
 import { readSeries } from './repeating';
-import { saveChangeTo } from './rowWrites';
+import { saveChangeTo, saveOver } from './rowWrites';
 
 /** `date` is that of the first occurrence. */
 export type RuleDetails = Charge & Pick<Rule, 'frequency' | 'endDate' | 'isSubscription'>;
-
-/** Someone who imports a statement and then sets up the rent has still paid it only once. */
-async function matchStoredCharges(edit: Edit, rule: Rule): Promise<void> {
-  const charges = await edit.db
-    .selectFrom('transactions')
-    .selectAll()
-    .where((where) => where.and({ scopeId: rule.scopeId, deleted: false }))
-    .where('date', '>=', plusDays(rule.startDate, -reachInDays(rule)))
-    .where('seriesId', 'is', null)
-    .where('source', '!=', 'group')
-    .execute();
-  const found = recogniseCharges({ rules: [rule], overrides: [], entries: [] }, charges);
-  await edit.saveAll(
-    'transactions',
-    charges.flatMap((charge, index) =>
-      found[index]?.occurrenceId ? { ...charge, ...found[index], ...filedLike(rule, charge) } : [],
-    ),
-  );
-}
 
 export async function addRule(
   edit: Edit,
@@ -52,7 +32,6 @@ export async function addRule(
     startDate: date,
     dayOfMonth: null,
   });
-  await matchStoredCharges(edit, rule);
   await postDue(edit, budgetId);
   return rule;
 }
@@ -92,11 +71,24 @@ function readRules(db: Db, { scopeId, seriesId }: Rule): Promise<Rule[]> {
     .execute();
 }
 
-async function cutOff(edit: Edit, rules: readonly Rule[], fromDay: Day): Promise<void> {
+/** Two people who change one state of a rule write the same row, so that the later change counts, as with any edit. */
+const successorIdOf = ({ id, updatedAt }: Rule): string => computedId('successor', id, String(updatedAt));
+
+/** Ends the rules before a day, along with any successor that someone gave them meanwhile, and lets `next` take over. */
+async function cutOff(
+  edit: Edit,
+  rules: readonly Rule[],
+  fromDay: Day,
+  next?: Draft<'recurringRules'> & { id: string },
+): Promise<void> {
   for (const rule of rules) {
-    const { past } = splitSchedule(rule, fromDay);
-    await (past ? edit.save('recurringRules', past) : edit.remove('recurringRules', [rule]));
+    const { past, future } = splitSchedule(rule, fromDay);
+    const rival = { ...rule, id: successorIdOf(rule) };
+    if (rule.id !== next?.id)
+      await (past ? edit.save('recurringRules', past) : edit.remove('recurringRules', [rule]));
+    if (future && rival.id !== next?.id) await edit.remove('recurringRules', [rival]);
   }
+  if (next) await saveOver(edit, 'recurringRules', next);
 }
 
 function successorOf(
@@ -138,8 +130,10 @@ export async function changeThisAndFuture(
   const { rule, occurrenceDate } = item;
   const rules = await readRules(edit.db, rule);
   const hasPast = splitSchedule(rule, occurrenceDate).past !== null;
-  await cutOff(edit, hasPast ? rules : rules.filter(({ id }) => id !== rule.id), occurrenceDate);
-  await edit.save('recurringRules', { ...(hasPast ? {} : rule), ...successorOf(item, details) });
+  await cutOff(edit, rules, occurrenceDate, {
+    ...(hasPast ? { id: successorIdOf(rule) } : rule),
+    ...successorOf(item, details),
+  });
   if (item.changed) await override(edit, item, { amountMinor: null });
   await postDue(edit, rule.scopeId);
 }
@@ -151,7 +145,12 @@ export async function stopSeries(
   fromDay: Day,
 ): Promise<(undo: Edit) => Promise<void>> {
   const rules = await readRules(edit.db, rule);
-  await cutOff(edit, rules, fromDay);
+  const series = { ...(await readPlan(edit.db, rule.scopeId)), rules };
+  await cutOff(edit, rules, cutDayOf(series, fromDay));
+  const putOff = (await readSeries(edit.db, rule.scopeId, fromDay))
+    .flatMap(({ id, upcoming }) => (id === rule.seriesId ? upcoming : []))
+    .filter(({ state }) => state === 'due');
+  for (const item of putOff) await setSkipped(edit, item, true);
   await postDue(edit, rule.scopeId);
   return async (undo) => {
     await undo.restore('recurringRules', rules);
@@ -159,6 +158,7 @@ export async function stopSeries(
       'recurringRules',
       rules.map((earlier) => ({ ...earlier, version: undefined })),
     );
+    for (const item of putOff) await setSkipped(undo, item, false);
     await postDue(undo, rule.scopeId);
   };
 }

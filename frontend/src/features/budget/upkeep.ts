@@ -1,10 +1,10 @@
-import { postingsFor, termsOf } from '@fairpenny/core/budgeting';
+import { termsOf } from '@fairpenny/core/budgeting';
 import type { Day } from '@fairpenny/core/dates';
 import type { Api } from '../../shared/api/api';
 import type { Store } from '../../shared/store/store';
 import { fetchRates } from '../rates/fetch';
 import { readBudget, readBudgets } from './budgets';
-import { postDue, readPlan } from './posting';
+import { postDue, readDue } from './posting';
 import { readSharesAwaitingRates } from './shares';
 
 /** Posts what is due in every budget. `tried` remembers each one's last attempt, which a refusal would bring up again. */
@@ -14,13 +14,12 @@ export async function postAllDue(
   { tried = new Map<string, string>(), onlyMissing = false } = {},
 ): Promise<void> {
   for (const { id } of await readBudgets(store.db, store.userId)) {
-    const plan = await readPlan(store.db, id);
-    const { post, retract } = postingsFor(plan, today);
-    if (post.length + retract.length === 0) continue;
+    const { plan, match, post, retract } = await readDue(store.db, id, today, onlyMissing);
+    if (match.length + post.length + retract.length === 0) continue;
     const attempt = JSON.stringify([
       onlyMissing,
       post.map((item) => [item.id, item.date, termsOf(item)]),
-      retract.map((row) => row.id),
+      [...match, ...retract].map((row) => row.id),
       plan.entries.map((row) => row.version).sort(),
     ]);
     if (tried.get(id) === attempt) continue;

@@ -2,11 +2,10 @@ import {
   conversionOf,
   convertAll,
   FALLBACK_IDS,
-  filedLike,
-  recogniseCharges,
+  placeTakenBy,
   resolveCategory,
-  seriesOf,
   UNRECOGNISED,
+  withRecognition,
   type Amount,
   type Category,
   type Charge,
@@ -62,25 +61,24 @@ async function draftsFor(
     share: null,
   }));
   const plan = await readPlan(edit.db, budget.id);
-  const recognised = recogniseCharges(
-    { ...plan, entries: plan.entries.filter(({ id }) => id !== replacedId) },
-    charges,
-  );
+  const replaced = plan.entries.find(({ id }) => id === replacedId);
+  const place = replaced && placeTakenBy(plan, replaced);
   const converted = await convertAll(charges, budget.currency, (needs) => findRates(edit.db, needs));
-  const rules = new Map(
-    seriesOf(plan.rules)
-      .flat()
-      .map((rule) => [rule.seriesId, rule]),
+  const drafts = withRecognition(
+    { ...plan, entries: plan.entries.filter((entry) => entry !== replaced) },
+    // A charge that was renamed after it took an occurrence's place is still like that one.
+    converted.map((charge) =>
+      place && charge.description === replaced.description
+        ? { ...charge, description: place.description }
+        : charge,
+    ),
   );
-  return converted.map((charge, index) => {
-    const { typedRate, typedRateInto = budget.currency } = entries[index] ?? {};
-    const found = recognised[index] ?? UNRECOGNISED;
-    const rule = found.seriesId ? rules.get(found.seriesId) : undefined;
+  return drafts.map((draft, index) => {
+    const { description = '', typedRate, typedRateInto = budget.currency } = entries[index] ?? {};
     return Object.assign(
-      charge,
-      found,
-      rule && filedLike(rule, charge),
-      typedRate ? typedConversion(charge, typedRateInto, typedRate) : {},
+      draft,
+      { description },
+      typedRate ? typedConversion(draft, typedRateInto, typedRate) : {},
     );
   });
 }
@@ -133,11 +131,13 @@ export async function restoreTransactions(edit: Edit, rows: readonly Transaction
 function keptConversion(row: Transaction, entry: Amount & NewTransaction): Conversion | undefined {
   const { rate, rateKind } = row;
   const stays =
-    rate !== null &&
+    rateKind !== 'missing' &&
     entry.typedRate === undefined &&
     entry.date === row.date &&
     entry.currency === row.currency;
-  return stays ? conversionOf(entry, row.convertedCurrency, { rate, rateKind }) : undefined;
+  return stays
+    ? conversionOf(entry, row.convertedCurrency, rate ? { rate, rateKind } : undefined)
+    : undefined;
 }
 
 /** `row` is the version that the person was looking at. */
@@ -148,20 +148,19 @@ export async function updateTransaction(
 ): Promise<Transaction> {
   const entry = { ...row, source: undefined, ...changes };
   const [fresh] = await draftsFor(edit, await requireBudget(edit, row.scopeId), [entry], row.id);
-  const { source, passage, seriesId, occurrenceId } = row;
+  const { source, passage, seriesId, occurrenceId, isApart } = row;
   const isRepriced = entry.amountMinor !== row.amountMinor && fresh?.seriesId === seriesId;
   const { risenFromMinor } = isRepriced ? fresh : row;
   // Renaming a charge keeps its match, and a match that was undone stays undone.
   const isSameCharge = (['date', 'amountMinor', 'currency', 'isTransfer'] as const).every(
     (name) => entry[name] === row[name],
   );
-  const keepsMatch =
-    source === 'recurring' || (isSameCharge && (seriesId !== null || entry.description === row.description));
+  const keepsMatch = source === 'recurring' || isApart || (isSameCharge && seriesId !== null);
   const saved = await edit.save('transactions', {
     ...row,
     ...fresh,
     ...keptConversion(row, entry),
-    ...(keepsMatch && { seriesId, occurrenceId, risenFromMinor }),
+    ...(keepsMatch && { seriesId, occurrenceId, isApart, risenFromMinor }),
     categoryId: entry.categoryId,
     source,
     passage,
@@ -172,7 +171,7 @@ export async function updateTransaction(
 
 /** Says that a charge is not the repeating item that it was taken for. */
 export async function undoMatch(edit: Edit, row: Transaction): Promise<Transaction> {
-  const saved = await edit.save('transactions', { ...row, ...UNRECOGNISED });
+  const saved = await edit.save('transactions', { ...row, ...UNRECOGNISED, isApart: true });
   await followOccurrences(edit, [row]);
   return saved;
 }

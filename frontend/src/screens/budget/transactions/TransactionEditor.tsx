@@ -73,8 +73,11 @@ function useStandingRate(
   const own = budget.rates[currency];
   if (currency === budget.currency) return undefined;
   const isRetyped = entry?.rateKind === 'typed' && currency in typedRates;
-  if (entry?.rate && !isRetyped && entry.currency === currency && entry.date === date)
-    return { ...entry, rate: entry.rate };
+  const kept = !isRetyped && entry?.currency === currency && entry.date === date ? entry : undefined;
+  if (kept?.rate) return { ...kept, rate: kept.rate };
+  // It was entered in the currency that the budget had then.
+  if (kept?.rateKind === 'same' && own)
+    return { rate: own, rateKind: 'same', convertedCurrency: budget.currency };
   if (ofDay)
     return {
       rate: ofDay.rate,

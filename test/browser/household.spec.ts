@@ -2,7 +2,8 @@ import { readFile } from 'node:fs/promises';
 import { STARTING_IDS } from '@fairpenny/core/budgeting';
 import { plusDays, startOf, today } from '@fairpenny/core/dates';
 import { expenseDraft } from '../../dev/drafts';
-import { savePot } from '../../frontend/src/features/budget/pots';
+import { readPots, savePot } from '../../frontend/src/features/budget/pots';
+import { stopSeries } from '../../frontend/src/features/budget/repeatingWrites';
 import { changeCurrency } from '../../frontend/src/features/budget/settings';
 import { updateTransaction } from '../../frontend/src/features/budget/writes';
 import { budgetOn, couple } from '../support/budgets';
@@ -168,4 +169,63 @@ test('A share that is sent to the household offline counts there at once', async
   await goOnline(page);
   await expect(shown(page, /after the next sync/)).toBeHidden();
   await expect(shown(page, '-€15.00')).toBeVisible();
+});
+
+test('An open editor keeps what was typed when a co-owner takes its subject away', async ({
+  server,
+  open,
+}) => {
+  const { ana, ben, home, household } = await couple(server);
+  const budget = await budgetOn(ana, home).read();
+  const rule = await budgetOn(ana, home).addRule({});
+  const pot = await ana.store.edit((edit) =>
+    savePot(edit, budget, { name: 'Sofa', targetMinor: 60_000, savedMinor: 0, dueDate: null }),
+  );
+  const meanwhile = (change) => ana.store.edit(change).then(() => ana.sync());
+  await ana.sync();
+  const page = await open(ben, '/budget');
+  await button(page, 'Our home').click();
+
+  await button(page, 'Repeating').click();
+  await button(page, /^Rent/).click();
+  await button(page, 'Edit').click();
+  await input(page, 'Amount').fill('950');
+  await meanwhile((edit) => stopSeries(edit, rule, plusDays(today(), 1)));
+  await expect(shown(page, /just stopped this series/)).toBeVisible();
+  await button(page, 'Save').click();
+  await expect(button(page, /^This one only/)).toBeDisabled();
+  await button(page, /^This and future/).click();
+  await expect(button(page, /-€950.00/)).toHaveCount(13);
+  await button(page, 'Back').click();
+  await expect(button(page, /^Rent .*-€950.00/)).toBeVisible();
+  await button(page, 'Back').click();
+
+  await button(page, 'Pots').click();
+  for (const [opener, field, amount] of [
+    ['Add money to Sofa', 'Amount', '30'],
+    [/^Sofa/, 'Saved so far (EUR)', '45'],
+  ]) {
+    await button(page, opener).click();
+    await input(page, field).fill(amount);
+    await meanwhile((edit) => edit.remove('pots', [pot]));
+    await expect(shown(page, 'This pot has just been deleted.')).toBeVisible();
+    await button(page, 'Save').click();
+    await expect(shown(page, /Restore it first/)).toBeVisible();
+    await button(page, 'Restore').click();
+    await button(page, 'Save').click();
+    await expect(button(page, new RegExp(`^Sofa €${amount}.00`))).toBeVisible();
+    await expect.poll(() => ana.sync().then(() => readPots(ana.store.db, budget))).toHaveLength(1);
+  }
+
+  await button(page, 'New pot').click();
+  await input(page, 'Name').fill('Bikes');
+  await input(page, 'Target (EUR)').fill('800');
+  const stored = page
+    .waitForResponse(async (response) => /"households".*"deleted":true/.test(await response.text()))
+    .then(() => page.waitForRequest(/sync\/wait/));
+  await meanwhile((edit) => edit.remove('households', [household]));
+  await stored;
+  await button(page, 'Save').click();
+  await expect(shown(page, /household has been deleted/)).toBeVisible();
+  await expect(input(page, 'Name')).toHaveValue('Bikes');
 });

@@ -1,6 +1,7 @@
-import { plusDays, today } from '@fairpenny/core/dates';
+import { plusDays, plusMonths, today } from '@fairpenny/core/dates';
 import { describe, expect, it } from 'vitest';
 import { restoreFromHistory } from '../../frontend/src/features/activity/writes';
+import { takeNewAlerts } from '../../frontend/src/features/budget/alerts';
 import {
   moveTransaction,
   removeTransactions,
@@ -8,6 +9,7 @@ import {
   updateTransaction,
 } from '../../frontend/src/features/budget/writes';
 import { importRows, undoImport } from '../../frontend/src/features/imports/writes';
+import { depart } from '../../frontend/src/features/people/writes';
 import { budgetOn, couple, syncAll } from '../support/budgets';
 import { refusalsOf } from '../support/membership';
 import { rowsOf } from '../support/people';
@@ -112,4 +114,38 @@ it('has one entry for an import with its new categories, and one for its Undo', 
       { kind: 'created', refTable: 'imports', after: { rowCount: 3 } },
       { kind: 'deleted', refTable: 'imports' },
     ]);
+});
+
+it.each([
+  ['leaves', (ben, place) => depart(ben.store, place).then(() => ben.sync())],
+  [
+    'deletes their account',
+    ({ api, password }) =>
+      api.call({ method: 'DELETE', url: '/account', data: { confirmation: 'DELETE', password } }),
+  ],
+])('ends the repeating items of someone who %s, says so, and restores them', async (_, leave) => {
+  const { ana, ben, home } = await couple(server);
+  const ours = budgetOn(ana, home);
+  const place = (await ours.read()).members.find(({ userId }) => userId === ben.userId);
+  await ours.addRule({});
+  await ours.addRule({ description: 'Salary', amountMinor: 200_000, categoryId: null, payerId: place.id });
+  await ours.addRule({
+    description: 'Gym',
+    amountMinor: -3000,
+    payerId: place.id,
+    date: plusDays(today(), 9),
+  });
+  await syncAll(ana, ben);
+  await leave(ben, place);
+  await ana.sync();
+
+  const forecast = async () => (await ours.month(plusMonths(today(), 2))).forecastMinor;
+  expect(await forecast()).toBe(-90_000);
+  expect((await ours.month()).incomeMinor).toBe(200_000);
+  expect(await takeNewAlerts(ana.store, today())).toMatchObject([{ descriptions: ['Gym', 'Salary'] }]);
+
+  for (const entry of await feedOf(ana, home))
+    if (entry.kind === 'lapsed') await restoreFromHistory(ana.store, entry, entry.before);
+  await ana.sync();
+  expect(await forecast()).toBe(107_000);
 });

@@ -5,6 +5,7 @@ import * as field from './fields';
 /**
  * `overruled` keeps a change that lost to another: `after` is what its author wrote, `before` what won.
  * `recovered` is a row that a device brought back after the server was restored from a backup.
+ * `lapsed` is a household's repeating item that ended because its person left.
  */
 const ACTIVITY_KINDS = [
   'created',
@@ -13,6 +14,7 @@ const ACTIVITY_KINDS = [
   'restored',
   'movedIn',
   'movedOut',
+  'lapsed',
   'overruled',
   'recovered',
 ] as const;

@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 import type { Format } from '../../shared/i18n/format';
 import type { NotificationText } from '../../shared/notifications/service';
+import { quoted } from '../activity/groupWordings';
 import type { Alert } from './alerts';
 import { budgetName, categoryName } from './names';
 
@@ -8,6 +9,14 @@ export function alertText(alert: Alert, format: Format): NotificationText {
   const { budget } = alert;
   const title = t(`budget.alerts.${alert.kind}Title`, { budget: budgetName(budget) });
   const transactions = `/budget/${budget.id}/transactions`;
+  if (alert.kind === 'lapses') {
+    const body = t('budget.alerts.lapses', {
+      name: budget.members.find(({ id }) => id === alert.payerId)?.name,
+      items: format.list(alert.descriptions.map(quoted)),
+      count: alert.descriptions.length,
+    });
+    return { title, body, path: `/activity/${budget.id}` };
+  }
   if (alert.kind === 'limits') {
     const body = t('budget.alerts.limits', {
       category: categoryName(alert.category),

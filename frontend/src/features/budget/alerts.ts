@@ -1,16 +1,22 @@
 import { monthOf, type Category } from '@fairpenny/core/budgeting';
+import { groupBy, unique } from '@fairpenny/core/collections';
 import { plusDays, startOf, type Day } from '@fairpenny/core/dates';
 import type { Row } from '@fairpenny/core/tables';
+import { sql } from 'kysely';
 import type { Db } from '../../shared/database/open';
 import type { Store } from '../../shared/store/store';
+import type { Activity } from '../activity/wording';
 import { readBudgets, type Budget } from './budgets';
 import { readLimits, readSpending } from './month';
 
-/** A new device need not hear of a rise that was entered longer ago than this. */
-const RISE_NEWS_DAYS = 30;
+/** A new device need not hear of what happened longer ago than this. */
+const NEWS_DAYS = 30;
+
+const newsSince = (today: Day): number => startOf(plusDays(today, -NEWS_DAYS)).getTime();
 
 type Cause =
   | { kind: 'priceRises'; charge: Row<'transactions'> }
+  | { kind: 'lapses'; payerId: string | null; descriptions: string[] }
   | { kind: 'limits'; category: Category; monthKey: string; spentMinor: number; limitMinor: number };
 
 export type Alert = Cause & { id: string; budget: Budget; announced: boolean };
@@ -21,7 +27,7 @@ async function readRises(db: Db, { id }: Budget, today: Day): Promise<(Cause & {
     .selectAll()
     .where((where) => where.and({ scopeId: id, deleted: false }))
     .where('risenFromMinor', '<', 0)
-    .where('createdAt', '>', startOf(plusDays(today, -RISE_NEWS_DAYS)).getTime())
+    .where('createdAt', '>', newsSince(today))
     .execute();
   const latest = charges.filter(
     (charge) => !charges.some((other) => other.seriesId === charge.seriesId && other.date > charge.date),
@@ -34,6 +40,26 @@ async function readRises(db: Db, { id }: Budget, today: Day): Promise<(Cause & {
     ]),
   );
   return [...byId].map(([riseId, charge]) => ({ kind: 'priceRises', id: riseId, charge }));
+}
+
+/** One for each person who left, with the repeating items that ended by it. */
+async function readLapses(db: Db, { id }: Budget, today: Day): Promise<(Cause & { id: string })[]> {
+  const lapses = await db
+    .selectFrom('activities')
+    .selectAll()
+    .where('scopeId', '=', id)
+    .where('kind', '=', sql.lit('lapsed'))
+    .where('createdAt', '>', newsSince(today))
+    .$castTo<Activity<'recurringRules'>>()
+    .execute();
+  return [...groupBy(lapses, ({ after, createdAt }) => `lapse/${after.payerId}/${createdAt}`)].map(
+    ([lapseId, entries]) => ({
+      kind: 'lapses',
+      id: lapseId,
+      payerId: entries[0]?.after.payerId ?? null,
+      descriptions: unique(entries.map(({ after }) => after.description)).sort(),
+    }),
+  );
 }
 
 async function readPassedLimits(db: Db, budget: Budget, today: Day): Promise<(Cause & { id: string })[]> {
@@ -61,6 +87,7 @@ export async function readAlerts(db: Db, userId: string, today: Day): Promise<Al
   const alerts: Alert[] = [];
   for (const budget of await readBudgets(db, userId)) {
     for (const cause of [
+      ...(await readLapses(db, budget, today)),
       ...(await readRises(db, budget, today)),
       ...(await readPassedLimits(db, budget, today)),
     ]) {

@@ -1,6 +1,7 @@
 import { valueOf } from '@fairpenny/core/budgeting';
 import { groupBy } from '@fairpenny/core/collections';
 import { today } from '@fairpenny/core/dates';
+import { AppError } from '@fairpenny/core/errors';
 import { sumMinor } from '@fairpenny/core/money';
 import type { Row } from '@fairpenny/core/tables';
 import type { Db } from '../../shared/database/open';
@@ -57,12 +58,13 @@ export async function readPots(db: Db, budget: Budget): Promise<Pot[]> {
 }
 
 /** A negative amount takes money out. */
-export function addDeposit(
+export async function addDeposit(
   edit: Edit,
   { id: scopeId, currency }: Pick<Budget, 'id' | 'currency'>,
   potId: string,
   amountMinor: number,
 ): Promise<Deposit> {
+  if ((await edit.get('pots', scopeId, potId))?.deleted) throw new AppError('row_deleted');
   return edit.save('potDeposits', { scopeId, potId, amountMinor, currency, date: today() });
 }
 

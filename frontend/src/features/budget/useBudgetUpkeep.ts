@@ -28,7 +28,7 @@ const writes =
 async function announceAlerts({ store, notifications }: Session, today: Day): Promise<void> {
   await useNotificationSwitches.loaded;
   for (const alert of await takeNewAlerts(store, today)) {
-    if (useNotificationSwitches.getState()[alert.kind])
+    if (alert.kind === 'lapses' || useNotificationSwitches.getState()[alert.kind])
       await notifications.schedule(
         `${alert.budget.id}/${alert.id}`,
         new Date(),

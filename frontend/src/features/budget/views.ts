@@ -134,11 +134,11 @@ export function useOccurrence(
   seriesId: string,
   occurrenceId: string,
 ): View<{ item: PlannedItem; endDate: Day | null }> {
-  const read = useOneSeries(budgetId, seriesId);
-  if (!read.data) return { ...read, data: read.data };
-  const { budget, series } = read.data;
-  const item = series.upcoming.find(({ id }) => id === occurrenceId);
-  return { ...read, data: item ? { budget, item, endDate: series.endDate } : null };
+  return useView(budgetId, ['occurrence', seriesId, occurrenceId, useOpening()], async (db, _, today) => {
+    const series = (await readSeries(db, budgetId, today)).find(({ id }) => id === seriesId);
+    const item = series?.upcoming.find(({ id }) => id === occurrenceId);
+    return series && item ? { item, endDate: series.endDate } : null;
+  });
 }
 
 export function useAlerts(): Alert[] {

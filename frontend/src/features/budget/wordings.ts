@@ -105,6 +105,10 @@ export const budgetWordings: Wordings = {
       [t('activity.fields.end')]: rule.endDate ? context.format.day(rule.endDate) : '',
       [t('budget.repeating.subscription')]: t(rule.isSubscription ? 'common.yes' : 'common.no'),
     }),
+    sentence: ({ kind, after }, _, { nameOf }) =>
+      kind === 'lapsed'
+        ? t('activity.lapsed', { actor: nameOf(after.payerId), subject: quoted(after.description) })
+        : undefined,
     open: openSeries,
   },
   recurringOverrides: {

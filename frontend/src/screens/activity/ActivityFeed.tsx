@@ -63,8 +63,8 @@ export function ActivityFeed({ scopeId }: { scopeId?: string }): ReactElement {
     // People have no screen of their own. They are listed with their group or household.
     const home = activity.refTable === 'members' && directory?.rootTable(activity.scopeId);
     const { open } = wordingOf(home || activity.refTable);
-    if (open && activity.kind !== 'deleted' && description.differences.length === 0)
-      open(activity, navigator);
+    const isDeletion = activity.kind === 'deleted' || activity.after.deleted;
+    if (open && !isDeletion && description.differences.length === 0) open(activity, navigator);
     else setShown({ activity, description });
   }
 

@@ -36,7 +36,9 @@ export function ChangeSheet({
   const { differences } = description;
   const mode = activity.kind === 'overruled' ? 'lost' : 'edit';
   // What the server did by itself, such as putting in a final rate, it would only do again.
-  const restorable = differences.length > 0 && Boolean(activity.createdBy ?? activity.updatedBy);
+  const restorable =
+    differences.length > 0 &&
+    (activity.kind === 'lapsed' || Boolean(activity.createdBy ?? activity.updatedBy));
   const state = restorable ? ((mode === 'lost' ? activity.after : activity.before) ?? undefined) : undefined;
 
   const restore = useAction(async () => {

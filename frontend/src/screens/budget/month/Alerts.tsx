@@ -6,16 +6,20 @@ import { adoptPrice } from '../../../features/budget/repeatingWrites';
 import { useAlerts } from '../../../features/budget/views';
 import type { Transaction } from '../../../features/budget/writes';
 import { useFormat } from '../../../shared/i18n/format';
+import { useNavigator } from '../../../shared/navigation/useNavigator';
 import { useSession } from '../../../shared/session/session';
 import { Column, Notice, notify, useAction } from '../../../shared/ui';
 
 /** More would push the month off the screen. The next comes up as each is put away. */
 const SHOWN_AT_ONCE = 2;
 
+const ICONS = { limits: 'gauge-full', priceRises: 'trending-up', lapses: 'stop-circle-outline' } as const;
+
 /** Also shows those of the user's other budgets, since notifications may be off. */
 export function Alerts({ budgetId }: { budgetId: string }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const navigator = useNavigator();
   const { store } = useSession();
   const isElsewhere = ({ budget }: Alert): boolean => budget.id !== budgetId;
   // A private alert stays off a household's screen, which two people may be looking at.
@@ -38,11 +42,19 @@ export function Alerts({ budgetId }: { budgetId: string }): ReactNode {
         return (
           <Notice
             key={alert.budget.id + alert.id}
-            icon={alert.kind === 'limits' ? 'gauge-full' : 'trending-up'}
+            icon={ICONS[alert.kind]}
             text={isElsewhere(alert) ? `${alert.budget.household?.name}: ${body}` : body}
             actions={[
               ...(alert.kind === 'priceRises'
                 ? [{ label: t('budget.alerts.adopt'), onPress: () => adopt.run(alert, alert.charge) }]
+                : []),
+              ...(alert.kind === 'lapses'
+                ? [
+                    {
+                      label: t('sync.review'),
+                      onPress: () => navigator.navigate('ScopeActivity', { scopeId: alert.budget.id }),
+                    },
+                  ]
                 : []),
               { label: t('budget.alerts.dismiss'), onPress: () => dismiss.run(alert) },
             ]}

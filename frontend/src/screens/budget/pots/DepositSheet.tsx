@@ -9,16 +9,19 @@ import { useFormat } from '../../../shared/i18n/format';
 import { FormSheet } from '../../../shared/navigation/FormSheet';
 import { useSession } from '../../../shared/session/session';
 import { Notice, notifyWithUndo, Segments } from '../../../shared/ui';
+import { DeletedPotNotice } from './DeletedPotNotice';
 
 const DIRECTIONS = ['add', 'take'] as const;
 
 export function DepositSheet({
   budget,
   pot,
+  isGone,
   onClose,
 }: {
   budget: Budget;
   pot: Pot;
+  isGone: boolean;
   onClose(): void;
 }): ReactElement {
   const { t } = useTranslation();
@@ -53,6 +56,7 @@ export function DepositSheet({
   });
   return (
     <FormSheet title={pot.name} form={form} onClose={onClose}>
+      {isGone && <DeletedPotNotice pot={pot} />}
       <Segments
         label={t('budget.kind')}
         options={DIRECTIONS.map((value) => ({ value, label: t(`budget.pots.${value}`) }))}

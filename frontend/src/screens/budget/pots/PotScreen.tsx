@@ -19,12 +19,15 @@ import {
   useForm,
 } from '../../../shared/forms';
 import { useFormat } from '../../../shared/i18n/format';
-import { LoadedScreen, Screen } from '../../../shared/navigation/Screen';
+import { Screen } from '../../../shared/navigation/Screen';
 import { useLeaveGuard } from '../../../shared/navigation/useLeaveGuard';
 import { useNavigator } from '../../../shared/navigation/useNavigator';
 import { useSession } from '../../../shared/session/session';
 import { removeWithUndo } from '../../../shared/store/removeWithUndo';
 import { Card, Column, IconButton, ListRow, Money, Notice, Section, useAction } from '../../../shared/ui';
+import { ChangedNotice } from '../../activity/ChangedNotice';
+import { LoadedEditor } from '../LoadedEditor';
+import { DeletedPotNotice } from './DeletedPotNotice';
 import { suggestionText } from './suggestionText';
 
 const readSaved = (text: string, currency: string): number | null =>
@@ -45,7 +48,7 @@ const schemaFor = (currency: string, pot?: Pot) =>
       };
     });
 
-function PotEditor({ budget, pot }: { budget: Budget; pot?: Pot }): ReactElement {
+function PotEditor({ budget, pot, isGone }: { budget: Budget; pot?: Pot; isGone?: boolean }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigator = useNavigator();
@@ -86,6 +89,13 @@ function PotEditor({ budget, pot }: { budget: Budget; pot?: Pot }): ReactElement
       }
       footer={<SubmitButton form={form} />}
     >
+      {pot &&
+        opened.pot &&
+        (isGone ? (
+          <DeletedPotNotice pot={pot} />
+        ) : (
+          <ChangedNotice row={pot.row} since={opened.pot.row.version} />
+        ))}
       <TextField label={t('common.name')} autoFocus={!pot} {...form.field('name')} />
       <TextField
         label={t('budget.pots.targetIn', { currency })}
@@ -128,13 +138,13 @@ function PotEditor({ budget, pot }: { budget: Budget; pot?: Pot }): ReactElement
 }
 
 export function NewPotScreen({ budgetId }: { budgetId: string }): ReactElement {
-  return <LoadedScreen read={useBudget(budgetId)}>{(budget) => <PotEditor budget={budget} />}</LoadedScreen>;
+  return <LoadedEditor read={useBudget(budgetId)}>{(budget) => <PotEditor budget={budget} />}</LoadedEditor>;
 }
 
 export function PotScreen({ budgetId, potId }: { budgetId: string; potId: string }): ReactElement {
   return (
-    <LoadedScreen read={usePot(budgetId, potId)}>
-      {(view) => <PotEditor key={view.pot.row.id} {...view} />}
-    </LoadedScreen>
+    <LoadedEditor read={usePot(budgetId, potId)}>
+      {(view, isGone) => <PotEditor key={view.pot.row.id} {...view} isGone={isGone} />}
+    </LoadedEditor>
   );
 }

@@ -13,49 +13,48 @@ import { MeterRow } from '../MeterRow';
 import { DepositSheet } from './DepositSheet';
 import { suggestionText } from './suggestionText';
 
-function PotCard({ budget, pot }: { budget: Budget; pot: Pot }): ReactElement {
+function PotCard({ budget, pot, onDeposit }: { budget: Budget; pot: Pot; onDeposit(): void }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { positive } = useColors();
   const navigator = useNavigator();
-  const [depositing, setDepositing] = useState(false);
   const { name, savedMinor, targetMinor, dueDate } = pot;
   return (
-    <>
-      <Card>
-        <MeterRow
-          left={<IconTile name="piggy-bank-outline" />}
-          title={name}
-          amount={format.money(savedMinor, budget.currency)}
-          fraction={savedMinor / targetMinor}
-          color={positive}
-          note={dueDate ? t('budget.pots.dueOn', { day: format.day(dueDate) }) : undefined}
-          aside={t('budget.of', { amount: format.money(targetMinor, budget.currency) })}
-          onPress={() => navigator.navigate('Pot', { budgetId: budget.id, potId: pot.row.id })}
+    <Card>
+      <MeterRow
+        left={<IconTile name="piggy-bank-outline" />}
+        title={name}
+        amount={format.money(savedMinor, budget.currency)}
+        fraction={savedMinor / targetMinor}
+        color={positive}
+        note={dueDate ? t('budget.pots.dueOn', { day: format.day(dueDate) }) : undefined}
+        aside={t('budget.of', { amount: format.money(targetMinor, budget.currency) })}
+        onPress={() => navigator.navigate('Pot', { budgetId: budget.id, potId: pot.row.id })}
+      />
+      <Line gap="sm" padX="lg" padY="sm">
+        <Text variant="titleSmall" style={layoutStyles.grow}>
+          {suggestionText(pot, budget, format) ??
+            t('budget.pots.toGo', { amount: format.money(targetMinor - savedMinor, budget.currency) })}
+        </Text>
+        <Button
+          kind="soft"
+          label={t('budget.pots.add')}
+          fullLabel={t('budget.pots.addTo', { name })}
+          onPress={onDeposit}
         />
-        <Line gap="sm" padX="lg" padY="sm">
-          <Text variant="titleSmall" style={layoutStyles.grow}>
-            {suggestionText(pot, budget, format) ??
-              t('budget.pots.toGo', { amount: format.money(targetMinor - savedMinor, budget.currency) })}
-          </Text>
-          <Button
-            kind="soft"
-            label={t('budget.pots.add')}
-            fullLabel={t('budget.pots.addTo', { name })}
-            onPress={() => setDepositing(true)}
-          />
-        </Line>
-      </Card>
-      {depositing && <DepositSheet budget={budget} pot={pot} onClose={() => setDepositing(false)} />}
-    </>
+      </Line>
+    </Card>
   );
 }
 
 export function PotsScreen({ budgetId }: { budgetId: string }): ReactElement {
   const { t } = useTranslation();
   const navigator = useNavigator();
+  const read = usePots(budgetId);
+  const [opened, setOpened] = useState<Pot>();
+  const current = read.data?.pots.find(({ row }) => row.id === opened?.row.id);
   return (
-    <LoadedScreen read={usePots(budgetId)}>
+    <LoadedScreen read={read}>
       {({ budget, pots }) => (
         <Screen
           title={t('budget.pots.title')}
@@ -66,8 +65,16 @@ export function PotsScreen({ budgetId }: { budgetId: string }): ReactElement {
             <EmptyState scene="jar" title={t('budget.pots.emptyTitle')} text={t('budget.pots.emptyText')} />
           )}
           {pots.map((pot) => (
-            <PotCard key={pot.row.id} budget={budget} pot={pot} />
+            <PotCard key={pot.row.id} budget={budget} pot={pot} onDeposit={() => setOpened(pot)} />
           ))}
+          {opened && (
+            <DepositSheet
+              budget={budget}
+              pot={current ?? opened}
+              isGone={!current}
+              onClose={() => setOpened(undefined)}
+            />
+          )}
         </Screen>
       )}
     </LoadedScreen>

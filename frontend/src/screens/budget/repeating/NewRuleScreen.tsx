@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBudget } from '../../../features/budget/queries';
 import { addRule } from '../../../features/budget/repeatingWrites';
-import { LoadedScreen } from '../../../shared/navigation/Screen';
 import { useSession } from '../../../shared/session/session';
+import { LoadedEditor } from '../LoadedEditor';
 import { blankTerms } from '../terms';
 import { RuleEditor } from './RuleEditor';
 
@@ -11,7 +11,7 @@ export function NewRuleScreen({ budgetId }: { budgetId: string }): ReactElement 
   const { t } = useTranslation();
   const { store } = useSession();
   return (
-    <LoadedScreen read={useBudget(budgetId)}>
+    <LoadedEditor read={useBudget(budgetId)}>
       {(budget) => (
         <RuleEditor
           title={t('budget.repeating.new')}
@@ -26,6 +26,6 @@ export function NewRuleScreen({ budgetId }: { budgetId: string }): ReactElement 
           onSave={(details) => store.edit((edit) => addRule(edit, budgetId, details)).then(() => true)}
         />
       )}
-    </LoadedScreen>
+    </LoadedEditor>
   );
 }

@@ -11,9 +11,9 @@ import {
 } from '../../../features/budget/repeatingWrites';
 import { useOccurrence } from '../../../features/budget/views';
 import { useFormat } from '../../../shared/i18n/format';
-import { LoadedScreen } from '../../../shared/navigation/Screen';
 import { useSession } from '../../../shared/session/session';
-import { Card, ListRow, Sheet } from '../../../shared/ui';
+import { Card, ListRow, Notice, Sheet } from '../../../shared/ui';
+import { LoadedEditor } from '../LoadedEditor';
 import { termsValuesOf } from '../terms';
 import { RuleEditor } from './RuleEditor';
 
@@ -23,8 +23,11 @@ const REACHES = [
 ] as const;
 type Reach = (typeof REACHES)[number];
 
+const OF_THE_SERIES = ['frequency', 'endDate', 'isSubscription'] as const;
+
 interface Question {
-  barred: Record<Reach['name'], boolean>;
+  /** Why a reach cannot be chosen. */
+  barred: Record<Reach['name'], 'thisOneBarred' | 'thisOneGone' | 'futureBarred' | false>;
   answer(reach?: Reach): void;
 }
 
@@ -32,24 +35,26 @@ function OccurrenceEditor({
   budget,
   item,
   endDate,
+  isGone,
 }: {
   budget: Budget;
   item: PlannedItem;
   endDate: Day | null;
+  isGone: boolean;
 }): ReactElement {
   const { t } = useTranslation();
   const { store } = useSession();
   const [question, setQuestion] = useState<Question>();
   const { frequency, isSubscription, description } = item.rule;
+  const [initialValues] = useState({ ...termsValuesOf(item, budget), frequency, endDate, isSubscription });
   const day = useFormat().day(item.date);
 
   async function save(details: RuleDetails): Promise<boolean> {
-    const barred = {
-      thisOne:
-        details.frequency !== frequency ||
-        details.endDate !== endDate ||
-        details.isSubscription !== isSubscription,
-      future: await reachesIntoPast(store.db, item, details),
+    const barred: Question['barred'] = {
+      thisOne: isGone
+        ? 'thisOneGone'
+        : OF_THE_SERIES.some((name) => details[name] !== initialValues[name]) && 'thisOneBarred',
+      future: (await reachesIntoPast(store.db, item, details)) && 'futureBarred',
     };
     const reach = await new Promise<Reach | undefined>((answer) => setQuestion({ barred, answer }));
     setQuestion(undefined);
@@ -62,7 +67,8 @@ function OccurrenceEditor({
       title={description}
       dateTitle={t('common.date')}
       budget={budget}
-      initialValues={{ ...termsValuesOf(item, budget), frequency, endDate, isSubscription }}
+      initialValues={initialValues}
+      notice={isGone && <Notice icon="stop-circle-outline" text={t('budget.repeating.stoppedMeanwhile')} />}
       onSave={save}
     >
       {question && (
@@ -74,10 +80,10 @@ function OccurrenceEditor({
                 icon={reach.icon}
                 title={t(`budget.repeating.${reach.name}`)}
                 subtitle={t(
-                  `budget.repeating.${reach.name}${question.barred[reach.name] ? 'Barred' : 'Detail'}`,
+                  `budget.repeating.${question.barred[reach.name] || (`${reach.name}Detail` as const)}`,
                   { day },
                 )}
-                disabled={question.barred[reach.name]}
+                disabled={Boolean(question.barred[reach.name])}
                 onPress={() => question.answer(reach)}
               />
             ))}
@@ -98,8 +104,8 @@ export function OccurrenceScreen({
   occurrenceId: string;
 }): ReactElement {
   return (
-    <LoadedScreen read={useOccurrence(budgetId, seriesId, occurrenceId)}>
-      {(view) => <OccurrenceEditor key={view.item.id} {...view} />}
-    </LoadedScreen>
+    <LoadedEditor read={useOccurrence(budgetId, seriesId, occurrenceId)}>
+      {(view, isGone) => <OccurrenceEditor key={view.item.id} {...view} isGone={isGone} />}
+    </LoadedEditor>
   );
 }

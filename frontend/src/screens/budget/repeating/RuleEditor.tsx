@@ -21,6 +21,7 @@ interface RuleEditorProps {
   dateTitle: string;
   budget: Budget;
   initialValues: TermsValues & Pick<RuleDetails, 'frequency' | 'endDate' | 'isSubscription'>;
+  notice?: ReactNode;
   /** Resolves to false when the user thought better of it. */
   onSave(details: RuleDetails): Promise<boolean>;
   children?: ReactNode;
@@ -49,6 +50,7 @@ export function RuleEditor({
   dateTitle,
   budget,
   initialValues,
+  notice,
   onSave,
   children,
 }: RuleEditorProps): ReactElement {
@@ -71,6 +73,7 @@ export function RuleEditor({
 
   return (
     <Screen title={title} subtitle={budgetName(budget)} footer={<SubmitButton form={form} />}>
+      {notice}
       <TermsFields budget={budget} form={form} dateTitle={dateTitle} error={form.errorOf('endDate')}>
         <ChoiceRow
           icon="repeat"

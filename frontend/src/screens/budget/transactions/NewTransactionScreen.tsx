@@ -8,9 +8,9 @@ import type { Series } from '../../../features/budget/repeating';
 import { useSeries } from '../../../features/budget/views';
 import { addTransactions, undoMatch, type NewTransaction } from '../../../features/budget/writes';
 import { useFormat } from '../../../shared/i18n/format';
-import { LoadedScreen } from '../../../shared/navigation/Screen';
 import { useSession } from '../../../shared/session/session';
 import { notify } from '../../../shared/ui';
+import { LoadedEditor } from '../LoadedEditor';
 import { TransactionEditor } from './TransactionEditor';
 
 export function NewTransactionScreen({
@@ -41,10 +41,10 @@ export function NewTransactionScreen({
   }
 
   return (
-    <LoadedScreen read={useSeries(budgetId)}>
+    <LoadedEditor read={useSeries(budgetId)}>
       {({ budget, series }) => (
         <TransactionEditor budget={budget} onSave={(details) => add(budget, series, details)} />
       )}
-    </LoadedScreen>
+    </LoadedEditor>
   );
 }

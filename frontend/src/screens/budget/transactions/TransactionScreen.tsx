@@ -15,10 +15,12 @@ import {
   type Transaction,
 } from '../../../features/budget/writes';
 import { useFormat } from '../../../shared/i18n/format';
-import { LoadedScreen, Screen } from '../../../shared/navigation/Screen';
+import { Screen } from '../../../shared/navigation/Screen';
 import { useNavigator } from '../../../shared/navigation/useNavigator';
 import { useSession } from '../../../shared/session/session';
 import { Card, Notice, notify, notifyWithUndo, useAction } from '../../../shared/ui';
+import { ChangedNotice } from '../../activity/ChangedNotice';
+import { LoadedEditor } from '../LoadedEditor';
 import { EntryRow } from './EntryRow';
 import { ShareDetails } from './ShareDetails';
 import { TransactionEditor } from './TransactionEditor';
@@ -103,7 +105,10 @@ function StoredTransaction({ budget, entry }: Subject): ReactElement {
   const notice = entry.deleted ? (
     <DeletedNotice entry={entry} />
   ) : (
-    <SeriesNotice entry={seen} onUnmatched={(row) => setSeen({ ...seen, ...row })} />
+    <>
+      <SeriesNotice entry={seen} onUnmatched={(row) => setSeen({ ...seen, ...row })} />
+      <ChangedNotice row={entry} since={seen.version} />
+    </>
   );
   return <TransactionEditor budget={budget} entry={seen} notice={notice} onSave={save} onDelete={remove} />;
 }
@@ -116,7 +121,10 @@ export function TransactionScreen({
   transactionId: string;
 }): ReactElement {
   return (
-    <LoadedScreen read={useEntry(budgetId, transactionId)}>
+    <LoadedEditor
+      read={useEntry(budgetId, transactionId)}
+      isEdited={({ entry }) => entry.id === transactionId && !entry.share}
+    >
       {({ budget, entry }) =>
         entry.share ? (
           <ShareDetails budget={budget} entry={entry} share={entry.share} />
@@ -124,6 +132,6 @@ export function TransactionScreen({
           <StoredTransaction key={entry.id} budget={budget} entry={entry} />
         )
       }
-    </LoadedScreen>
+    </LoadedEditor>
   );
 }

@@ -9,4 +9,5 @@ export const activities = [
   'create index activitiesByScope on activities (scopeId, createdAt);',
   'create index activitiesBySubject on activities (scopeId, refId, createdAt);',
   "create index lostEdits on activities (createdBy, createdAt) where kind = 'overruled';",
+  "create index lapses on activities (scopeId, createdAt) where kind = 'lapsed';",
 ].join('\n');

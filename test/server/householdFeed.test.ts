@@ -63,9 +63,23 @@ describe('a moved transaction', () => {
     await move(ana, row, ana.userId);
     const bens = await move(ben, row, ben.userId);
     await ben.store.edit((edit) => updateTransaction(edit, bens, { note: 'Mine' }));
+    await ben.store.edit((edit) => removeTransactions(edit, [bens]));
+    await ben.store.edit((edit) => restoreTransactions(edit, [bens]));
     await syncAll(ana, ben);
     expect(await spent()).toEqual([2000, 0, 0]);
-    expect(await refusalsOf(ben)).toEqual(['overruled', 'overruled']);
+    expect(await refusalsOf(ben)).toEqual(Array(4).fill('overruled'));
+  });
+
+  it('arrives in a budget that it has been through without this device knowing', async () => {
+    const { ana, ben, home } = await couple(server);
+    const [row] = await budgetOn(ana).add({ amountMinor: -2000 });
+    const tablet = await server.signIn(ana);
+    await syncAll(ana, tablet);
+    await move(tablet, await move(tablet, row, home), ana.userId);
+    await syncAll(tablet, ben);
+    await move(ana, row, home);
+    await syncAll(ana, ben);
+    expect([await budgetOn(ana).spent(), await budgetOn(ben, home).spent()]).toEqual([0, 2000]);
   });
 
   it("is not brought back by the Undo of a co-owner's deletion", async () => {

@@ -1,8 +1,16 @@
-import { today } from '@fairpenny/core/dates';
+import { plusDays, today } from '@fairpenny/core/dates';
 import { postDue } from '../../frontend/src/features/budget/posting';
+import { readSeries } from '../../frontend/src/features/budget/repeating';
+import {
+  changeThisAndFuture,
+  changeThisOne,
+  stopSeries,
+} from '../../frontend/src/features/budget/repeatingWrites';
 import {
   addTransactions,
   moveTransaction,
+  removeTransactions,
+  restoreTransactions,
   updateTransaction,
 } from '../../frontend/src/features/budget/writes';
 import { addPeople } from '../../frontend/src/features/groups/writes';
@@ -10,6 +18,12 @@ import { fetchRates } from '../../frontend/src/features/rates/fetch';
 
 const aBudget = ({ choose }) => choose.budgetId();
 const aTransaction = ({ choose }) => choose.any('transactions', (row) => !row.deleted && !row.share);
+
+async function anOccurrence({ choose, phone, random }) {
+  const series = await readSeries(phone.store.db, await choose.budgetId(), today());
+  const due = series.flatMap(({ upcoming }) => upcoming.filter(({ state }) => state === 'due').slice(0, 3));
+  return due.length > 0 && random.pick(due);
+}
 
 export const BUDGET_ACTIONS = {
   createHousehold: [
@@ -43,10 +57,10 @@ export const BUDGET_ACTIONS = {
   addTransaction: [
     5,
     aBudget,
-    ({ edit, choose }, budgetId) =>
+    ({ edit, choose, random }, budgetId) =>
       edit((it) =>
         addTransactions(it, budgetId, [
-          { date: choose.day(), amountMinor: -choose.amount(), description: 'Shop' },
+          { date: choose.day(), amountMinor: -choose.amount(), description: random.pick(['Shop', 'Rent']) },
         ]),
       ),
   ],
@@ -63,6 +77,11 @@ export const BUDGET_ACTIONS = {
       const budgetId = await choose.budgetId();
       if (budgetId !== row.scopeId) await edit((it) => moveTransaction(it, row, budgetId));
     },
+  ],
+  deleteOrRestoreTransaction: [
+    2,
+    ({ choose }) => choose.any('transactions', ({ source }) => source !== 'group'),
+    ({ edit }, row) => edit((it) => (row.deleted ? restoreTransactions : removeTransactions)(it, [row])),
   ],
   addCategoryWithLimit: [
     1,
@@ -101,6 +120,20 @@ export const BUDGET_ACTIONS = {
       };
       return edit((it) =>
         it.save('recurringRules', { scopeId, ...terms, ...choose.schedule(), isSubscription: false }),
+      );
+    },
+  ],
+  changeSeries: [
+    3,
+    anOccurrence,
+    ({ edit, choose, random }, item) => {
+      const details = { ...item.rule, date: item.date, endDate: null, amountMinor: -choose.amount() };
+      return edit(
+        random.pick([
+          (it) => changeThisOne(it, item, { ...details, date: choose.day() }),
+          (it) => changeThisAndFuture(it, item, details),
+          (it) => stopSeries(it, item.rule, plusDays(today(), 1)),
+        ]),
       );
     },
   ],

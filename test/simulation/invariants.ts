@@ -90,6 +90,14 @@ export async function assertBudgetsEqualShares(phone, onServer) {
   }
 }
 
+/** However often it was moved, and by whom, a transaction counts in one budget at most. */
+export function assertTransactionsCountOnce(onServer) {
+  const ids = onServer('transactions')
+    .filter((row) => undeleted(row) && !row.share)
+    .map(({ id }) => id);
+  assert.equal(new Set(ids).size, ids.length, 'A transaction counts in two budgets');
+}
+
 /** Every change that a person saved was applied, is kept in history, or is listed as not synced. */
 export async function assertNothingIsLost(phone, onServer, db, saved) {
   const answers = await db

@@ -13,6 +13,7 @@ import {
   assertBalancesAreRight,
   assertBudgetsEqualShares,
   assertNothingIsLost,
+  assertTransactionsCountOnce,
   serverRowsFor,
 } from './invariants';
 import { createPhone } from './phone';
@@ -97,6 +98,7 @@ export async function simulate(server, seed, sabotage = {}) {
       await assertAgreesWithServer(phone, onServer);
       await assertBalancesAreRight(phone, onServer);
       await assertBudgetsEqualShares(phone, onServer);
+      assertTransactionsCountOnce(onServer);
     }
     return { changes: everyPhone.reduce((sum, phone) => sum + phone.saved.size, 0) };
   } catch (error) {

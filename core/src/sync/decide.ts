@@ -58,7 +58,8 @@ function create(contest: Contest): Decision {
 
 function save(contest: Contest): Decision {
   const { change, current } = contest;
-  if (!current) return create(contest);
+  const isMovingIn = change.baseVersion === null && passageOf(contest.content) === 'movedIn';
+  if (!current || (current.deleted && isMovingIn)) return create(contest);
   const row = written(contest);
   if (changesNothing(contest) && (current.deleted || current.updatedAt !== GENERATED))
     return current.deleted ? STALE : ALREADY_SO;
@@ -78,13 +79,15 @@ function save(contest: Contest): Decision {
 function setDeleted(contest: Contest, deleted: boolean): Decision {
   const { change, content, current, actorId } = contest;
   const passage = passageFor(content, deleted);
-  if (passage === 'movedOut' && (!current || hasMovedOut(current))) throw new AppError('overruled');
+  // The device has a row that never arrived, as after a move that was refused.
+  if (!current && 'passage' in content && change.baseVersion !== null) throw new AppError('overruled');
   if (!current)
     return deleted ? { outcome: 'applied', row: { ...written(contest), deleted } } : create(contest);
-  if (!deleted && hasMovedOut(current) && passage !== 'movedIn') throw new AppError('overruled');
+  if (hasMovedOut(current) && (deleted ? passage === 'movedOut' : passage !== 'movedIn'))
+    throw new AppError('overruled');
   if (current.deleted === deleted && current.updatedAt !== GENERATED && passage !== 'movedOut')
     return ALREADY_SO;
-  if (change.updatedAt < current.updatedAt) return STALE;
+  if (change.updatedAt < current.updatedAt && passage !== 'movedIn') return STALE;
 
   const row = {
     ...current,

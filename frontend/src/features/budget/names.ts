@@ -44,7 +44,7 @@ export const budgetIcon = ({ household }: Budget): IconName =>
 export function audienceOf({ household, members, myMemberId }: Budget, format: Format): string {
   const others = members.filter(({ id, userId }) => userId && id !== myMemberId).map(({ name }) => name);
   if (others.length > 0) return t('budget.sharedWith', { names: format.list(others) });
-  return t(household ? 'budget.notSharedYet' : 'budget.private');
+  return t(household ? 'budget.notShared' : 'budget.private');
 }
 
 export function payerName({ members, myMemberId }: Budget, memberId: string | null): string {

@@ -87,7 +87,12 @@ export const SAMPLES = {
     movedTo: null,
     passage: null,
   }),
-  categoryLimits: () => ({ categoryId: randomUUID(), month: '2027-01', limitMinor: 500, currency: 'EUR' }),
+  categoryLimits: () => ({
+    categoryId: randomUUID(),
+    fromDay: '2027-01-01',
+    limitMinor: 500,
+    currency: 'EUR',
+  }),
   budgetRates: () => ({ fromCurrency: 'VND', toCurrency: 'EUR', rate: '0.000036' }),
   recurringRules: (scope, id) => ({ ...terms(scope), ...schedule(id), isSubscription: false }),
   recurringOverrides: (scope) => ({

@@ -83,7 +83,7 @@ describe('a month', () => {
     const { ana, mine, edit } = await person();
     await edit((e) => setLimit(e, ana.userId, groceries, '2090-02', 100));
     await edit((e) => setLimit(e, ana.userId, groceries, '2090-04', 200));
-    await edit((e) => setMonthStartDay(e, ana.userId, 25, '2090-02-08'));
+    await edit((e) => setMonthStartDay(e, ana.userId, 25));
     await ana.sync();
     const limitOn = async (day) => (await mine.month(day)).lines[0]?.limitMinor;
     expect(await Promise.all(['2090-01-08', '2090-02-08', '2090-04-30'].map(limitOn))).toEqual([
@@ -91,6 +91,14 @@ describe('a month', () => {
       100,
       200,
     ]);
+  });
+
+  it('has its own limit again when another start day is taken back', async () => {
+    const { ana, mine, edit } = await person();
+    await edit((e) => setLimit(e, ana.userId, groceries, '2090-01', 100));
+    await edit((e) => setLimit(e, ana.userId, groceries, '2090-02', 200));
+    for (const day of [25, 1]) await edit((e) => setMonthStartDay(e, ana.userId, day));
+    expect((await mine.month('2090-01-08')).lines).toMatchObject([{ limitMinor: 100 }]);
   });
 
   it("moves a deleted category's transactions, even one entered offline, until it is restored", async () => {

@@ -126,6 +126,20 @@ describe('a charge', () => {
     expect(await first()).toMatchObject([{ source: 'bank' }]);
   });
 
+  it("takes its own person's occurrence, and never a co-owner's other salary", async () => {
+    const { ana, ben, home } = await couple(server);
+    const [anas, bens] = [budgetOn(ana, home), budgetOn(ben, home)];
+    const [anaId, benId] = [(await anas.read()).myMemberId, (await bens.read()).myMemberId];
+    const gym = { description: 'Gym', amountMinor: -3000 };
+    await anas.addRule({ description: 'Salary', amountMinor: 200_000, categoryId: null, payerId: anaId });
+    await anas.addRule({ ...gym, payerId: anaId });
+    await anas.addRule({ ...gym, payerId: benId, date: inDays(-2) });
+    await syncAll(ana, ben);
+    await bens.add(gym, { description: 'Salary', amountMinor: 180_000 });
+    expect((await bens.month()).incomeMinor).toBe(380_000);
+    expect(await bens.entries({ payerId: benId })).toHaveLength(2);
+  });
+
   it('stays apart once its match is undone, whatever becomes of it or the series', async () => {
     const { ours, items, edit } = await rentFrom(inDays(2));
     const [charge] = await ours.add({ description: 'Rent', amountMinor: -5000 });

@@ -100,7 +100,7 @@ export const BUDGET_ACTIONS = {
         await it.save('categoryLimits', {
           scopeId,
           categoryId: id,
-          month: today().slice(0, 7),
+          fromDay: today(),
           limitMinor: choose.amount(),
           currency: 'EUR',
         });

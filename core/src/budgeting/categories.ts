@@ -1,4 +1,5 @@
 import { compareText } from '../collections';
+import type { Day } from '../dates';
 import { computedId } from '../ids';
 import {
   INCOME_CATEGORIES,
@@ -8,6 +9,7 @@ import {
   type StartingCategory,
   type Terms,
 } from '../tables';
+import type { BudgetMonth } from './months';
 
 export type Category = Content<'categories'> & {
   id: string;
@@ -59,15 +61,17 @@ export function resolveCategory(
   return category ?? null;
 }
 
-export const limitIdOf = (categoryId: string, month: string): string =>
-  computedId('limit', categoryId, month);
+export const limitIdOf = (categoryId: string, fromDay: Day): string =>
+  computedId('limit', categoryId, fromDay);
 
 /** The limit in force in a month, by category. */
-export function limitsIn<Limit extends Pick<Row<'categoryLimits'>, 'categoryId' | 'month'>>(
+export function limitsIn<Limit extends Pick<Row<'categoryLimits'>, 'categoryId' | 'fromDay'>>(
   limits: readonly Limit[],
-  month: string,
+  month: BudgetMonth,
 ): Map<string, Limit> {
-  const begun = limits.filter((limit) => limit.month <= month).sort((a, b) => compareText(a.month, b.month));
+  const begun = limits
+    .filter((limit) => limit.fromDay <= month.to)
+    .sort((a, b) => compareText(a.fromDay, b.fromDay));
   return new Map(begun.map((limit) => [limit.categoryId, limit]));
 }
 

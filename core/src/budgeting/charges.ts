@@ -38,10 +38,18 @@ function worded<T extends Terms>(terms: T): Worded<T> {
   return { terms, words: foldedWords(terms.description) };
 }
 
+/** Either of two people may pay one bill, but what each of them earns is their own. */
+const areTwoIncomes = (a: Terms, b: Terms): boolean =>
+  a.amountMinor > 0 &&
+  a.amountMinor !== b.amountMinor &&
+  Boolean(a.payerId && b.payerId) &&
+  a.payerId !== b.payerId;
+
 /** The less the words agree, the more the amounts must. */
 function isLike(a: Worded<Terms>, b: Worded<Terms>): boolean {
   if (a.terms.isTransfer !== b.terms.isTransfer || a.terms.amountMinor > 0 !== b.terms.amountMinor > 0)
     return false;
+  if (areTwoIncomes(a.terms, b.terms)) return false;
   const [fewer, more] = a.words.length < b.words.length ? [a.words, b.words] : [b.words, a.words];
   const common = fewer.filter((word) => more.includes(word));
   if (common.length === 0) return false;
@@ -70,13 +78,13 @@ export function lastChargeOf({ entries }: Plan, seriesId: string): Row<'transact
     .at(-1);
 }
 
-/** Pairs charges with open occurrences, the closest in amount and then in time first. */
+/** Pairs charges with open occurrences, the closest in amount first, then the same person's, then the closest in time. */
 function takePlaces(plan: Plan, candidates: Candidate[], from: Day, to: Day): void {
   const open = plannedBetween(plan, plusDays(from, -MAX_REACH_DAYS), plusDays(to, MAX_REACH_DAYS)).filter(
     ({ state }) => state === 'due' || state === 'posted',
   );
   const pairs = open.map(worded).flatMap((item) => {
-    const { date, rule, amountMinor } = item.terms;
+    const { date, rule, amountMinor, payerId } = item.terms;
     const [earliest, latest] = [plusDays(date, -reachInDays(rule)), plusDays(date, reachInDays(rule))];
     return candidates
       .filter(
@@ -85,12 +93,14 @@ function takePlaces(plan: Plan, candidates: Candidate[], from: Day, to: Day): vo
       .map((charge) => ({
         charge,
         item: item.terms,
+        gapPayer: Number(charge.terms.payerId !== payerId),
         gapMinor: Math.abs(charge.terms.amountMinor - amountMinor),
         gapDays: Math.abs(daysBetween(date, charge.terms.date)),
       }));
   });
   const taken = new Set<string>();
-  for (const { charge, item } of pairs.sort((a, b) => a.gapMinor - b.gapMinor || a.gapDays - b.gapDays)) {
+  pairs.sort((a, b) => a.gapMinor - b.gapMinor || a.gapPayer - b.gapPayer || a.gapDays - b.gapDays);
+  for (const { charge, item } of pairs) {
     if (charge.found.occurrenceId || taken.has(item.id)) continue;
     taken.add(item.id);
     charge.found = { ...UNRECOGNISED, seriesId: item.rule.seriesId, occurrenceId: item.id };

@@ -107,18 +107,19 @@ export const budgetTables = {
     },
   }),
 
-  /** A category's monthly limit, from one budget month until the next such row. */
+  /** A category's monthly limit, from the budget month that holds `fromDay` until the next such row. */
   categoryLimits: defineTable({
     scopes: BUDGETS,
     schema: z.object({
       categoryId: field.id,
-      month: z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/, 'date'),
+      /** A day and not a month, so that another start day rewrites no limit. */
+      fromDay: field.day,
       limitMinor: field.positiveMinor.nullable(),
       currency: field.currency,
     }),
     writer: 'member',
     generated: true,
-    history: { headline: ['categoryId', 'month'], arrivesQuietly: isUntouched },
+    history: { headline: ['categoryId', 'fromDay'], arrivesQuietly: isUntouched },
   }),
 
   /** The budget's own rate for amounts that have no other way into its currency. */

@@ -1,6 +1,6 @@
-import { limitIdOf, limitsIn, type Category, type CategoryKind } from '@fairpenny/core/budgeting';
+import { limitIdOf, limitsIn, monthOf, type Category, type CategoryKind } from '@fairpenny/core/budgeting';
 import { LIMITS } from '@fairpenny/core/limits';
-import type { Content, Row } from '@fairpenny/core/tables';
+import type { Row } from '@fairpenny/core/tables';
 import type { Draft, Edit } from '../../shared/store/edit';
 import { liveCategories, requireBudget } from './budgets';
 import { readLimitRows } from './month';
@@ -81,19 +81,6 @@ export async function deleteCategory(
   return row;
 }
 
-type Limit = Content<'categoryLimits'> & { scopeId: string };
-
-function saveLimit(edit: Edit, limits: readonly Limit[], limit: Limit): Promise<unknown> {
-  const { scopeId, categoryId, month } = limit;
-  const { limitMinor = null, currency = limit.currency } = limitsIn(limits, month).get(categoryId) ?? {};
-  return saveChangeTo(
-    edit,
-    'categoryLimits',
-    { scopeId, id: limitIdOf(categoryId, month), categoryId, month, limitMinor, currency },
-    { limitMinor: limit.limitMinor, currency: limit.currency },
-  );
-}
-
 /**
  * Applies from that budget month onward, over any change that was made for a later one. Null lifts the limit.
  * `typedIn` is the currency that the person saw, which a co-owner may have changed since.
@@ -102,24 +89,26 @@ export async function setLimit(
   edit: Edit,
   scopeId: string,
   categoryId: string,
-  month: string,
+  monthKey: string,
   limitMinor: number | null,
   typedIn?: string,
 ): Promise<void> {
-  const currency = typedIn ?? (await requireBudget(edit, scopeId)).currency;
-  const limits = await readLimitRows(edit.db, scopeId);
-  await saveLimit(edit, limits, { scopeId, categoryId, month, limitMinor, currency });
+  const budget = await requireBudget(edit, scopeId);
+  const month = monthOf(`${monthKey}-28`, budget.monthStartDay);
+  const limits = (await readLimitRows(edit.db, scopeId)).filter((limit) => limit.categoryId === categoryId);
+  const currency = typedIn ?? budget.currency;
+  const soFar = limitsIn(limits, month).get(categoryId) ?? { limitMinor: null, currency };
+  const key = { scopeId, id: limitIdOf(categoryId, month.from), categoryId, fromDay: month.from };
+  await saveChangeTo(
+    edit,
+    'categoryLimits',
+    { ...key, limitMinor: soFar.limitMinor, currency: soFar.currency },
+    { limitMinor, currency },
+  );
   await edit.remove(
     'categoryLimits',
-    limits.filter((limit) => limit.categoryId === categoryId && limit.month > month),
+    limits.filter(({ fromDay }) => fromDay > month.from),
   );
-}
-
-/** Lets the limits that begin in one month begin in an earlier one. */
-export async function advanceLimits(edit: Edit, budgetId: string, from: string, to: string): Promise<void> {
-  const limits = await readLimitRows(edit.db, budgetId);
-  for (const limit of limits)
-    if (limit.month === from) await saveLimit(edit, limits, { ...limit, month: to });
 }
 
 /** Files a share under another category than its expense's. */

@@ -50,11 +50,11 @@ export function readLimitRows(db: Db, scopeId: string): Promise<Row<'categoryLim
 export async function readLimits(
   db: Db,
   budget: Budget,
-  { key }: BudgetMonth,
+  month: BudgetMonth,
 ): Promise<Record<string, number | null>> {
   const rows = await readLimitRows(db, budget.id);
   return Object.fromEntries(
-    [...limitsIn(rows, key)].map(([categoryId, { limitMinor, currency }]) => [
+    [...limitsIn(rows, month)].map(([categoryId, { limitMinor, currency }]) => [
       categoryId,
       limitMinor && valueOf({ amountMinor: limitMinor, currency }, budget),
     ]),

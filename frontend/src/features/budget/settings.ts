@@ -1,10 +1,7 @@
-import { monthOf } from '@fairpenny/core/budgeting';
-import { today, type Day } from '@fairpenny/core/dates';
 import { computedId } from '@fairpenny/core/ids';
 import type { Content } from '@fairpenny/core/tables';
 import type { Edit } from '../../shared/store/edit';
 import { requireBudget } from './budgets';
-import { advanceLimits } from './categoryWrites';
 import { saveOver } from './rowWrites';
 
 type Settings = Pick<Content<'households'>, 'baseCurrency' | 'monthStartDay'>;
@@ -15,18 +12,8 @@ async function saveSettings(edit: Edit, budgetId: string, changes: Partial<Setti
   if (root) await edit.save(table, { ...root, ...changes });
 }
 
-/** The current month may now begin in the calendar month before, and must not lose its limits by that. */
-export async function setMonthStartDay(
-  edit: Edit,
-  budgetId: string,
-  monthStartDay: number,
-  day: Day = today(),
-): Promise<void> {
-  const soFar = monthOf(day, (await requireBudget(edit, budgetId)).monthStartDay).key;
-  const { key } = monthOf(day, monthStartDay);
-  await saveSettings(edit, budgetId, { monthStartDay });
-  if (key < soFar) await advanceLimits(edit, budgetId, soFar, key);
-}
+export const setMonthStartDay = (edit: Edit, budgetId: string, monthStartDay: number): Promise<void> =>
+  saveSettings(edit, budgetId, { monthStartDay });
 
 export async function setOwnRate(edit: Edit, budgetId: string, own: Content<'budgetRates'>): Promise<void> {
   await saveOver(edit, 'budgetRates', {

@@ -79,8 +79,8 @@ export const budgetWordings: Wordings = {
     open: openCategories,
   },
   categoryLimits: {
-    subject: ({ categoryId, month }, { nameOf, format }) =>
-      t('budget.feed.limit', { name: quoted(nameOf(categoryId)), month: format.month(`${month}-01`) }),
+    subject: ({ categoryId, fromDay }, { nameOf, format }) =>
+      t('budget.feed.limit', { name: quoted(nameOf(categoryId)), month: format.month(fromDay) }),
     fields: ({ limitMinor, currency }, { format }) => ({
       [t('budget.categories.limit')]: limitMinor
         ? format.money(limitMinor, currency)

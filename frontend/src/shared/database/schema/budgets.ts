@@ -15,7 +15,7 @@ export const budgets = [
   ),
   syncedTable(
     'categoryLimits',
-    'categoryId text not null, month text not null, limitMinor integer, currency text not null',
+    'categoryId text not null, fromDay text not null, limitMinor integer, currency text not null',
   ),
   syncedTable('budgetRates', 'fromCurrency text not null, toCurrency text not null, rate text not null'),
   syncedTable(

@@ -23,8 +23,13 @@ const server = await serverForTests();
 const METRO = '2026-03-05,METRO,-3.20';
 
 /** The preview of a CSV, as it stands before the user changes anything. */
-async function previewOf(device, lines, budgetId = device.userId) {
-  const csv = ['Date,Description,Amount,Category', ...lines].join('\n');
+async function previewOf(
+  device,
+  lines,
+  budgetId = device.userId,
+  header = 'Date,Description,Amount,Category',
+) {
+  const csv = [header, ...lines].join('\n');
   const rows = toPreviewRows((await readBudgetFile(Buffer.from(csv), { currency: 'EUR' })).rows, String);
   const budget = await budgetOn(device, budgetId).read();
   const { stored, moves, habits } = await readComparisons(
@@ -45,6 +50,14 @@ async function previewOf(device, lines, budgetId = device.userId) {
   };
 }
 const importInto = async (...what) => (await previewOf(...what)).accept();
+
+test("a file's memo becomes the transaction's note", async () => {
+  const { ana } = await couple(server);
+  await importInto(ana, ['2026-03-05,Bakery,-3.20,For the office'], ana.userId, 'Date,Payee,Amount,Memo');
+  expect(await rowsOf(ana, 'transactions')).toMatchObject([
+    { description: 'Bakery', note: 'For the office' },
+  ]);
+});
 
 describe('no double counting', () => {
   test('A pays 100 for A and B, and imports that line and the +50: spent is 50 and income 0', async () => {

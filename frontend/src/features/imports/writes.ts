@@ -50,6 +50,7 @@ export function importRows(store: Store, order: ImportOrder, onProgress?: Progre
     const entryOf = ({ row, filing }: FiledRow): NewTransaction => ({
       date: row.date,
       description: row.description,
+      note: row.note,
       amountMinor: row.amountMinor,
       currency: row.currency,
       isTransfer: filing.kind === 'transfer',

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { describe, expect, it } from 'vitest';
 import { expenseDraft } from '../../dev/drafts';
-import { restoreFromHistory } from '../../frontend/src/features/activity/writes';
+import { restoreFromHistory, restoreRow } from '../../frontend/src/features/activity/writes';
 import { postRepeatingExpenses } from '../../frontend/src/features/expenses/posting';
 import { endSeries, saveUpcoming, saveWithFuture } from '../../frontend/src/features/expenses/series';
 import { rowsOf } from '../support/people';
@@ -219,7 +219,8 @@ describe('changing a series', () => {
     await withFuture((await expensesOf(ana))[0], '03-31', null);
     expect(await meet('03-31')).toBe('01-31 900');
     const end = (await rowsOf(ana, 'activities')).find(({ after }) => after.endDate);
-    await restoreFromHistory(ana.store, end, end.before);
+    await ana.store.edit((edit) => restoreRow(edit, end, end.before, '2098-03-31'));
+    expect(await expensesOf(ana)).toHaveLength(3);
     expect(await meet('04-30')).toBe('01-31 900, 02-28 900, 03-31 900, 04-30 900');
   });
 

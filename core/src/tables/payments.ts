@@ -17,7 +17,7 @@ export const paymentTables = {
         note: field.description,
         /** Identifies the state of the group's expenses when this was recorded: see `planBasis`. */
         basis: field.id.nullable(),
-        /** The estimated rates that the payer saw, which the payment makes permanent. */
+        /** The estimated and pinned rates that the payer saw, which stay for as long as the payment does. */
         pinnedRates: z.array(
           z.object({ expenseId: field.id, date: field.day, currency: field.currency, rate: field.rate }),
         ),

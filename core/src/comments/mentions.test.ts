@@ -9,6 +9,8 @@ const MEMBERS = [
   { id: 'chi', name: 'Chi Nguyễn' },
   { id: 'sam1', name: 'Sam' },
   { id: 'sam2', name: 'Sam' },
+  { id: 'ben', name: 'Ben' },
+  { id: 'ben2', name: 'Ben 2' },
   { id: 'odd', name: 'J. (R*) 🦊' },
   { id: 'laila', name: 'ليلى' },
 ];
@@ -40,6 +42,19 @@ describe('mentions', () => {
   it('go to the namesake who was picked', () => {
     expect(mentioned('@Sam', ['sam2'])).toEqual(['sam2']);
     expect(mentioned('@Sam @Ana @Sam', ['sam2', 'ana', 'sam1'])).toEqual(['sam2', 'ana', 'sam1']);
+  });
+
+  it('leave a number after a picked name in the text', () => {
+    expect(store('@Ben 2,50 please', ['ben'])).toEqual({
+      text: '@ 2,50 please',
+      mentions: [{ at: 0, memberId: 'ben' }],
+    });
+    expect(mentioned('@Ben 2 teas, @Ben 2 and @Ben 2 cakes', ['ben', 'ben2', 'ben'])).toEqual([
+      'ben',
+      'ben2',
+      'ben',
+    ]);
+    expect(mentioned('@Ben 2')).toEqual(['ben2']);
   });
 
   it('survive being opened for an edit and saved unchanged', () => {

@@ -23,6 +23,7 @@ interface Named {
 
 const OPENS_WORD = /[\s([{"'“„‘«,;!¿¡，、。]/;
 const CONTINUES_WORD = /^[-.]?[\p{L}\p{N}\p{M}_]/u;
+const NUMBERING = /^ \d+$/;
 
 /** Where an "@" may begin a mention. The one in an e-mail address or a link does not. */
 export function mentionStarts(text: string): number[] {
@@ -44,25 +45,35 @@ const beginsWithName = (text: string, name: string): boolean =>
   text.slice(0, name.length).toLowerCase() === name.toLowerCase() &&
   !CONTINUES_WORD.test(text.slice(name.length));
 
+/** The longest name that fits. But namesakes are numbered, and "2 beers" must not turn a picked Ana into "Ana 2". */
+function meantOf(fitting: readonly Named[], waitingIds: readonly string[]): Named | undefined {
+  const [longest] = fitting;
+  const [picked] = waitingIds.flatMap((pickedId) => fitting.filter(({ id }) => id === pickedId));
+  return picked && longest && NUMBERING.test(longest.name.slice(picked.name.length)) ? picked : longest;
+}
+
 /** Finds the mentions, whether they were picked or typed out, and takes the names out of the text. */
 export function toStoredText(typed: TypedText, members: readonly Named[]): StoredText {
   const source = typed.text.trim();
   const spellings = spellingsOf(members);
+  const waitingIds = [...typed.pickedIds];
   const mentions: StoredText['mentions'] = [];
   let text = '';
   let copied = 0;
 
   for (const at of mentionStarts(source)) {
     const fitting = spellings.filter(({ name }) => beginsWithName(source.slice(at + 1), name));
-    const [longest] = fitting;
-    if (!longest || at < copied) continue;
-    const namesakes = fitting.filter(({ name }) => name.length === longest.name.length);
-    const picked = typed.pickedIds.filter((id) => namesakes.some((member) => member.id === id));
-    const unused = picked.find((id) => mentions.every(({ memberId }) => memberId !== id));
+    const meant = meantOf(fitting, waitingIds);
+    if (!meant || at < copied) continue;
+    const isNamesake = (memberId: string): boolean =>
+      fitting.some(({ id, name }) => id === memberId && name.length === meant.name.length);
+    const next = waitingIds.findIndex(isNamesake);
+    const [memberId = meant.id] =
+      next < 0 ? typed.pickedIds.filter(isNamesake).slice(-1) : waitingIds.splice(next, 1);
 
     text += source.slice(copied, at + 1);
-    mentions.push({ at: text.length - 1, memberId: unused ?? picked.at(-1) ?? longest.id });
-    copied = at + 1 + longest.name.length;
+    mentions.push({ at: text.length - 1, memberId });
+    copied = at + 1 + meant.name.length;
   }
   return { text: text + source.slice(copied), mentions };
 }

@@ -65,6 +65,12 @@ function openApp(device) {
 
 const uploaded = async (device) => (await rowsOf(device, 'photos')).filter((row) => row.storageKey);
 
+const restoreWithoutReceipts = (group) =>
+  sql`
+    with lost_rows as (delete from synced_rows where scope_id = ${group.id} and table_name = 'photos'),
+         lost_files as (delete from stored_photos where scope_id = ${group.id})
+    update sync_epoch set epoch = gen_random_uuid()`.execute(server.services.db);
+
 describe('the upload queue', () => {
   it('tries again by itself after a lost request, and not after a lost reply', async () => {
     const { ana, expense } = await pair();
@@ -135,14 +141,31 @@ describe('the upload queue', () => {
     await attach(ana, expense);
     const app = openApp(ana);
     await eventually(() => uploaded(ana)).toHaveLength(1);
-    await sql`
-      with lost_rows as (delete from synced_rows where scope_id = ${group.id} and table_name = 'photos'),
-           lost_files as (delete from stored_photos where scope_id = ${group.id})
-      update sync_epoch set epoch = gen_random_uuid()`.execute(server.services.db);
+    await restoreWithoutReceipts(group);
     await app.syncNow();
     openApp(ben);
     await eventually(() => uploaded(ben)).toHaveLength(1);
     await expect(loadReceiptFile(ben, (await uploaded(ben))[0], 'full')).resolves.toBeDefined();
+  });
+
+  it("sends a restored server the last copy of somebody else's receipt", async () => {
+    const { ana, ben, group, expense } = await pair();
+    await attach(ana, expense);
+    const app = openApp(ana);
+    await eventually(() => uploaded(ana)).toHaveLength(1);
+    app.close();
+    await trimCache(ana, 0);
+    await ben.sync();
+    await loadReceiptFile(ben, (await uploaded(ben))[0], 'full');
+
+    await restoreWithoutReceipts(group);
+    await ana.sync();
+    await ben.sync();
+    await trimCache(ben, 0);
+    expect(ben.files.size).toBe(1);
+    openApp(ben);
+    openApp(ana);
+    await eventually(() => uploaded(ana)).toHaveLength(1);
   });
 });
 

@@ -48,7 +48,22 @@ export async function storeFile(
   return { storageKey: key, kind };
 }
 
-/** A row that another member handed back to a restored server has no author, and any member may fill it. */
+/** Of a receipt that was handed back to a restored server, any member may hold the last copy. */
+async function mayFill(
+  work: Work,
+  userId: string,
+  { scopeId, id, createdBy }: Row<'photos'>,
+): Promise<boolean> {
+  if ((createdBy ?? userId) === userId) return true;
+  const recoveries = await work.list('activities', scopeId, {
+    kind: 'recovered',
+    refTable: 'photos',
+    refId: id,
+    before: null,
+  });
+  return recoveries.length > 0;
+}
+
 async function receiptOf(
   work: Work,
   userId: string,
@@ -57,7 +72,7 @@ async function receiptOf(
   await work.enter(groupId, userId);
   const row = await work.get('photos', groupId, photoId);
   if (!row) throw new AppError('missing_reference');
-  if (!row.storageKey && row.createdBy && row.createdBy !== userId) throw new AppError('author_only');
+  if (!row.storageKey && !(await mayFill(work, userId, row))) throw new AppError('author_only');
   return row;
 }
 

@@ -1,30 +1,28 @@
 import { changesTo } from '@fairpenny/core/sync';
-import type { Row } from '@fairpenny/core/tables';
 import type { Deriver } from '../../shared/store/store';
 import { queueUpload } from './writes';
 
-/** The server takes a file from the receipt's author, or from any member if it knows of none. */
-const awaitsFileFrom = ({ storageKey, createdBy }: Row<'photos'>, userId: string): boolean =>
-  !storageKey && (createdBy ?? userId) === userId;
-
 const endUploads: Deriver = async (transaction, changes) => {
   if (!changes.some(({ table, before }) => before && (table === 'photos' || table === 'groups'))) return;
-  const { db, userId } = transaction;
+  const { db } = transaction;
   const uploads = await db.selectFrom('receiptUploads').selectAll().execute();
   await transaction.preload(
     uploads.map(({ groupId, photoId }) => ({ table: 'photos', scopeId: groupId, rowId: photoId })),
   );
   for (const { groupId, photoId, fileName, uploadState } of uploads) {
     const row = await transaction.get('photos', groupId, photoId);
-    const ended = row ? !awaitsFileFrom(row, userId) : uploadState === 'uploaded';
+    const ended = row ? row.storageKey !== null : uploadState === 'uploaded';
     if (ended) await db.deleteFrom('receiptUploads').where('fileName', '=', fileName).execute();
   }
 };
 
-/** A receipt loses its key when the server is restored from a backup made before the upload. */
+/**
+ * A receipt loses its key when the server is restored from a backup made before the upload. Whoever has the file
+ * sends it, since its author may no longer.
+ */
 const resendLostFiles: Deriver = async (transaction, changes) => {
   for (const { before, after } of changesTo('photos', changes)) {
-    if (!before?.storageKey || !after || !awaitsFileFrom(after, transaction.userId)) continue;
+    if (!before?.storageKey || !after || after.storageKey) continue;
     const held = await transaction.db
       .selectFrom('receiptFiles')
       .select('fileName')

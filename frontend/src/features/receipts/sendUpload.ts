@@ -9,7 +9,12 @@ import { setUploadState } from './writes';
 const STALL_MS = 120_000;
 
 /** Sending the same file again would not change these. */
-const FINAL: readonly ErrorCode[] = ['receipt_unreadable', 'receipt_too_large', 'storage_full'];
+const FINAL: readonly ErrorCode[] = [
+  'receipt_unreadable',
+  'receipt_too_large',
+  'storage_full',
+  'author_only',
+];
 
 /** By file name, between 0 and 1, for the upload under way. */
 export const uploadProgress = createStore<Partial<Record<string, number>>>(() => ({}));

@@ -36,6 +36,7 @@ it("holds the user's data readably and exactly, and nothing that is private to o
     kind: 'image',
     storageKey: null,
   });
+  await postComment(ana.store, expense, 'Thanks, @Ben!');
   const pay = { date: '2026-03-01', amountMinor: 250_050, categoryId: STARTING_IDS.salary };
   await ana.store.edit((edit) => addTransactions(edit, ana.userId, [pay]));
   for (const [device, iban] of [
@@ -62,6 +63,7 @@ it("holds the user's data readably and exactly, and nothing that is private to o
     },
   ]);
   expect(await json(/json\/expenses/)).toEqual(await rowsOf(ana, 'expenses'));
+  expect(await csv(/comments.csv/)).toMatchObject([{ text: 'Thanks, @Ben!' }]);
   expect(await csv(/photos.csv/)).toMatchObject([
     { expenseId: expense.id, storageKey: `${server.url}/photos/${photo.id}` },
   ]);

@@ -1,4 +1,5 @@
 // Turns any table's rows into cells for a person to read, going by the names that fields have throughout.
+import { toTypedText } from '@fairpenny/core/comments';
 import type { CsvCell } from '@fairpenny/core/csv';
 import { toDecimalText } from '@fairpenny/core/money';
 import { definitionOf, type Row, type TableName } from '@fairpenny/core/tables';
@@ -59,8 +60,10 @@ function cellOf(row: Fields, column: string, legend: Legend): CsvCell {
 
 export function cellsOf(table: TableName, row: Row, columns: readonly string[], legend: Legend): CsvCell[] {
   const fields: Fields = { ...row };
-  if (table === 'expenses') {
-    const { payers, currency, shares, groupCurrency } = row as Row<'expenses'>;
+  if (table === 'comments')
+    fields.text = toTypedText(row as Row<'comments'>, (memberId) => legend.names.get(memberId) ?? '').text;
+  if (table === 'expenses' || table === 'repeatingExpenses') {
+    const { payers, currency, shares, groupCurrency } = row as Row<typeof table>;
     fields.payers = partsCell(payers, currency, legend);
     fields.shares = partsCell(shares, groupCurrency, legend);
   }

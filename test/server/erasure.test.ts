@@ -5,6 +5,8 @@ import { admit } from '../../backend/src/groups/admit';
 import { vacate } from '../../backend/src/groups/vacate';
 import { expenseDraft } from '../../dev/drafts';
 import { openNodeSqlite } from '../../dev/nodeSqlite';
+import { sendThrough } from '../../frontend/adapters/deviceNotifications/send';
+import { eraseFromRefusals } from '../../frontend/src/features/account/derivers';
 import { addTransactions } from '../../frontend/src/features/budget/writes';
 import { postComment } from '../../frontend/src/features/comments/writes';
 import { readTotals } from '../../frontend/src/features/settling/memberTotals';
@@ -100,7 +102,7 @@ describe('deleting an account', () => {
     await save(ben, 'members', { ...(await placeOf(ben, group.memberIds[1])), name: 'Zizi' });
     await postComment(ben.store, group.expense, 'Thanks @Zizi');
     await postComment(zelda.store, group.expense, 'The xylophone was mine');
-    await save(zelda, 'photos', { ...about, kind: 'image', storageKey: null });
+    const receipt = await save(zelda, 'photos', { ...about, kind: 'image', storageKey: null });
     await save(zelda, 'profiles', { ...(await rowsOf(zelda, 'profiles'))[0], iban: IBAN });
     await server.groupOf([zelda, 'Chi'], { name: 'Xylophone lessons' });
     const bought = { date: '2026-03-01', amountMinor: -9900, description: 'Xylophone' };
@@ -122,6 +124,7 @@ describe('deleting an account', () => {
       .execute();
     await turnOnTwoFactor(zelda);
     await syncAll(ben, zelda);
+    await server.services.transact((work) => work.put('photos', { ...receipt, storageKey: receipt.id }));
     const pattern = new RegExp(`zelda|quill|zizi|xylophone|${IBAN}`, 'i');
     expect((await traces(pattern, ben)).device.length).toBeGreaterThan(3);
     const totals = await readTotals(ben.store.db, group.id);
@@ -182,6 +185,65 @@ describe('deleting an account', () => {
     await ben.sync();
     expect(await placeOf(ben, group.memberIds[1])).toMatchObject({ name: 'Former member', active: false });
     expect(await traces(/wanda/i, ben)).toEqual(NONE);
+  });
+
+  it('reaches the placeholder that came of adding the user twice', async () => {
+    const [vera, ben, chi] = [await server.signUp('Vera'), await witness(), await server.signUp('Chi')];
+    await server.groupOf([ben, chi, vera]);
+    const group = await server.groupOf([ben, chi]);
+    await syncAll(ben, chi);
+    for (const device of [ben, chi])
+      await save(device, 'members', { ...newMember('Vera', 2, vera.userId), scopeId: group.id });
+    await syncAll(ben, chi);
+
+    await erase(vera);
+    await ben.sync();
+    expect(await traces(/vera/i, ben)).toEqual(NONE);
+  });
+
+  it('clears the reminders of someone whose only place has been handed on', async () => {
+    const [ulla, ben, dora] = [await server.signUp('Ulla'), await witness(), await server.signUp('Dora')];
+    const group = await server.groupOf([ben, ulla]);
+    await sendThrough(ulla.api)(ben.userId, { title: 'Ulla reminds you', body: '', path: '/' });
+    await leave(group, 1);
+    await claim(group, 1, dora);
+
+    await erase(ulla);
+    await ben.sync();
+    expect(await traces(/ulla/i, ben)).toEqual(NONE);
+  });
+
+  it("leaves a household's imports standing, and nobody waiting for a receipt", async () => {
+    const [ana, ben] = [await server.signUp('Ana'), await server.signUp('Ben')];
+    const { id: scopeId, expense } = await lively(ben, ana);
+    await save(ana, 'imports', { scopeId: await householdOf(ana, ben), rowCount: 3 });
+    await save(ana, 'photos', { scopeId, expenseId: expense.id, kind: 'image', storageKey: null });
+    await ana.sync();
+
+    await erase(ana);
+    await ben.sync();
+    expect.soft(await rowsOf(ben, 'imports')).toMatchObject([{ deleted: false }]);
+    expect(await rowsOf(ben, 'photos')).toMatchObject([{ deleted: true }]);
+  });
+
+  it("reaches a refused change on another member's device", async () => {
+    const [tilda, ben] = [await server.signUp('Tilda'), await witness()];
+    await tilda.sync();
+    await save(tilda, 'profiles', { ...(await rowsOf(tilda, 'profiles'))[0], iban: IBAN });
+    const group = await server.groupOf([tilda, ben]);
+    await syncAll(tilda, ben);
+    const groups = await rowsOf(tilda, 'groups');
+    await tilda.store.edit((edit) => edit.remove('groups', groups));
+    await save(ben, 'members', { ...(await placeOf(ben, group.memberIds[0])), active: false });
+    await syncAll(tilda, ben);
+
+    await erase(tilda);
+    const pulled = [];
+    ben.store.onCommit(({ changes }) => pulled.push(...changes));
+    await ben.sync();
+    await ben.store.transact((transaction) => eraseFromRefusals(transaction, pulled));
+    expect(await rowsOf(ben, 'refusals')).toMatchObject([{ changes: [{ payload: { active: false } }] }]);
+    expect(await traces(new RegExp(`tilda|${IBAN}`, 'i'), ben)).toEqual(NONE);
   });
 
   it('keeps two former members apart, and erases the group with its last user', async () => {

@@ -1,10 +1,8 @@
 // A notice holds its sender's name as plain text, so it is not kept for long, and never beyond their account.
-import { changesTo } from '@fairpenny/core/sync';
 import { BLANK_NOTICE } from '@fairpenny/core/tables';
 import type { ExpressionOrFactory, SqlBool } from 'kysely';
 import type { Tables } from '../database/tables';
 import type { Services } from '../services';
-import type { Effect } from '../sync/rules';
 import type { Work } from '../sync/work';
 
 const KEPT_MS = 14 * 86_400_000;
@@ -30,14 +28,8 @@ async function clearNotices(
   }
 }
 
-/** The sender's user row may or may not be gone by the time their places are marked as erased. */
-export const clearNoticesOfErased: Effect = async (work, changes) => {
-  const userIds = changesTo('members', changes).flatMap(({ before, after }) =>
-    after?.erased && !before?.erased ? (before?.userId ?? before?.formerUserId ?? []) : [],
-  );
-  if (userIds.length > 0)
-    await clearNotices(work, (where) => where('senderId', 'in', userIds).or('senderId', 'is', null));
-};
+export const clearNoticesFrom = (work: Work, senderId: string): Promise<void> =>
+  clearNotices(work, (where) => where('senderId', '=', senderId));
 
 export function clearOldNotices({ transact }: Services): Promise<void> {
   const sentBefore = new Date(Date.now() - KEPT_MS);

@@ -1,6 +1,7 @@
 import { unique } from '@fairpenny/core/collections';
 import { definitionOf } from '@fairpenny/core/tables';
 import { revokeConsentsOf } from '../../banks/consents';
+import { clearNoticesFrom } from '../../notifications/clear';
 import type { Services } from '../../services';
 import { scopesOf } from '../../sync/queries';
 import type { Work } from '../../sync/work';
@@ -19,15 +20,28 @@ async function lockScopesOf(work: Work, userId: string): Promise<string[]> {
   return scopeIds;
 }
 
+/** Besides the places that they have left, adding a user who is there already makes a placeholder of their name. */
+async function otherPlaceIds(work: Work, scopeId: string, userId: string): Promise<string[]> {
+  const former = (await formerPlacesOf(work.db, userId)).filter((place) => place.scopeId === scopeId);
+  const additions = await work.list('activities', scopeId, { refTable: 'members', kind: 'created' });
+  return [
+    ...former.map(({ memberId }) => memberId),
+    ...additions.filter(({ after }) => after.userId === userId).map(({ refId }) => refId),
+  ];
+}
+
 async function eraseFromScope(work: Work, scopeId: string, person: Person): Promise<void> {
   for (const table of AUTHORED_TABLES) {
     for (const row of await work.list(table, scopeId, { createdBy: person.id }))
       await work.put(table, { ...row, ...definitionOf(table).erasedOnDelete, deleted: true });
   }
-  const former = (await formerPlacesOf(work.db, person.id)).filter((place) => place.scopeId === scopeId);
+  // A file that has not arrived by now never will.
+  for (const receipt of await work.list('photos', scopeId, { createdBy: person.id, storageKey: null }))
+    await work.put('photos', { ...receipt, deleted: true });
+
+  const otherIds = await otherPlaceIds(work, scopeId, person.id);
   for (const place of await work.list('members', scopeId)) {
-    if (place.userId === person.id || former.some(({ memberId }) => memberId === place.id))
-      await erasePlace(work, place, person);
+    if (place.userId === person.id || otherIds.includes(place.id)) await erasePlace(work, place, person);
   }
 }
 
@@ -46,6 +60,7 @@ export async function eraseAccount(services: Services, { id, language }: User): 
       if (scopeId !== id)
         await eraseFromScope(work, scopeId, { id, language, displayName: profile.displayName });
     }
+    await clearNoticesFrom(work, id);
     await work.eraseScope(id);
     await work.db.deleteFrom('users').where('id', '=', id).execute();
   });

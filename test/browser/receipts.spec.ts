@@ -274,3 +274,27 @@ test('the editor adds and removes receipts when the expense is saved', async ({ 
   await button(page, 'Receipt 1').click();
   expect(await images.describeImage(await download(page))).toMatchObject({ top: 'green' });
 });
+
+test('deleting the account sends a waiting receipt first, and asks if it cannot', async ({
+  server,
+  open,
+}) => {
+  const { ana, ben, path } = await dinner(server);
+  const page = await open(ana, path);
+  await page.context().route(UPLOADS, (route) => route.abort());
+  await pick(page, 'Take a photo', { 'camera.jpg': images.photo() });
+  await expect(button(page, 'Retry')).toBeVisible();
+  await page.goto('/settings');
+  await button(page, 'Delete account').click();
+  await input(page, 'Type DELETE to confirm').fill('DELETE');
+  await input(page, 'Password').fill(ana.password);
+  await button(page, 'Delete my account').click();
+  await expect(shown(page, 'Not everything is synced')).toBeVisible();
+  await button(page, 'Cancel').click();
+
+  await page.context().unroute(UPLOADS);
+  await button(page, 'Delete my account').click();
+  await expect(shown(page, 'Your account has been deleted.')).toBeVisible();
+  await ben.sync();
+  expect(await rowsOf(ben, 'photos')).toMatchObject([{ deleted: false, storageKey: expect.any(String) }]);
+});

@@ -3,13 +3,10 @@ import type {
   ChangeEmailRequest,
   ChangePasswordRequest,
   ConfirmationCodeRequest,
-  DeleteAccountRequest,
 } from '@fairpenny/core/api/account';
 import { usePreferences, type Preferences } from '../../shared/device/preferences';
 import { currentLanguage, switchLanguage } from '../../shared/i18n/language';
-import type { Adapters } from '../../shared/session/dependencies';
 import type { Session } from '../../shared/session/session';
-import { signOut } from '../auth/signOut';
 
 export const mailConfirmationCode = ({ api }: Session, data: ConfirmationCodeRequest = {}): Promise<void> =>
   api.call({ method: 'POST', url: '/account/email/code', data });
@@ -24,17 +21,6 @@ export const changeEmail = ({ api }: Session, data: ChangeEmailRequest): Promise
 
 export const changePassword = ({ api }: Session, data: ChangePasswordRequest): Promise<void> =>
   api.call({ method: 'POST', url: '/account/password', data });
-
-export async function deleteAccount(
-  adapters: Adapters,
-  session: Session,
-  data: DeleteAccountRequest,
-): Promise<void> {
-  // Expenses that are still unsent belong to their groups, and would be lost to them.
-  await session.sync.syncNow();
-  await session.api.call({ method: 'DELETE', url: '/account', data });
-  await signOut(adapters, session);
-}
 
 /** Changes the app's language. Mail follows if the server can be reached. */
 export async function chooseLanguage({ api }: Session, language: Preferences['language']): Promise<void> {

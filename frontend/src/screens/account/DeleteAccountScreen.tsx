@@ -1,12 +1,12 @@
 import { DELETE_CONFIRMATION, deleteAccountRequest } from '@fairpenny/core/api/account';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { deleteAccount } from '../../features/account/requests';
+import { deleteAccount, handOverUnsent } from '../../features/account/deletion';
 import { PasswordField, SubmitButton, TextField, useForm } from '../../shared/forms';
 import { Screen } from '../../shared/navigation/Screen';
 import { useAdapters } from '../../shared/session/dependencies';
 import { useSession } from '../../shared/session/session';
-import { Card, ListRow, notify, Section } from '../../shared/ui';
+import { Card, confirm, ListRow, notify, Section } from '../../shared/ui';
 import { useNextField } from '../auth/useNextField';
 import { OpenBalances } from './OpenBalances';
 import { DownloadRow } from './rows';
@@ -16,10 +16,18 @@ export function DeleteAccountScreen(): ReactElement {
   const adapters = useAdapters();
   const session = useSession();
   const [fromWord, toPassword] = useNextField();
+  const acceptsLoss = (): Promise<boolean> =>
+    confirm({
+      title: t('account.deletion.unsent'),
+      text: t('account.deletion.unsentText'),
+      confirmLabel: t('account.deletion.anyway'),
+      danger: true,
+    });
   const form = useForm({
     initialValues: { confirmation: '', password: '' },
     schema: deleteAccountRequest,
     async onSubmit(request) {
+      if (!(await handOverUnsent(session)) && !(await acceptsLoss())) return;
       await deleteAccount(adapters, session, request);
       notify(t('account.deletion.done'));
     },

@@ -1,3 +1,4 @@
+import { eraseFromRefusals } from '../features/account/derivers';
 import { budgetDerivers } from '../features/budget/derivers';
 import { commentDerivers } from '../features/comments/derivers';
 import { ledgerDerivers } from '../features/ledger/derivers';
@@ -7,7 +8,7 @@ import type { Deriver } from '../shared/store/store';
 
 export const DERIVERS: readonly Deriver[] = [
   deriveMemberTotals,
-
+  eraseFromRefusals,
   ...ledgerDerivers,
   ...receiptDerivers,
   ...commentDerivers,

@@ -1,3 +1,4 @@
+import { eraseLeftoverFiles } from '../../shared/device/leftoverFiles';
 import { navigationRef } from '../../shared/navigation/useNavigator';
 import { databaseNameOf, useAccount } from '../../shared/session/account';
 import type { Adapters } from '../../shared/session/dependencies';
@@ -16,6 +17,7 @@ export async function signOut({ databases, tokens }: Adapters, session: Session)
       session.photoFiles.eraseAll(),
       session.notifications.cancelAll(),
     ]);
+    eraseLeftoverFiles();
   } finally {
     useAccount.setState({ account: null, untoldServerUrl: session.api.serverUrl });
     await finishSignOut(tokens);

@@ -117,6 +117,8 @@ export const GROUP_ACTIONS = {
     anyOf('expenses'),
     async ({ edit, choose }, expense) => {
       const group = await choose.group(expense.scopeId);
+      // A refused push can take a lost group off the screen before a pull drops its expenses.
+      if (!group) return;
       await edit((it) =>
         it.save('expenses', { ...expense, ...choose.expense(group), seriesId: expense.seriesId }),
       );

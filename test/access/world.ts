@@ -61,7 +61,7 @@ export const SAMPLES = {
   groupPreferences: () => ({ archived: true, muted: true }),
   expenses: (scope) =>
     expenseDraft(scope, 500, { description: SECRET, shares: [{ memberId: scope.memberIds[0], value: '1' }] }),
-  repeatingExpenses: (scope, id) => ({ ...SAMPLES.expenses(scope), ...schedule(id) }),
+  repeatingExpenses: (scope, id) => ({ ...SAMPLES.expenses(scope), ...schedule(id), periodsLate: 0 }),
   payments: ({ memberIds: [fromMemberId, toMemberId] }) => ({
     fromMemberId,
     toMemberId,

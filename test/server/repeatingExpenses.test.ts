@@ -243,6 +243,23 @@ describe('changing a series', () => {
     await withFuture({ ...internet, date: '2098-01-07' }, '02-10');
     expect(await meet('03-07')).toBe('01-07 40, 01-31 900, 02-05 45, 02-28 900, 03-07 40');
   });
+
+  it('doubles none when the day moves into the next month', async () => {
+    const { ana, withFuture, meet } = await flat();
+    await meet('04-15');
+    const [, february, march] = await expensesOf(ana);
+    await ana.store.edit((edit) => edit.save('expenses', { ...march, note: 'Paid in cash' }));
+    await withFuture({ ...february, date: '2098-03-03' }, '04-15');
+    expect(await meet('05-03')).toBe('01-31 900, 03-03 900, 03-31 900, 05-03 900');
+  });
+
+  it('knows the expense that began a series after it has moved into the next month on its own', async () => {
+    const { ana, rent, withFuture, meet } = await flat();
+    const internet = await withFuture(await withFuture(rent(40, '01-27'), '01-31', null), '02-27');
+    const late = await ana.store.edit((edit) => edit.save('expenses', { ...internet, date: '2098-02-02' }));
+    await withFuture({ ...late, date: '2098-02-03' }, '03-03');
+    expect(await meet('03-03')).toBe('01-31 900, 02-03 40, 02-28 900, 03-03 40');
+  });
 });
 
 describe('two people changing a series offline', () => {

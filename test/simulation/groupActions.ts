@@ -136,7 +136,12 @@ export const GROUP_ACTIONS = {
     ({ edit, choose }, group) => {
       const schedule = choose.schedule();
       return edit((it) =>
-        it.save('repeatingExpenses', { ...choose.expense(group), ...schedule, id: schedule.seriesId }),
+        it.save('repeatingExpenses', {
+          ...choose.expense(group),
+          ...schedule,
+          id: schedule.seriesId,
+          periodsLate: 0,
+        }),
       );
     },
   ],

@@ -27,7 +27,7 @@ export interface SeriesState {
 }
 
 function draftOf(rule: Rule, { id, date }: Pick<Occurrence, 'id' | 'date'>): OccurrenceDraft {
-  const { frequency, startDate, endDate, dayOfMonth, ...row } = rule;
+  const { frequency, startDate, endDate, dayOfMonth, periodsLate, ...row } = rule;
   const { version, deleted, createdAt, createdBy, updatedAt, updatedBy, ...template } = row;
   const keepsItsRate = rule.rateKind === 'same' || rule.rateKind === 'typed';
   return { ...template, id, date, imported: false, rateKind: keepsItsRate ? rule.rateKind : 'estimated' };

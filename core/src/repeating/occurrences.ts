@@ -24,7 +24,7 @@ function* occurrences(schedule: Schedule, from: Day, to: Day): Generator<Occurre
     const date = dateAt(schedule, index);
     if (date > last) return;
     if (date < first) continue;
-    const period = periodOf(date);
+    const period = periodOf(schedule.periodsLate ? dateAt(schedule, index - schedule.periodsLate) : date);
     yield { date, period, id: computedId(schedule.seriesId, period) };
   }
 }

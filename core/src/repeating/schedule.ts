@@ -9,10 +9,14 @@ export interface Schedule {
   endDate: Day | null;
   /** The intended day, which a short month may lack. Null means the start date's own. Weekly rules ignore it. */
   dayOfMonth: number | null;
+  /** How many periods after its own each occurrence falls, as March's rent does once it is due on 2 April. */
+  periodsLate?: number;
 }
 
 /** How a frequency divides the calendar into periods, each of which holds one occurrence. */
 interface Cadence {
+  /** Roughly how long a period is. */
+  days: number;
   /** How many periods after the start a day lies. No earlier period has its occurrence on or after that day. */
   indexAt(schedule: Schedule, day: Day): number;
   dateAt(schedule: Schedule, index: number): Day;
@@ -34,16 +38,19 @@ function monthsAfterStart(schedule: Schedule, months: number): Day {
 
 export const CADENCES: Record<Frequency, Cadence> = {
   weekly: {
+    days: 7,
     indexAt: ({ startDate }, day) => Math.floor(daysBetween(startDate, day) / 7),
     dateAt: ({ startDate }, index) => plusDays(startDate, index * 7),
     periodOf: (date) => dayOf(startOfISOWeek(startOf(date))),
   },
   monthly: {
+    days: 30,
     indexAt: ({ startDate }, day) => monthNumber(day) - monthNumber(startDate),
     dateAt: monthsAfterStart,
     periodOf: (date) => date.slice(0, 7),
   },
   yearly: {
+    days: 365,
     indexAt: ({ startDate }, day) => yearOf(day) - yearOf(startDate),
     dateAt: (schedule, index) => monthsAfterStart(schedule, index * 12),
     periodOf: (date) => date.slice(0, 4),

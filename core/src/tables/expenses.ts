@@ -108,7 +108,7 @@ export const expenseTables = {
    */
   repeatingExpenses: defineTable({
     scopes: ['group'],
-    schema: coherent(template.extend(field.schedule)),
+    schema: coherent(template.extend({ ...field.schedule, periodsLate: z.int().min(-500).max(500) })),
     writer: 'member',
     fixedFields: ['seriesId'],
     references,

@@ -34,6 +34,15 @@ export async function readRules(db: Db, groupId: string): Promise<RepeatingExpen
   return rulesInForce(stored);
 }
 
+/** A series' expenses, deleted ones included. */
+export function readPosted(db: Db, { scopeId, id }: RowKey): Promise<Row<'expenses'>[]> {
+  return db
+    .selectFrom('expenses')
+    .selectAll()
+    .where((where) => where.and({ scopeId, seriesId: id }))
+    .execute();
+}
+
 async function atDayRates(db: Db, drafts: OccurrenceDraft[]): Promise<OccurrenceDraft[]> {
   const rates = await findRates(db, drafts.map(rateNeedOf));
   return drafts.map((draft, index) => {
@@ -54,11 +63,7 @@ export async function postSeries(
   if (!rule || group?.currency !== rule.groupCurrency) return;
 
   const members = await edit.db.selectFrom('members').selectAll().where('scopeId', '=', scopeId).execute();
-  const posted = await edit.db
-    .selectFrom('expenses')
-    .selectAll()
-    .where((where) => where.and({ scopeId, seriesId: id }))
-    .execute();
+  const posted = await readPosted(edit.db, rule);
   const { restoredAt } = await edit.db
     .selectFrom('activities')
     .select(({ fn }) => fn.max<number | null>('createdAt').as('restoredAt'))

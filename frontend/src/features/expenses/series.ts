@@ -1,11 +1,19 @@
 import { plusDays, plusMonths, type Day } from '@fairpenny/core/dates';
 import { endBefore, successorIdOf, type DatedExpense } from '@fairpenny/core/expenses';
 import { computedId } from '@fairpenny/core/ids';
-import { nextOccurrence, occurrencesBetween, splitSchedule, type Schedule } from '@fairpenny/core/repeating';
+import {
+  moveSchedule,
+  nextOccurrence,
+  occurrencesBetween,
+  splitSchedule,
+  type Occurrence,
+  type Schedule,
+} from '@fairpenny/core/repeating';
 import type { Row } from '@fairpenny/core/tables';
 import isEqual from 'fast-deep-equal';
+import type { Db } from '../../shared/database/open';
 import type { Draft, Edit } from '../../shared/store/edit';
-import { postSeries, type RepeatingExpense } from './posting';
+import { postSeries, readPosted, type RepeatingExpense } from './posting';
 
 export type Repeat = Pick<Schedule, 'frequency' | 'endDate'>;
 
@@ -30,21 +38,23 @@ const startingOn = (startDate: Day, seriesId: string, repeat: Repeat): Schedule 
 const firstIdOf = (schedule: Schedule): string | undefined =>
   nextOccurrence(schedule, schedule.startDate)?.id;
 
+const withoutEnds = (schedule: Schedule): Schedule => ({
+  ...schedule,
+  startDate: plusMonths(schedule.startDate, -CALENDAR_CYCLE_MONTHS),
+  endDate: null,
+});
+
 /** The schedule from its first occurrence after that expense, which may lie before the schedule's start. */
 function following(schedule: Schedule, { id, date }: Pick<Expense, 'id' | 'date'>): Schedule {
-  const endless = {
-    ...schedule,
-    startDate: plusMonths(schedule.startDate, -CALENDAR_CYCLE_MONTHS),
-    endDate: null,
-  };
+  const endless = withoutEnds(schedule);
   const next = nextOccurrence(endless, plusDays(date, 1));
   const { future } = splitSchedule(endless, plusDays(next?.id === id ? next.date : date, 1));
   return { ...(future ?? schedule), endDate: schedule.endDate };
 }
 
 function saveRule(edit: Edit, terms: Terms, schedule: Schedule, version?: string): Promise<RepeatingExpense> {
-  const { seriesId, frequency, startDate, endDate, dayOfMonth } = schedule;
-  const timing = { seriesId, frequency, startDate, endDate, dayOfMonth };
+  const { seriesId, frequency, startDate, endDate, dayOfMonth, periodsLate = 0 } = schedule;
+  const timing = { seriesId, frequency, startDate, endDate, dayOfMonth, periodsLate };
   return edit.save('repeatingExpenses', { ...terms, ...timing, id: seriesId, version });
 }
 
@@ -59,6 +69,12 @@ export async function endSeries(
   await postSeries(edit, await edit.save('repeatingExpenses', { ...(current ?? rule), endDate }), today);
 }
 
+/** The rule with its next occurrence on that date. There is none if someone has stopped it meanwhile. */
+function goingOn(rule: Schedule, next: Occurrence | null, date: Day): Schedule {
+  if (!next) return { ...rule, startDate: date, dayOfMonth: null };
+  return (next.date === date && splitSchedule(rule, date).future) || moveSchedule(rule, next, date);
+}
+
 /** Starts a series on the date of `terms`, or with `rule` changes one from its next occurrence on. */
 export async function saveUpcoming(
   edit: Edit,
@@ -69,12 +85,11 @@ export async function saveUpcoming(
 ): Promise<void> {
   if (rule) {
     await postSeries(edit, rule, today);
-    const { future } = splitSchedule(rule, plusDays(today, 1));
-    const schedule =
-      future?.startDate === terms.date ? { ...future, ...repeat } : startingOn(terms.date, rule.id, repeat);
+    const next = nextOccurrence(rule, plusDays(today, 1));
+    const schedule = { ...goingOn(rule, next, terms.date), ...repeat };
     const holder = await edit.get('expenses', rule.scopeId, firstIdOf(schedule) ?? '');
     // A phone further east may have posted the very occurrence that is being changed.
-    const periodIsTaken = holder?.seriesId && holder.id !== (future && firstIdOf(future));
+    const periodIsTaken = holder?.seriesId && holder.id !== next?.id;
     if (rule.frequency === repeat.frequency && !periodIsTaken)
       return postSeries(edit, await saveRule(edit, terms, schedule, rule.version), today);
     await endSeries(edit, rule, endBefore(terms.date, today), today);
@@ -83,20 +98,34 @@ export async function saveUpcoming(
   return postSeries(edit, await saveRule(edit, terms, startingOn(terms.date, seriesId, repeat)), today);
 }
 
-/** The id of the occurrence that an expense is. One that began a series has an id of its own, and goes by its date. */
-function occurrenceIdOf({ id, date }: Expense, { seriesId, frequency }: Schedule): string | undefined {
-  const from = (day: Day): Schedule => startingOn(day, seriesId, { frequency, endDate: null });
-  const yearBefore = plusMonths(date, -12);
-  const nearby = occurrencesBetween(from(yearBefore), yearBefore, plusMonths(date, 12));
-  return nearby.some((occurrence) => occurrence.id === id) ? id : firstIdOf(from(date));
+/** The id of the occurrence that an expense is. One that began a series has its own, and stands for the first. */
+async function occurrenceIdOf(
+  db: Db,
+  { id, date }: Expense,
+  rule: RepeatingExpense,
+): Promise<string | undefined> {
+  const nearby = occurrencesBetween(withoutEnds(rule), plusMonths(date, -24), plusMonths(date, 24));
+  if (nearby.some((occurrence) => occurrence.id === id)) return id;
+  const postedIds = new Set((await readPosted(db, rule)).map((expense) => expense.id));
+  const second = nearby.findIndex(
+    (occurrence) => postedIds.has(occurrence.id) || occurrence.date >= rule.startDate,
+  );
+  return nearby[second - 1]?.id;
 }
 
 /** The series' own schedule if it can go on, which needs the expense to stay the occurrence that it is. */
-function continued(rule: RepeatingExpense, before: Expense, date: Day, repeat: Repeat): Schedule | undefined {
+async function continued(
+  db: Db,
+  rule: RepeatingExpense,
+  before: Expense,
+  date: Day,
+  repeat: Repeat,
+): Promise<Schedule | undefined> {
   if (rule.frequency !== repeat.frequency) return undefined;
   if (before.date === date) return { ...rule, ...repeat };
-  const moved = startingOn(date, rule.id, repeat);
-  return firstIdOf(moved) === occurrenceIdOf(before, rule) ? moved : undefined;
+  const id = await occurrenceIdOf(db, before, rule);
+  const moved = id && moveSchedule({ ...rule, ...repeat }, { id, date: before.date }, date);
+  return moved && firstIdOf(moved) === id ? moved : undefined;
 }
 
 /** The labels that an edit changes. Null if it changes the money or the date as well. */
@@ -139,7 +168,7 @@ export async function saveWithFuture(
     return edit.save('expenses', draft);
   }
 
-  const kept = rule && before && continued(rule, before, date, repeat);
+  const kept = rule && before && (await continued(edit.db, rule, before, date, repeat));
   // A new name or end moves no cent, so it must not undo a rise that came after this expense.
   const labels = kept && before && newLabels(before, draft);
   if (rule && labels && (Object.keys(labels).length > 0 || repeat.endDate !== rule.endDate)) {

@@ -13,6 +13,7 @@ export const expenses = [
   syncedTable(
     'repeatingExpenses',
     `seriesId text not null, frequency text not null, startDate text not null, endDate text, dayOfMonth integer,
+     periodsLate integer not null,
      ${TEMPLATE}`,
   ),
 ].join('\n');

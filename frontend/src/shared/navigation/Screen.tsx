@@ -4,6 +4,7 @@ import { use, useCallback, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import type { Loading } from '../store/hooks';
+import { space } from '../theme';
 import {
   Column,
   Divider,
@@ -38,7 +39,7 @@ function Header({ title, subtitle, actions }: HeaderProps): ReactElement {
   );
 
   return (
-    <Line padX="xs" style={styles.header}>
+    <Line padX="xs" style={[styles.header, !actions && styles.withoutActions]}>
       {!isTab && <IconButton icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />}
       <Column grow padX={isTab ? 'md' : 'xs'}>
         {title ? (
@@ -105,4 +106,4 @@ export function LoadedScreen<T>({
   );
 }
 
-const styles = StyleSheet.create({ header: { minHeight: 56 } });
+const styles = StyleSheet.create({ header: { minHeight: 56 }, withoutActions: { paddingRight: space.md } });

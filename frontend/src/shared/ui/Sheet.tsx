@@ -74,7 +74,7 @@ export function Sheet({ title, onClose, children, scrolls = true, tall, footer }
               aria-level={2}
               variant="titleLarge"
               numberOfLines={2}
-              style={layoutStyles.grow}
+              style={[layoutStyles.grow, styles.title]}
             >
               {title}
             </Text>
@@ -103,4 +103,5 @@ const styles = StyleSheet.create({
   },
   tall: { flexBasis: 680 },
   header: { padding: space.sm, paddingLeft: space.lg + space.xs },
+  title: { marginVertical: space.sm },
 });

@@ -5,6 +5,9 @@ import { fold } from '@fairpenny/core/text';
 /** The sign in "12,50 €" belongs to the amount, and is no word to look for. */
 const SPACE_AT_CURRENCY_SIGN = /(\d) (?=[$£¥\u20a0-\u20c0](?: |$))|((?:^| )[$£¥\u20a0-\u20c0]) (?=\d)/g;
 
+/** A word, or an amount such as "250 000" whose thousands are set off by spaces. */
+const TERM = /[^\s\p{L}\d]?\d{1,3}(?: \d{3})+(?![\p{L}\d])\S*|\S+/gu;
+
 /** The most decimals that any currency has. */
 const PLACES = 4;
 
@@ -32,8 +35,8 @@ function amountsMeant(typed: string, currency: string, locale: string): string[]
 
 /** One term for each word typed. A line must match them all, in any order. */
 export function searchTerms(query: string, currency: string, locale: string): SearchTerm[] {
-  const words = fold(query).replace(SPACE_AT_CURRENCY_SIGN, '$1$2').split(/\s+/);
-  return unique(words.filter(Boolean))
+  const words = fold(query).replace(SPACE_AT_CURRENCY_SIGN, '$1$2').match(TERM);
+  return unique(words ?? [])
     .slice(0, MOST_TERMS)
     .map((word) => ({ word, amounts: amountsMeant(word, currency, locale) }));
 }

@@ -39,9 +39,9 @@ function Header({ title, subtitle, actions }: HeaderProps): ReactElement {
   );
 
   return (
-    <Line padX="xs" style={[styles.header, !actions && styles.withoutActions]}>
+    <Line padX="xs" style={styles.header}>
       {!isTab && <IconButton icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />}
-      <Column grow padX={isTab ? 'md' : 'xs'}>
+      <Column grow padX={isTab ? 'md' : 'xs'} style={!actions && styles.offEdge}>
         {title ? (
           <Text role="heading" variant={isTab ? 'headlineMedium' : 'titleLarge'} numberOfLines={1}>
             {title}
@@ -106,4 +106,4 @@ export function LoadedScreen<T>({
   );
 }
 
-const styles = StyleSheet.create({ header: { minHeight: 56 }, withoutActions: { paddingRight: space.md } });
+const styles = StyleSheet.create({ header: { minHeight: 56 }, offEdge: { marginRight: space.sm } });

@@ -1,6 +1,6 @@
 import { useBudgetUpkeep } from '../features/budget/useBudgetUpkeep';
 import { useRepeatingExpenses } from '../features/expenses/useRepeatingExpenses';
-import { useNotificationDelivery } from '../features/notifications/useNotificationDelivery';
+import { useNotificationTaps } from '../features/notifications/useNotificationTaps';
 import { useRateRefresh } from '../features/rates/useRateRefresh';
 import { useReceiptUploads } from '../features/receipts/useReceiptUploads';
 import { useTripReminders } from '../features/trips/useTripReminders';
@@ -12,6 +12,6 @@ export function BackgroundWork(): null {
   useBudgetUpkeep();
   useReceiptUploads();
   useTripReminders();
-  useNotificationDelivery();
+  useNotificationTaps();
   return null;
 }

@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { ProfileContext, useStoredProfile } from '../features/account/profile';
+import { useNotificationDelivery } from '../features/notifications/useNotificationDelivery';
 import { FirstSync } from '../screens/sync/FirstSync';
 import type { SqlConnection } from '../shared/database/connection';
 import type { Account } from '../shared/session/account';
@@ -13,6 +14,7 @@ import { useSyncTriggers } from './useSyncTriggers';
 
 function WithProfile(): ReactElement {
   useSyncTriggers();
+  useNotificationDelivery();
   return (
     <Loaded read={useStoredProfile()}>
       {(profile) =>

@@ -1,4 +1,3 @@
-import { useLinkTo } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { navigationRef } from '../../shared/navigation/useNavigator';
 import { useNotificationSwitches } from '../../shared/notifications/switches';
@@ -42,10 +41,8 @@ function watchForNews({ store, sync, notifications }: Session): () => void {
   return () => stops.forEach((stop) => stop());
 }
 
-/** Tells the user of new comments and notices, and opens the screen of any notification that they tap. */
+/** Tells the user of new comments and notices. It must see the first sync end, where history gives way to news. */
 export function useNotificationDelivery(): void {
   const session = useSession();
-  const linkTo = useLinkTo();
   useEffect(() => watchForNews(session), [session]);
-  useEffect(() => session.notifications.onOpen(linkTo), [session, linkTo]);
 }

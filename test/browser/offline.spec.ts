@@ -47,6 +47,8 @@ test('Acceptance 7: an expense added offline survives a relaunch and reaches a s
   await expect(shown(first, 'You get back €20.00')).toBeVisible();
   await goOffline(first);
   await addExpense(first, '9', 'Ferry');
+  // A closing browser gets its network back for a moment, which is enough for an open app to push.
+  await first.goto('about:blank');
   await first.context().close();
 
   const [relaunched, second] = [await launch(ana, { offline: true }), await launch(ben)];

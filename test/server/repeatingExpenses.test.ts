@@ -4,7 +4,7 @@ import { expenseDraft } from '../../dev/drafts';
 import { restoreFromHistory, restoreRow } from '../../frontend/src/features/activity/writes';
 import { postRepeatingExpenses } from '../../frontend/src/features/expenses/posting';
 import { endSeries, saveUpcoming, saveWithFuture } from '../../frontend/src/features/expenses/series';
-import { rowsOf } from '../support/people';
+import { expensesOf, rowsOf } from '../support/people';
 import { serverForTests } from '../support/server';
 
 const server = await serverForTests({
@@ -16,8 +16,6 @@ const WEEKLY = { frequency: 'weekly', endDate: null };
 
 const post = (device, day, options?) => postRepeatingExpenses(device.store, `2098-${day}`, options);
 const ruleOf = async (device) => (await rowsOf(device, 'repeatingExpenses'))[0];
-const expensesOf = ({ store }) =>
-  store.db.selectFrom('expenses').selectAll().where('deleted', '=', false).orderBy('date').execute();
 const listed = async (device) =>
   (await expensesOf(device))
     .map(({ date, amountMinor }) => `${date.slice(5)} ${amountMinor / 100}`)

@@ -4,6 +4,7 @@ import { afterAll, expect, it, vi } from 'vitest';
 import { expenseDraft } from '../../dev/drafts';
 import { postRepeatingExpenses, readRules } from '../../frontend/src/features/expenses/posting';
 import { saveUpcoming, saveWithFuture } from '../../frontend/src/features/expenses/series';
+import { expensesOf } from '../support/people';
 import { createRandom } from '../support/random';
 import { serverForTests } from '../support/server';
 
@@ -15,9 +16,6 @@ const SEEDS = Array.from({ length: 20 }, (_, seed) => seed);
 vi.useFakeTimers({ toFake: ['Date'], shouldAdvanceTime: true, advanceTimeDelta: 1 });
 afterAll(() => vi.useRealTimers());
 const wait = (days) => vi.setSystemTime(Date.now() + days * 86_400_000 + 60_000);
-
-const expensesOf = ({ store }) =>
-  store.db.selectFrom('expenses').selectAll().where('deleted', '=', false).orderBy('date').execute();
 
 it.each(SEEDS)('rent is due once a month after two people move it around offline, seed %i', async (seed) => {
   const random = createRandom(seed);

@@ -16,3 +16,7 @@ export const devicesOn = (url) => ({
 });
 
 export const rowsOf = (device, table) => device.store.db.selectFrom(table).selectAll().execute();
+
+/** Oldest first, without deleted ones. */
+export const expensesOf = ({ store }) =>
+  store.db.selectFrom('expenses').selectAll().where('deleted', '=', false).orderBy('date').execute();
